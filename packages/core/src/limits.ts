@@ -1,0 +1,9 @@
+export const MAX_REQUEST_BYTES = 5 * 1024 * 1024;
+export const MAX_DOCUMENTS_PER_PUSH = 200;
+export const MAX_SETS_PER_SESSION = 1000;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_FREE_WEIGHT_KG = 600;
+export const MAX_MACHINE_KG = 1000;
+export const MAX_REPS = 500;
+export const MAX_REST_SEC = 3600;

@@ -1,0 +1,5 @@
+export * from './format-set';
+export * from './session';
+export * from './set-entry';
+export * from './summary';
+export * from './totals';

@@ -1,0 +1,3 @@
+export * from './distance';
+export * from './numbers';
+export * from './weight';

@@ -1,0 +1,80 @@
+import {
+  isLogged,
+  isWorkingSet,
+  type ExerciseBlock,
+  type Session,
+  type SetEntry,
+  type SetValues,
+} from '../sessions';
+
+export interface SetLocation {
+  block: ExerciseBlock;
+  set: SetEntry;
+}
+
+/** Sets that are performed without rest between them. */
+type Round = SetLocation[];
+
+function groupSupersets(blocks: readonly ExerciseBlock[]): ExerciseBlock[][] {
+  const groups = new Map<string, ExerciseBlock[]>();
+  for (const block of blocks) {
+    const key = block.supersetGroup ?? block.id;
+    groups.set(key, [...(groups.get(key) ?? []), block]);
+  }
+  return [...groups.values()];
+}
+
+/** In a superset, warm-ups come first; then each round has one working set of every exercise. */
+function getRounds(group: readonly ExerciseBlock[]): Round[] {
+  const singleRounds: Round[] = [];
+  const supersetRounds: Round[] = [];
+  for (const block of group) {
+    let roundIndex = 0;
+    for (const set of block.sets) {
+      if (group.length === 1 || !isWorkingSet(set)) {
+        singleRounds.push([{ block, set }]);
+      } else {
+        (supersetRounds[roundIndex] ??= []).push({ block, set });
+        roundIndex += 1;
+      }
+    }
+  }
+  return [...singleRounds, ...supersetRounds];
+}
+
+/** Returns the sets in the order in which they are performed. */
+export function getSetOrder(session: Session): SetLocation[] {
+  return groupSupersets(session.blocks).flatMap(getRounds).flat();
+}
+
+export function findSet(session: Session, setId: string): SetLocation | null {
+  return getSetOrder(session).find(({ set }) => set.id === setId) ?? null;
+}
+
+/** Returns the first pending set after the most recently logged one, wrapping around to skipped sets. */
+export function findNextSet(session: Session): SetLocation | null {
+  const order = getSetOrder(session);
+  const logTimes = order.map(({ set }) => set.loggedAt);
+  const lastIndex = logTimes.lastIndexOf(Math.max(...logTimes.map((loggedAt) => loggedAt ?? 0)));
+  return [...order.slice(lastIndex + 1), ...order].find(({ set }) => !isLogged(set)) ?? null;
+}
+
+/** Returns the rest after `setId`; 0 while its superset round has a later pending set. */
+export function getRestAfterSet(session: Session, setId: string): number {
+  const rounds = groupSupersets(session.blocks).flatMap(getRounds);
+  const round = rounds.find((locations) => locations.some(({ set }) => set.id === setId)) ?? [];
+  const [location, ...laterLocations] = round.slice(round.findIndex(({ set }) => set.id === setId));
+  return location && laterLocations.every(({ set }) => isLogged(set)) ? location.block.restSec : 0;
+}
+
+/** Returns the 1-based position of `set` among the block's working sets, or among its warm-ups. */
+export function getSetNumber({ block, set }: SetLocation): number {
+  const peers = block.sets.filter((peer) => isWorkingSet(peer) === isWorkingSet(set));
+  return peers.findIndex((peer) => peer.id === set.id) + 1;
+}
+
+/** Returns the set with the same number in `previousSets`. */
+export function findPreviousSet(location: SetLocation, previousSets: readonly SetValues[]): SetValues | null {
+  const peers = previousSets.filter((peer) => isWorkingSet(peer) === isWorkingSet(location.set));
+  return peers[getSetNumber(location) - 1] ?? null;
+}
