@@ -1,0 +1,60 @@
+import { existsSync } from 'node:fs';
+import pg from 'pg';
+
+const ROOT_URL = new URL('../../../', import.meta.url);
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Returns `DATABASE_URL` from the environment, then `.env`, then `.env.development`. */
+function getServerUrl(): string {
+  for (const fileName of ['.env', '.env.development']) {
+    const fileUrl = new URL(fileName, ROOT_URL);
+    // loadEnvFile never overwrites a variable that is already set.
+    if (existsSync(fileUrl)) process.loadEnvFile(fileUrl);
+  }
+  return process.env.DATABASE_URL ?? '';
+}
+
+export class DatabaseUnreachableError extends Error {}
+
+async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+  const client = new pg.Client({
+    connectionString: getServerUrl(),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    return await client.query(text, values);
+  } catch (error) {
+    const { message, code = 'unknown error' } = error as NodeJS.ErrnoException;
+    throw new DatabaseUnreachableError(
+      `Cannot use PostgreSQL at ${client.host}:${client.port} (${message || code}).\n` +
+        'Start it, or set DATABASE_URL in .env to a role with CREATEDB: postgres://user:password@localhost:5432/postgres',
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database `name` unless it exists, and returns its URL. */
+export async function ensureDatabase(name: string): Promise<string> {
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
+  if (rowCount === 0)
+    await runAdminQuery(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
+  const url = new URL(getServerUrl());
+  url.pathname = name;
+  return url.href;
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}
+
+/** Exits with one message that says what to set when PostgreSQL is unreachable. */
+export async function requireDatabaseServer(): Promise<void> {
+  try {
+    await runAdminQuery('select 1');
+  } catch (error) {
+    console.error(error instanceof DatabaseUnreachableError ? error.message : error);
+    process.exit(1);
+  }
+}

@@ -1,0 +1,35 @@
+import { buildApp } from './app';
+import { appleConfigSchema, createAppleIdentityVerifier } from './auth/apple-identity-verifier';
+import { createSmtpMailer } from './auth/mailer';
+import { rulesWorkoutModel } from './coach/workout-model';
+import { ConfigError, parseConfig, serverConfigSchema } from './config';
+import { connectDatabase } from './database/database';
+import { createKeyring } from './keyring';
+import { serveApp } from './serve';
+import type { Services } from './services';
+
+async function runServer(): Promise<void> {
+  const config = parseConfig(serverConfigSchema, process.env);
+  const services: Services = {
+    database: connectDatabase(config.DATABASE_URL),
+    getNow: Date.now,
+    keyring: createKeyring(config.SECRET_KEY),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    identityVerifier: process.env.APPLE_SIGN_IN_KEY_ID
+      ? createAppleIdentityVerifier(parseConfig(appleConfigSchema, process.env))
+      : null,
+    workoutModel: rulesWorkoutModel,
+  };
+  const app = buildApp(services, {
+    logger: { level: config.LOG_LEVEL },
+    trustedProxies: config.TRUSTED_PROXIES,
+  });
+  await serveApp(app, services.database, { host: config.HOST, port: config.PORT });
+}
+
+try {
+  await runServer();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}
