@@ -1,0 +1,101 @@
+import { deleteAccountEndpoint, signOutEndpoint, type Credentials } from '@tracker/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../../platform/services';
+import { createApiClient, type ApiClient } from '../api-client';
+import { wipeAccountStorage } from '../storage/account-storage';
+import { createJsonValue } from '../storage/json-storage';
+import { createPersistedStore } from '../storage/persisted-store';
+import { openAccount, type Account } from './account';
+
+const CREDENTIALS_KEY = 'credentials';
+
+export interface AccountState {
+  account: Account | null;
+  /** True from the server's refusal of the session token until the next sign-in. */
+  isTokenRefused: boolean;
+}
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+/** Preferences of this device, shared by its accounts. */
+export interface DevicePreferences {
+  appearance: Appearance;
+}
+
+/** Opens and closes accounts. Closing one keeps its data and its queue for its next sign-in. */
+export class AccountManager {
+  readonly state = createStore<AccountState>(() => ({ account: null, isTokenRefused: false }));
+  readonly preferences: StoreApi<DevicePreferences>;
+  /** For the routes that need no token. */
+  readonly publicApi: ApiClient;
+  private readonly deviceId: string;
+
+  constructor(private readonly services: Services) {
+    const deviceStore = services.openKeyValueStore('device');
+    const storedDeviceId = createJsonValue<string>(deviceStore, 'deviceId');
+    this.deviceId = storedDeviceId.get() ?? services.createId();
+    storedDeviceId.set(this.deviceId);
+    this.preferences = createPersistedStore<DevicePreferences>(deviceStore, 'preferences', {
+      appearance: 'system',
+    });
+    this.publicApi = createApiClient({ apiUrl: services.config.apiUrl, fetch: services.network.fetch });
+
+    const storedCredentials = services.secureStore.getSecret(CREDENTIALS_KEY);
+    if (storedCredentials !== null) this.activateAccount(JSON.parse(storedCredentials) as Credentials);
+  }
+
+  signIn(credentials: Credentials): Account {
+    this.services.secureStore.setSecret(CREDENTIALS_KEY, JSON.stringify(credentials));
+    return this.activateAccount(credentials);
+  }
+
+  /** Works offline; the token is then deleted here without being revoked. */
+  async signOut(): Promise<void> {
+    const { config, network, secureStore } = this.services;
+    const { token } = JSON.parse(secureStore.getSecret(CREDENTIALS_KEY) ?? '{}') as Partial<Credentials>;
+    await this.closeAccount();
+    await createApiClient({ apiUrl: config.apiUrl, fetch: network.fetch, token })
+      .callEndpoint(signOutEndpoint, {})
+      .catch(() => undefined);
+  }
+
+  /** Rejects, and changes nothing, when the server does not confirm the deletion. */
+  async deleteAccount(account: Account): Promise<void> {
+    await account.api.callEndpoint(deleteAccountEndpoint, {});
+    await this.closeAccount();
+    this.state.setState({ isTokenRefused: false });
+    wipeAccountStorage(account.store.storage);
+  }
+
+  private activateAccount(credentials: Credentials): Account {
+    this.state.getState().account?.close();
+    const account = openAccount(this.services, credentials, this.deviceId, () => {
+      this.state.setState({ isTokenRefused: true });
+      this.closeRefusedAccount();
+    });
+    account.store.activeSession.state.subscribe(() => this.closeRefusedAccount());
+    this.state.setState({ account, isTokenRefused: false });
+    return account;
+  }
+
+  /** A refused token forces sign-in, but never during a workout. */
+  private closeRefusedAccount(): void {
+    const { account, isTokenRefused } = this.state.getState();
+    if (isTokenRefused && account?.store.activeSession.getSession() === null) void this.closeAccount();
+  }
+
+  private async closeAccount(): Promise<void> {
+    this.state.getState().account?.close();
+    this.state.setState({ account: null });
+    await this.services.secureStore.deleteSecret(CREDENTIALS_KEY);
+  }
+}
+
+const accountManagers = new WeakMap<Services, AccountManager>();
+
+/** One manager serves the process, so that a remounted UI and background tasks share the same stores. */
+export function getAccountManager(services: Services): AccountManager {
+  const accountManager = accountManagers.get(services) ?? new AccountManager(services);
+  accountManagers.set(services, accountManager);
+  return accountManager;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './emitter';
+
+export interface AppLifecycle {
+  /** Calls `listener` when the app enters or leaves the foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
