@@ -1,0 +1,105 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../button';
+import { IsInSheetContext } from '../input';
+import { Column, Row } from '../layout';
+import { Text } from '../text';
+import { RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
+import { useBackHandler } from '../use-back-handler';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
+ * Its children render in a portal, so they see only the contexts above the account's navigator.
+ */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  useBackHandler(onClose);
+  useEffect(() => {
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    // The modal also reports the exit animation that follows an unmount.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={styles.handleIndicator}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+        <Column
+          role="dialog"
+          aria-label={title}
+          gap={12}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom + 8, SCREEN_MARGIN) }]}
+        >
+          <Row gap={12}>
+            <Column fill>
+              <Text role="heading" variant={subtitle === undefined ? 'title1' : 'title2'}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="footnote" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon={X} iconSize={20} label="Close" background="surfaceRaised" onPress={onClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: { backgroundColor: colors.surface, borderRadius: RADII.sheet },
+  handle: { paddingTop: 8, paddingBottom: 6 },
+  handleIndicator: { width: 36, height: 5, backgroundColor: colors.borderStrong },
+  content: { paddingHorizontal: SCREEN_MARGIN },
+}));
