@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
+import { Platform } from 'react-native';
+
+// Each root imports modules that cannot load on the other's platform.
+registerRootComponent(
+  lazy(() =>
+    Platform.OS === 'web'
+      ? import('./browser/load-root').then(({ loadBrowserRoot }) => loadBrowserRoot())
+      : import('./phone-root'),
+  ),
+);

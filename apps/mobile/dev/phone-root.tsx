@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { AppRoot } from '../src/app-root';
+import { createDeviceServices } from '../src/platform/device/services';
+import type { Services } from '../src/platform/services';
+import { createDevConfig } from './dev-config';
+import { fakeAppleSignIn } from './fakes/apple-sign-in';
+
+const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+
+/** The device adapters, with fakes only for what needs a store or an Apple account. */
+const services: Services = {
+  ...createDeviceServices(createDevConfig(metroHostname)),
+  appleSignIn: fakeAppleSignIn,
+};
+
+export default function PhoneRoot(): ReactNode {
+  return <AppRoot services={services} />;
+}

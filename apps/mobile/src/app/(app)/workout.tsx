@@ -1,0 +1,1 @@
+export { LoggerScreen as default } from '../../features/logger/logger-screen';

@@ -1,0 +1,92 @@
+import {
+  convertFromKg,
+  DAY_PRESCRIPTIONS,
+  dayTypeSchema,
+  DEFAULT_INVENTORIES,
+  getBarTotal,
+  loadBar,
+} from '@tracker/core';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Mic from 'lucide-react-native/icons/mic';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../data/hooks';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Quantity } from '../../ui/metric';
+import { PlateStack } from '../../ui/plates/plate-stack';
+import { Text } from '../../ui/text';
+import { createStyles } from '../../ui/theme/theme';
+
+const EXAMPLE_E1RM_KG = 134;
+
+const BENEFITS = [
+  { icon: TrendingUp, text: 'Exact loads that rise as you get stronger' },
+  { icon: BatteryMedium, text: 'Lighter days when your body needs rest' },
+  { icon: Mic, text: 'A coach that remembers, by chat or voice' },
+];
+
+function ExampleWeek(): ReactNode {
+  const styles = useStyles();
+  const { unit } = useProfile();
+  const inventory = DEFAULT_INVENTORIES[unit];
+  return (
+    <Row gap={8} align="flex-end">
+      {dayTypeSchema.options.map((dayType, index) => {
+        const { label, setCount, repRange, e1rmFraction } = DAY_PRESCRIPTIONS[dayType];
+        const loadedBar = loadBar(
+          convertFromKg(EXAMPLE_E1RM_KG * e1rmFraction, unit),
+          inventory.defaultBar,
+          inventory,
+        );
+        return (
+          <Column key={dayType} gap={6} fill>
+            {index === 0 && (
+              <Text variant="caption" color="textSecondary">
+                A week of squats
+              </Text>
+            )}
+            <Column justify="space-between" gap={8} style={[styles.day, { minHeight: 124 + 18 * index }]}>
+              <Quantity variant="title1" value={String(getBarTotal(loadedBar))} unit={unit} />
+              <Column>
+                <PlateStack plates={loadedBar.plates} unit={unit} />
+                <Text variant="footnoteStrong">{label}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {setCount} × {repRange}
+                </Text>
+              </Column>
+            </Column>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function PaywallPitch(): ReactNode {
+  return (
+    <>
+      <Column gap={6}>
+        <Text variant="overline" color="accent">
+          Strength Tracker Coach
+        </Text>
+        <Text role="heading" variant="display4">
+          Walk in knowing{'\n'}what to lift.
+        </Text>
+      </Column>
+      <ExampleWeek />
+      <Column gap={12}>
+        {BENEFITS.map(({ icon, text }) => (
+          <Row key={text} gap={12}>
+            <Icon icon={icon} color="accent" />
+            <Text fill>{text}</Text>
+          </Row>
+        ))}
+      </Column>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  day: { padding: 10, borderTopWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentSubtle },
+}));

@@ -1,0 +1,36 @@
+import {
+  formatInteger,
+  getAllSets,
+  MAX_SETS_PER_SESSION,
+  type Session,
+  type SetChanges,
+} from '@tracker/core';
+import { useMemo } from 'react';
+import { attemptSave, showToast } from '../../ui/toast';
+import { useWorkout } from './use-workout';
+
+/** How the exercise cards change their session. Its identity is stable, so that memoized cards do not re-render. */
+export interface SessionEditor {
+  updateSession(update: (session: Session) => Session): void;
+  logSet(setId: string, changes?: SetChanges): void;
+}
+
+/** Returns the updated session, or tells the user and returns `session` when the result has too many sets. */
+export function updateWithinSetLimit(session: Session, update: (session: Session) => Session): Session {
+  const updatedSession = update(session);
+  if (getAllSets(updatedSession).length <= MAX_SETS_PER_SESSION) return updatedSession;
+  showToast(`A session holds up to ${formatInteger(MAX_SETS_PER_SESSION)} sets.`);
+  return session;
+}
+
+export function useActiveSessionEditor(): SessionEditor {
+  const workout = useWorkout();
+  return useMemo(
+    () => ({
+      updateSession: (update) =>
+        attemptSave(() => workout.updateSession((session) => updateWithinSetLimit(session, update))),
+      logSet: (setId, changes) => attemptSave(() => workout.logSet(setId, changes)),
+    }),
+    [workout],
+  );
+}

@@ -1,0 +1,52 @@
+import { EQUIPMENT_LABELS, type Equipment } from '@tracker/core';
+import type { ReactNode } from 'react';
+import { Row } from '../../ui/layout';
+import { Section } from '../../ui/list';
+import { SelectableCard, SelectionMark } from '../../ui/selectable';
+import { Text } from '../../ui/text';
+import type { ProfileForm } from './use-profile-form';
+
+const SELECTABLE_EQUIPMENT: Equipment[] = [
+  'barbell',
+  'dumbbell',
+  'machine',
+  'cable',
+  'pullUpBar',
+  'smith',
+  'kettlebell',
+  'band',
+];
+
+export function EquipmentFields({ form: { draft, updateDraft } }: { form: ProfileForm }): ReactNode {
+  function toggleEquipment(item: Equipment): void {
+    const others = draft.equipment.filter((selected) => selected !== item);
+    updateDraft({ equipment: draft.equipment.includes(item) ? others : [...others, item] });
+  }
+
+  return (
+    <Section title="Equipment">
+      <Row gap={8} align="stretch" wrap>
+        {SELECTABLE_EQUIPMENT.map((item) => (
+          <SelectableCard
+            key={item}
+            role="checkbox"
+            label={EQUIPMENT_LABELS[item]}
+            isSelected={draft.equipment.includes(item)}
+            onPress={() => toggleEquipment(item)}
+            style={{ flexBasis: '45%', flexGrow: 1 }}
+          >
+            <Row gap={8} style={{ minHeight: 48 }}>
+              <Text variant="title3" fill>
+                {EQUIPMENT_LABELS[item]}
+              </Text>
+              <SelectionMark isSelected={draft.equipment.includes(item)} isSquare />
+            </Row>
+          </SelectableCard>
+        ))}
+      </Row>
+      <Text variant="footnote" color="textSecondary">
+        Bodyweight exercises are always included, so you can leave everything off.
+      </Text>
+    </Section>
+  );
+}

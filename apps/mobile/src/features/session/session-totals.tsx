@@ -1,0 +1,24 @@
+import {
+  formatDuration,
+  formatVolume,
+  getSessionTotals,
+  summarizeSession,
+  type Session,
+} from '@tracker/core';
+import type { ReactNode } from 'react';
+import { useCatalog, useProfile } from '../../data/hooks';
+import { Row } from '../../ui/layout';
+import { MetricTile } from '../../ui/metric';
+
+export function SessionTotals({ session }: { session: Session }): ReactNode {
+  const { unit } = useProfile();
+  const totals = getSessionTotals(summarizeSession(session), useCatalog().getExercise);
+  return (
+    <Row justify="space-between" gap={12} wrap>
+      <MetricTile label="Time" value={formatDuration(totals.durationSec)} />
+      <MetricTile label="Volume" value={formatVolume(totals.volumeKg, unit)} unit={unit} />
+      <MetricTile label="Sets" value={String(totals.setCount)} />
+      <MetricTile label="Avg RPE" value={totals.meanRpe?.toFixed(1) ?? '—'} />
+    </Row>
+  );
+}

@@ -1,0 +1,5 @@
+import { tapControl } from './user-actions';
+
+export async function openRecords() {
+  await tapControl('Progress', 'tab');
+}
