@@ -1,3 +1,5 @@
-const { expo } = require('../app.json');
+const { createAppConfig } = require('../config/app-config');
 
-module.exports = { ...expo, name: `${expo.name} Dev`, platforms: [...expo.platforms, 'web'] };
+const config = createAppConfig('..');
+
+module.exports = { ...config, name: `${config.name} Dev`, platforms: [...config.platforms, 'web'] };

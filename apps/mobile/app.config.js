@@ -1,0 +1,3 @@
+const { createAppConfig } = require('./config/app-config');
+
+module.exports = createAppConfig('.');

@@ -1,0 +1,92 @@
+const { PERMISSION_TEXTS } = require('./permission-texts');
+
+const APP_ID = process.env.APP_ID ?? 'app.strengthtracker';
+const ACCENT_COLOR = '#3FE8CB';
+
+/**
+ * Returns the Expo config of the production and dev apps.
+ * @param {string} appDirectory The path from the Expo project to `apps/mobile`.
+ */
+function createAppConfig(appDirectory) {
+  const getAssetPath = (name) => `${appDirectory}/assets/${name}.png`;
+  return {
+    name: 'Strength Tracker',
+    slug: 'strength-tracker',
+    version: '1.0.0',
+    scheme: 'strengthtracker',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: getAssetPath('icon'),
+    ios: {
+      bundleIdentifier: APP_ID,
+      appleTeamId: process.env.APPLE_TEAM_ID,
+      usesAppleSignIn: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon'),
+        monochromeImage: getAssetPath('adaptive-icon'),
+        backgroundColor: ACCENT_COLOR,
+      },
+    },
+    plugins: [
+      'expo-router',
+      'expo-apple-authentication',
+      'expo-iap',
+      '@react-native-community/datetimepicker',
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: getAssetPath('splash-icon'),
+          imageWidth: 120,
+          backgroundColor: '#F3F4F2',
+          dark: { backgroundColor: '#0A0C0D' },
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: PERMISSION_TEXTS.location,
+          locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.location,
+          locationAlwaysPermission: false,
+          motionUsagePermission: PERMISSION_TEXTS.motion,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          androidForegroundServiceIcon: getAssetPath('notification-icon'),
+        },
+      ],
+      ['expo-sensors', { motionPermission: PERMISSION_TEXTS.motion }],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+      [
+        'react-native-ble-plx',
+        { modes: ['central'], neverForLocation: true, bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth },
+      ],
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: PERMISSION_TEXTS.microphone,
+          speechRecognitionPermission: PERMISSION_TEXTS.speechRecognition,
+        },
+      ],
+      [
+        '@kingstinct/react-native-healthkit',
+        {
+          NSHealthShareUsageDescription: PERMISSION_TEXTS.healthRead,
+          NSHealthUpdateUsageDescription: PERMISSION_TEXTS.healthWrite,
+          background: false,
+        },
+      ],
+      'react-native-health-connect',
+      // Health Connect requires Android 8.
+      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+      ['expo-notifications', { icon: getAssetPath('notification-icon'), color: ACCENT_COLOR }],
+    ],
+  };
+}
+
+module.exports = { createAppConfig };
