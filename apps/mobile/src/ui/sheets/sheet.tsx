@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../button';
 import { IsInSheetContext } from '../input';
@@ -37,6 +37,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** Keeps VoiceOver inside the sheet. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 /**
  * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
  * Its children render in a portal, so they see only the contexts above the account's navigator.
@@ -63,6 +73,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
@@ -97,6 +108,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: { backgroundColor: colors.surface, borderRadius: RADII.sheet },
   handle: { paddingTop: 8, paddingBottom: 6 },
