@@ -1,0 +1,6 @@
+// SEAM
+import type { ReactNode } from 'react';
+
+export function ReadinessChip(): ReactNode {
+  return null;
+}

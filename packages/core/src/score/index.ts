@@ -1,0 +1,3 @@
+export * from './parse-sleep';
+export * from './readiness';
+export * from './readiness-document';
