@@ -1,0 +1,131 @@
+import type { History } from '../history/history';
+import { createScopeFilter, RECORD_SCOPES, type RecordScope } from '../records/scopes';
+import { compareSessions, type SessionSummary } from '../sessions/summary';
+import { formatDuration, type LocalDate } from '../time';
+import type { CardioQuantity } from './format-cardio';
+import { HALF_MARATHON_M, type Sport } from './sports';
+
+type ResultSession = Pick<SessionSummary, 'id' | 'startedAt' | 'localDate' | 'cardio'>;
+
+/** One best effort of one session. */
+export interface CardioResult {
+  /** Results compete when their keys are equal: same sport, venue and distance. */
+  key: string;
+  sport: Sport;
+  indoor: boolean;
+  /** Null for 20-minute power. */
+  distanceM: number | null;
+  /** Whole seconds, or whole watts for 20-minute power. */
+  value: number;
+  session: ResultSession;
+}
+
+export interface RankedCardioResult extends CardioResult {
+  /** The widest scope whose record the result beat on its date. A first result beats nothing. */
+  scope: RecordScope | null;
+  /** The record of `scope` that it beat. */
+  previousValue: number | null;
+  /** The all-time record, including later sessions. */
+  allTimeValue: number;
+}
+
+function isBetter(result: CardioResult, other: CardioResult): boolean {
+  return result.distanceM === null ? result.value > other.value : result.value < other.value;
+}
+
+/** The earlier result keeps a tie. */
+function findBest(results: readonly CardioResult[]): CardioResult | null {
+  return results.reduce<CardioResult | null>(
+    (best, result) => (!best || isBetter(result, best) ? result : best),
+    null,
+  );
+}
+
+function findBestInScope(
+  results: readonly CardioResult[],
+  scope: RecordScope,
+  today: LocalDate,
+): CardioResult | null {
+  const isInScope = createScopeFilter(scope, today);
+  return findBest(results.filter(({ session }) => isInScope(session.localDate)));
+}
+
+/** Returns the best result of each key; a session can have several entries of one sport. */
+function listSessionResults(session: ResultSession): CardioResult[] {
+  const results = new Map<string, CardioResult>();
+  for (const { sport, indoor, bestEfforts, best20MinPowerW } of session.cardio) {
+    const efforts = [
+      ...(best20MinPowerW ? [{ distanceM: null, value: best20MinPowerW }] : []),
+      ...bestEfforts.map(({ distanceM, durationSec }) => ({ distanceM, value: durationSec })),
+    ];
+    for (const { distanceM, value } of efforts) {
+      const key = `${sport}:${indoor ? 'indoor' : 'outdoor'}:${distanceM ?? 'power'}`;
+      const result = { key, sport, indoor, distanceM, value: Math.round(value), session };
+      const other = results.get(key);
+      if (!other || isBetter(result, other)) results.set(key, result);
+    }
+  }
+  return [...results.values()];
+}
+
+const resultIndexes = new WeakMap<History, Map<string, CardioResult[]>>();
+
+/** Returns the results of each key, oldest first. */
+function getResultIndex(history: History): Map<string, CardioResult[]> {
+  const cachedIndex = resultIndexes.get(history);
+  if (cachedIndex) return cachedIndex;
+  const index = new Map<string, CardioResult[]>();
+  for (const result of history.sessions
+    .filter(({ cardio }) => cardio.length > 0)
+    .flatMap(listSessionResults)) {
+    const results = index.get(result.key);
+    if (results) results.push(result);
+    else index.set(result.key, [result]);
+  }
+  resultIndexes.set(history, index);
+  return index;
+}
+
+/** Returns the record of each sport, venue and distance that has a result in `scope`. */
+export function getCardioRecords(history: History, scope: RecordScope, today: LocalDate): CardioResult[] {
+  return [...getResultIndex(history).values()].flatMap(
+    (results) => findBestInScope(results, scope, today) ?? [],
+  );
+}
+
+/** Compares each best effort of `session` with the sessions before it. */
+export function rankCardioResults(session: ResultSession, history: History): RankedCardioResult[] {
+  return listSessionResults(session).map((result) => {
+    const results = getResultIndex(history).get(result.key) ?? [];
+    const priorResults = results.filter((other) => compareSessions(other.session, session) < 0);
+    const allTimeValue = (findBest([...results, result]) ?? result).value;
+    for (const scope of RECORD_SCOPES) {
+      const previous = findBestInScope(priorResults, scope, session.localDate);
+      if (previous && isBetter(result, previous))
+        return { ...result, scope, previousValue: previous.value, allTimeValue };
+    }
+    return { ...result, scope: null, previousValue: null, allTimeValue };
+  });
+}
+
+/** Returns the records that `session` beat on its date. */
+export function findCardioSessionRecords(session: ResultSession, history: History): RankedCardioResult[] {
+  return rankCardioResults(session, history).filter(({ scope }) => scope !== null);
+}
+
+/** Returns `400 m`, `5 km`, `Half marathon` or `20-minute power`. */
+export function getCardioResultLabel({ distanceM }: Pick<CardioResult, 'distanceM'>): string {
+  if (distanceM === null) return '20-minute power';
+  if (distanceM === HALF_MARATHON_M) return 'Half marathon';
+  return distanceM < 1000 ? `${distanceM} m` : `${distanceM / 1000} km`;
+}
+
+/** Returns `25:00` or `224 W`. */
+export function formatCardioResult({
+  distanceM,
+  value,
+}: Pick<CardioResult, 'distanceM' | 'value'>): CardioQuantity {
+  return distanceM === null
+    ? { value: String(value), unit: 'W' }
+    : { value: formatDuration(value), unit: '' };
+}
