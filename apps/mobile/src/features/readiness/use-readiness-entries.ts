@@ -11,12 +11,12 @@ import { useDocumentSelector } from '../../data/hooks';
 import type { DocumentStore } from '../../data/store/document-store';
 
 function listEntryIds(lastDate: LocalDate, dayCount: number): string[] {
-  return Array.from({ length: dayCount }, (_, index) => addDays(lastDate, -index)).flatMap((date) =>
-    READINESS_SOURCES.map((source) => getReadinessEntryId({ date, source })),
+  return Array.from({ length: dayCount }, (_, index) => addDays(lastDate, index + 1 - dayCount)).flatMap(
+    (date) => READINESS_SOURCES.map((source) => getReadinessEntryId({ date, source })),
   );
 }
 
-/** Reads the `dayCount` days that end on `lastDate` by id, so that older entries are never parsed. */
+/** Reads the `dayCount` days that end on `lastDate` by id, so that older entries are never parsed. Oldest first. */
 export function useReadinessEntries(lastDate: LocalDate, dayCount: number): readonly ReadinessEntry[] {
   const ids = useMemo(() => listEntryIds(lastDate, dayCount), [lastDate, dayCount]);
   return useDocumentSelector(
