@@ -10,6 +10,7 @@ import { addHealthRoutes } from './health/routes';
 import { ApiError, handleError } from './http/api-error';
 import { LOG_SERIALIZERS } from './http/log-serializers';
 import { createRouter } from './http/router';
+import { addRankingRoutes } from './ranking/routes';
 import type { Services } from './services';
 import { addSyncRoutes } from './sync/routes';
 
@@ -38,6 +39,7 @@ export function buildApp(services: Services, { logger, trustedProxies }: AppOpti
   addAuthRoutes(router, services);
   addAccountRoutes(router, services);
   addSyncRoutes(router, services);
+  addRankingRoutes(router, services);
   addBillingRoutes(router, services);
   addCoachRoutes(router, services);
   return app;

@@ -9,6 +9,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { createInvalidTokenError } from '../auth/session-tokens';
 import { users } from '../auth/tables';
 import type { Transaction } from '../database/database';
+import { affectsCohortMembership, updateCohortMembership } from '../ranking/cohort-membership';
 import type { Services } from '../services';
 import { documentColumns, documents, versionColumns } from './tables';
 
@@ -100,6 +101,7 @@ export function pushDocuments(
     }
 
     if (changed.length > 0) await upsertDocuments(transaction, userId, changed, firstSequence);
+    if (changed.some(affectsCohortMembership)) await updateCohortMembership(transaction, userId, getNow());
     if (supersededIds.length > 0) {
       const winners = await transaction
         .select(documentColumns)
