@@ -2,6 +2,7 @@ import { fastifyCors } from '@fastify/cors';
 import { buildApp } from '../src/app';
 import { serveApp } from '../src/serve';
 import { ensureDatabase } from './databases';
+import { addDemoAccounts } from './demo/seed-demo-account';
 import { createFakeMailer } from './fake-mailer';
 import { createDevServices } from './services';
 
@@ -9,7 +10,7 @@ const mailer = createFakeMailer((mail) => {
   console.log(`\nMail to ${mail.to}: ${mail.subject}\n`);
 });
 const databaseUrl = await ensureDatabase(process.env.DEV_DATABASE_NAME ?? 'strength_tracker_dev');
-const services = createDevServices(databaseUrl, mailer);
+const services = addDemoAccounts(createDevServices(databaseUrl, mailer));
 
 // Trusting loopback lets each end-to-end test present its own IP address to the sign-in limits.
 const app = buildApp(services, { logger: { level: 'warn' }, trustedProxies: 'loopback' });
