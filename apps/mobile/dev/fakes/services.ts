@@ -1,8 +1,24 @@
-import { systemClock } from '../../src/platform/clock';
 import type { OpenKeyValueStore } from '../../src/platform/key-value-store';
 import type { SecureStore } from '../../src/platform/secure-store';
 import type { Services } from '../../src/platform/services';
 import { fakeAppleSignIn } from './apple-sign-in';
+import { createFakeKeepAwake } from './keep-awake';
+import { createFakeDateTimePicker } from './date-time-picker';
+import { createFakeLocationTracker } from './location-tracker';
+import { createFakeBarometer } from './barometer';
+import { createFakeMaps } from './maps';
+import { createFakeSpeechSynthesizer } from './speech-synthesizer';
+import { createFakeSpeechRecognizer } from './speech-recognizer';
+import { createDevClock, type DevClock } from './clock';
+import { createFakeBluetooth } from './bluetooth';
+import { createFakePurchaseGateway } from './purchase-gateway';
+import { createFakeHealthStore } from './health-store';
+import { createFakeAuthBrowser } from './auth-browser';
+import { createFakeFileExchange } from './file-exchange';
+import { createFakeNotifications } from './notifications';
+import { createFakeLiveActivities } from './live-activities';
+import { createFakeWidgets } from './widgets';
+import { createFakeWatchLink } from './watch-link';
 
 function createFakeSecureStore(openKeyValueStore: OpenKeyValueStore): SecureStore {
   const store = openKeyValueStore('secrets');
@@ -16,16 +32,43 @@ function createFakeSecureStore(openKeyValueStore: OpenKeyValueStore): SecureStor
   };
 }
 
-export type FakeServices = Omit<Services, 'config' | 'network' | 'appLifecycle'>;
+/** The listed fakes have controls that the dev menu uses. */
+export interface FakeServices extends Omit<Services, 'config' | 'network' | 'appLifecycle'> {
+  clock: DevClock;
+  locationTracker: ReturnType<typeof createFakeLocationTracker>;
+  barometer: ReturnType<typeof createFakeBarometer>;
+  bluetooth: ReturnType<typeof createFakeBluetooth>;
+  purchaseGateway: ReturnType<typeof createFakePurchaseGateway>;
+  healthStore: ReturnType<typeof createFakeHealthStore>;
+  speechRecognizer: ReturnType<typeof createFakeSpeechRecognizer>;
+  notifications: ReturnType<typeof createFakeNotifications>;
+}
 
 /** Fakes for all hardware, shared by the browser preview and the screen tests. */
 export function createFakeServices(openKeyValueStore: OpenKeyValueStore): FakeServices {
+  const clock = createDevClock();
   return {
-    clock: systemClock,
+    clock,
     createId: () => crypto.randomUUID(),
     openKeyValueStore,
     secureStore: createFakeSecureStore(openKeyValueStore),
     haptics: { playEffect: () => undefined },
     appleSignIn: fakeAppleSignIn,
+    keepAwake: createFakeKeepAwake(),
+    dateTimePicker: createFakeDateTimePicker(),
+    locationTracker: createFakeLocationTracker(clock),
+    barometer: createFakeBarometer(clock),
+    maps: createFakeMaps(),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
+    speechRecognizer: createFakeSpeechRecognizer(),
+    bluetooth: createFakeBluetooth(clock),
+    purchaseGateway: createFakePurchaseGateway(),
+    healthStore: createFakeHealthStore(),
+    authBrowser: createFakeAuthBrowser(),
+    fileExchange: createFakeFileExchange(),
+    notifications: createFakeNotifications(),
+    liveActivities: createFakeLiveActivities(),
+    widgets: createFakeWidgets(),
+    watchLink: createFakeWatchLink(),
   };
 }
