@@ -1,5 +1,7 @@
 import type { Equipment } from '../exercises';
 import { MAX_FREE_WEIGHT_KG, MAX_MACHINE_KG, MAX_REPS } from '../limits';
+import { LOAD_TOLERANCE } from '../plates';
+import { isWorkingSet, type SetValues } from '../sessions';
 import {
   convertFromKg,
   convertToKg,
@@ -8,6 +10,10 @@ import {
   type ParsedNumber,
   type WeightUnit,
 } from '../units';
+
+const UNUSUAL_LOAD_FACTOR = 2;
+const UNUSUAL_LOAD_MARGIN_KG = 20;
+const MAX_SET_DISTANCE_M = 100_000;
 
 export function getMaxPlausibleKg(equipment: Equipment): number {
   return equipment === 'machine' ? MAX_MACHINE_KG : MAX_FREE_WEIGHT_KG;
@@ -25,8 +31,33 @@ export function parseLoad(text: string, unit: WeightUnit, equipment: Equipment):
   };
 }
 
-export function parseReps(text: string): ParsedNumber {
+/** Parses an integer from 0 to `max`. `noun` is the plural that the user-facing errors name. */
+export function parseWholeCount(text: string, noun: string, max: number): ParsedNumber {
   const { value } = parseDecimal(text);
-  if (value === undefined || !Number.isInteger(value)) return { error: 'Enter a whole number of reps.' };
-  return value > MAX_REPS ? { error: `The most you can log is ${MAX_REPS} reps.` } : { value };
+  if (value === undefined || !Number.isInteger(value)) return { error: `Enter a whole number of ${noun}.` };
+  return value > max ? { error: `The most you can log is ${formatInteger(max)} ${noun}.` } : { value };
+}
+
+export function parseReps(text: string): ParsedNumber {
+  return parseWholeCount(text, 'reps', MAX_REPS);
+}
+
+/** Parses the distance of one set, in metres. */
+export function parseSetDistance(text: string): ParsedNumber {
+  const parsed = parseDecimal(text);
+  if (parsed.error !== undefined || parsed.value <= MAX_SET_DISTANCE_M) return parsed;
+  return { error: `The most you can log is ${formatInteger(MAX_SET_DISTANCE_M)} m.` };
+}
+
+/** Returns the weight of the heaviest working set, or null without one. */
+export function getHeaviestSetKg(sets: readonly SetValues[]): number | null {
+  return sets.reduce<number | null>(
+    (maxKg, set) => (isWorkingSet(set) ? Math.max(maxKg ?? 0, set.kg) : maxKg),
+    null,
+  );
+}
+
+/** Returns true when `kg` is so far above `heaviestKg` that it is probably a typing error. */
+export function isUnusualLoad(kg: number, heaviestKg: number): boolean {
+  return kg > UNUSUAL_LOAD_FACTOR * heaviestKg && kg - heaviestKg >= UNUSUAL_LOAD_MARGIN_KG - LOAD_TOLERANCE;
 }

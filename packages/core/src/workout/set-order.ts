@@ -6,6 +6,7 @@ import {
   type SetEntry,
   type SetValues,
 } from '../sessions';
+import { groupSupersets } from './supersets';
 
 export interface SetLocation {
   block: ExerciseBlock;
@@ -15,31 +16,30 @@ export interface SetLocation {
 /** Sets that are performed without rest between them. */
 type Round = SetLocation[];
 
-function groupSupersets(blocks: readonly ExerciseBlock[]): ExerciseBlock[][] {
-  const groups = new Map<string, ExerciseBlock[]>();
-  for (const block of blocks) {
-    const key = block.supersetGroup ?? block.id;
-    groups.set(key, [...(groups.get(key) ?? []), block]);
+/** Splits the sets of `block` into rounds; a drop set joins the working set before it. */
+function getBlockRounds(block: ExerciseBlock): Round[] {
+  const rounds: Round[] = [];
+  for (const set of block.sets) {
+    const lastRound = rounds.at(-1);
+    if (set.type === 'drop' && lastRound && isWorkingRound(lastRound)) lastRound.push({ block, set });
+    else rounds.push([{ block, set }]);
   }
-  return [...groups.values()];
+  return rounds;
+}
+
+function isWorkingRound(round: Round): boolean {
+  return round.every(({ set }) => isWorkingSet(set));
 }
 
 /** In a superset, warm-ups come first; then each round has one working set of every exercise. */
 function getRounds(group: readonly ExerciseBlock[]): Round[] {
-  const singleRounds: Round[] = [];
+  const roundsByBlock = group.map(getBlockRounds);
+  if (group.length === 1) return roundsByBlock.flat();
   const supersetRounds: Round[] = [];
-  for (const block of group) {
-    let roundIndex = 0;
-    for (const set of block.sets) {
-      if (group.length === 1 || !isWorkingSet(set)) {
-        singleRounds.push([{ block, set }]);
-      } else {
-        (supersetRounds[roundIndex] ??= []).push({ block, set });
-        roundIndex += 1;
-      }
-    }
+  for (const rounds of roundsByBlock) {
+    rounds.filter(isWorkingRound).forEach((round, index) => (supersetRounds[index] ??= []).push(...round));
   }
-  return [...singleRounds, ...supersetRounds];
+  return [...roundsByBlock.flat().filter((round) => !isWorkingRound(round)), ...supersetRounds];
 }
 
 /** Returns the sets in the order in which they are performed. */
@@ -59,7 +59,7 @@ export function findNextSet(session: Session): SetLocation | null {
   return [...order.slice(lastIndex + 1), ...order].find(({ set }) => !isLogged(set)) ?? null;
 }
 
-/** Returns the rest after `setId`; 0 while its superset round has a later pending set. */
+/** Returns the rest after `setId`; 0 while its round has a later pending set. */
 export function getRestAfterSet(session: Session, setId: string): number {
   const rounds = groupSupersets(session.blocks).flatMap(getRounds);
   const round = rounds.find((locations) => locations.some(({ set }) => set.id === setId)) ?? [];
