@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
 
+export const MAX_ALIAS_COUNT = 50;
+export const MAX_SPECIAL_BAR_KG = 100;
+
 export const exerciseIdSchema = z.string().regex(/^[a-z0-9-]{1,80}$/);
 
 export const patternSchema = z.enum(['squat', 'hinge', 'press', 'pull', 'accessory']);
@@ -55,7 +58,7 @@ export type Muscle = z.infer<typeof muscleSchema>;
 export const exerciseSchema = z.object({
   id: exerciseIdSchema,
   name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
-  aliases: z.array(z.string().max(MAX_NAME_LENGTH)).max(50),
+  aliases: z.array(z.string().max(MAX_NAME_LENGTH)).max(MAX_ALIAS_COUNT),
   pattern: patternSchema,
   equipment: equipmentSchema,
   tracking: trackingTypeSchema,
@@ -64,7 +67,7 @@ export const exerciseSchema = z.object({
   /** True for pull-ups, chin-ups and dips, whose e1RM includes the lifter's bodyweight. */
   liftsBodyweight: z.boolean(),
   /** The weight of a special bar; null selects the inventory's default bar. */
-  barKg: z.number().positive().max(100).nullable(),
+  barKg: z.number().positive().max(MAX_SPECIAL_BAR_KG).nullable(),
   custom: z.boolean(),
   isArchived: z.boolean(),
 });

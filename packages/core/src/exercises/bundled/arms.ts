@@ -41,7 +41,7 @@ export const ARM_MOVEMENTS: Movement[] = [
     primaryMuscles: ['triceps', 'chest'],
     secondaryMuscles: ['shoulders'],
     variants: {
-      dip: ['Dip', 'pullUpBar', ['Triceps dip', 'Parallel bar dip'], LIFTS_BODYWEIGHT],
+      dip: ['Dip', 'pullUpBar', ['Triceps dip', 'Parallel bar dip', 'Weighted dip'], LIFTS_BODYWEIGHT],
       'assisted-dip': ['Assisted dip', 'machine', ['Assisted triceps dip', 'Assisted chest dip'], ASSISTED],
     },
   },
@@ -51,7 +51,7 @@ export const ARM_MOVEMENTS: Movement[] = [
     secondaryMuscles: [],
     variants: {
       'triceps-pushdown': ['Triceps pushdown', 'cable', ['Straight-bar triceps pushdown']],
-      'rope-pushdown': ['Rope pushdown', 'cable'],
+      'rope-pushdown': ['Rope pushdown', 'cable', ['Triceps rope pushdown']],
       'single-arm-pushdown': ['Single-arm pushdown', 'cable'],
       'band-pushdown': ['Band pushdown', 'band'],
       'cable-triceps-extension': ['Cable triceps extension', 'cable'],

@@ -6,7 +6,7 @@ export const CHEST_MOVEMENTS: Movement[] = [
     primaryMuscles: ['chest'],
     secondaryMuscles: ['triceps', 'shoulders'],
     variants: {
-      'bench-press': ['Bench press', 'barbell', ['Barbell chest press']],
+      'bench-press': ['Bench press', 'barbell', ['Flat bench press', 'Barbell chest press']],
       'paused-bench-press': ['Paused bench press', 'barbell'],
       'wide-grip-bench-press': ['Wide-grip bench press', 'barbell'],
       'floor-press': ['Floor press', 'barbell'],

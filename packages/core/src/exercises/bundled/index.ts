@@ -11,12 +11,12 @@ import { SHOULDER_MOVEMENTS } from './shoulders';
 
 /** Sessions store these ids, so an id is never renamed or removed. */
 export const BUNDLED_EXERCISES: readonly Exercise[] = [
-  ...LEG_MOVEMENTS,
-  ...HIP_MOVEMENTS,
   ...CHEST_MOVEMENTS,
-  ...BACK_MOVEMENTS,
   ...SHOULDER_MOVEMENTS,
   ...ARM_MOVEMENTS,
+  ...BACK_MOVEMENTS,
+  ...LEG_MOVEMENTS,
+  ...HIP_MOVEMENTS,
   ...ABDOMEN_MOVEMENTS,
   ...FULL_BODY_MOVEMENTS,
 ].flatMap(createVariants);

@@ -70,7 +70,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
       'dumbbell-reverse-fly': [
         'Dumbbell reverse fly',
         'dumbbell',
-        ['Bent-over dumbbell rear delt fly', 'Dumbbell rear delt raise'],
+        ['Bent-over dumbbell reverse fly', 'Dumbbell rear delt fly', 'Dumbbell rear delt raise'],
       ],
       'cable-reverse-fly': ['Cable reverse fly', 'cable', ['Cable rear delt fly']],
       'machine-reverse-fly': [
@@ -87,7 +87,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
     primaryMuscles: ['shoulders', 'traps'],
     secondaryMuscles: ['biceps'],
     variants: {
-      'upright-row': ['Upright row', 'barbell'],
+      'upright-row': ['Barbell upright row', 'barbell', ['Upright row']],
       'dumbbell-upright-row': ['Dumbbell upright row', 'dumbbell'],
       'cable-upright-row': ['Cable upright row', 'cable'],
     },
