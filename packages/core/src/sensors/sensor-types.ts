@@ -1,4 +1,5 @@
-import type { CardioEntry, Sport } from '../cardio/cardio-entry';
+import type { CardioEntry } from '../cardio/cardio-entry';
+import type { Sport } from '../cardio/sports';
 
 /** A device with several types is presented as the first of them in this order. */
 export const SENSOR_TYPES = [
