@@ -1,12 +1,13 @@
 import {
+  formatCardioSpeed,
   formatInteger,
   formatRelativeDate,
+  getCardioUnits,
   isFitnessMachine,
-  METRES_PER_UNIT,
-  type DistanceUnit,
   type LocalDate,
   type SensorMetric,
   type SensorType,
+  type WeightUnit,
 } from '@tracker/core';
 import type { SensorStatus } from './sensor-feed';
 
@@ -47,7 +48,6 @@ export interface LiveValue {
 
 type LiveMetric = Exclude<SensorMetric, 'distanceM'>;
 
-const SECONDS_PER_HOUR = 3600;
 const LIVE_METRICS: readonly LiveMetric[] = [
   'strokeRateSpm',
   'powerW',
@@ -62,23 +62,20 @@ const MAIN_METRICS: Partial<Record<SensorKind, LiveMetric>> = {
 };
 
 /** Returns the sensor's current values, starting with the one that is typical of its kind. */
-export function listLiveValues({ sensor, readings }: SensorStatus, distanceUnit: DistanceUnit): LiveValue[] {
-  const captions: Record<LiveMetric, Omit<LiveValue, 'value'>> = {
-    heartRateBpm: { label: 'Heart rate', unit: 'bpm' },
-    powerW: { label: 'Power', unit: 'W' },
-    cadencePerMin: { label: 'Cadence', unit: sensor.types.includes('footPod') ? 'spm' : 'rpm' },
-    speedMps: { label: 'Speed', unit: distanceUnit === 'km' ? 'km/h' : 'mph' },
-    strokeRateSpm: { label: 'Stroke rate', unit: 'spm' },
+export function listLiveValues({ sensor, readings }: SensorStatus, weightUnit: WeightUnit): LiveValue[] {
+  const cadenceUnit = sensor.types.includes('footPod') ? 'spm' : 'rpm';
+  const speedUnits = getCardioUnits({ sport: 'ride' }, weightUnit);
+  const formatters: Record<LiveMetric, (reading: number) => LiveValue> = {
+    heartRateBpm: (bpm) => ({ label: 'Heart rate', value: formatInteger(bpm), unit: 'bpm' }),
+    powerW: (watts) => ({ label: 'Power', value: formatInteger(watts), unit: 'W' }),
+    cadencePerMin: (rate) => ({ label: 'Cadence', value: formatInteger(rate), unit: cadenceUnit }),
+    speedMps: (speedMps) => ({ label: 'Speed', ...formatCardioSpeed(speedMps, speedUnits) }),
+    strokeRateSpm: (rate) => ({ label: 'Stroke rate', value: formatInteger(rate), unit: 'spm' }),
   };
   const mainMetric = MAIN_METRICS[getSensorKind(sensor.types)];
   const metrics = mainMetric ? [...new Set([mainMetric, ...LIVE_METRICS])] : LIVE_METRICS;
   return metrics.flatMap((metric) => {
     const reading = readings[metric];
-    if (reading === null) return [];
-    const value =
-      metric === 'speedMps'
-        ? ((reading * SECONDS_PER_HOUR) / METRES_PER_UNIT[distanceUnit]).toFixed(1)
-        : formatInteger(reading);
-    return { ...captions[metric], value };
+    return reading === null ? [] : formatters[metric](reading);
   });
 }
