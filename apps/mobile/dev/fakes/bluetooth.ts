@@ -18,7 +18,7 @@ import {
 
 export interface FakeBluetooth extends Bluetooth {
   getState(): BluetoothState;
-  setState(state: BluetoothState): void;
+  setState: (state: BluetoothState) => void;
   isSensorOn(id: FakeSensorId): boolean;
   setSensorOn(id: FakeSensorId, isOn: boolean): void;
   /** Fixes these values for every sensor. */

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../src/platform/emitter';
 /** A clock that can run faster than the system's. It keeps the time that it has gained. */
 export interface DevClock extends Clock {
   getSpeed(): number;
-  setSpeed(speed: number): void;
+  setSpeed: (speed: number) => void;
   advanceTime(durationMs: number): void;
   /** Calls `listener` once per second of this clock. */
   subscribeToSeconds(listener: () => void): Unsubscribe;

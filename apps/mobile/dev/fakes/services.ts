@@ -32,11 +32,12 @@ function createFakeSecureStore(openKeyValueStore: OpenKeyValueStore): SecureStor
   };
 }
 
-/** The listed fakes have controls that the dev menu uses. */
+/** The listed fakes have controls for the dev menu and tests. */
 export interface FakeServices extends Omit<Services, 'config' | 'network' | 'appLifecycle'> {
   clock: DevClock;
   locationTracker: ReturnType<typeof createFakeLocationTracker>;
   barometer: ReturnType<typeof createFakeBarometer>;
+  speechSynthesizer: ReturnType<typeof createFakeSpeechSynthesizer>;
   bluetooth: ReturnType<typeof createFakeBluetooth>;
   purchaseGateway: ReturnType<typeof createFakePurchaseGateway>;
   healthStore: ReturnType<typeof createFakeHealthStore>;
