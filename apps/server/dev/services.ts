@@ -4,6 +4,7 @@ import { createKeyring } from '../src/keyring';
 import type { Services } from '../src/services';
 import { fakeIdentityVerifier } from './fake-identity-verifier';
 import type { FakeMailer } from './fake-mailer';
+import { createFakeReceiptVerifier } from './fake-receipt-verifier';
 
 /** Returns services with a fake for everything but PostgreSQL. */
 export function createDevServices(databaseUrl: string, mailer: FakeMailer): Services {
@@ -13,6 +14,10 @@ export function createDevServices(databaseUrl: string, mailer: FakeMailer): Serv
     keyring: createKeyring('development-only-secret-key'),
     mailer,
     identityVerifier: fakeIdentityVerifier,
+    receiptVerifiers: {
+      appStore: createFakeReceiptVerifier('appStore'),
+      googlePlay: createFakeReceiptVerifier('googlePlay'),
+    },
     workoutModel: rulesWorkoutModel,
   };
 }

@@ -1,6 +1,9 @@
 import { buildApp } from './app';
 import { appleConfigSchema, createAppleIdentityVerifier } from './auth/apple-identity-verifier';
 import { createSmtpMailer } from './auth/mailer';
+import { appStoreConfigSchema, createAppStoreVerifier } from './billing/app-store-verifier';
+import { googlePlayConfigSchema } from './billing/google-auth';
+import { createGooglePlayVerifier } from './billing/google-play-verifier';
 import { rulesWorkoutModel } from './coach/workout-model';
 import { ConfigError, parseConfig, serverConfigSchema } from './config';
 import { connectDatabase } from './database/database';
@@ -18,6 +21,14 @@ async function runServer(): Promise<void> {
     identityVerifier: process.env.APPLE_SIGN_IN_KEY_ID
       ? createAppleIdentityVerifier(parseConfig(appleConfigSchema, process.env))
       : null,
+    receiptVerifiers: {
+      appStore: process.env.APP_STORE_APP_ID
+        ? createAppStoreVerifier(parseConfig(appStoreConfigSchema, process.env))
+        : null,
+      googlePlay: process.env.GOOGLE_PLAY_PACKAGE_NAME
+        ? createGooglePlayVerifier(parseConfig(googlePlayConfigSchema, process.env))
+        : null,
+    },
     workoutModel: rulesWorkoutModel,
   };
   const app = buildApp(services, {

@@ -1,5 +1,6 @@
 import type { IdentityVerifier } from './auth/identity-verifier';
 import type { Mailer } from './auth/mailer';
+import type { ReceiptVerifiers } from './billing/receipt-verifier';
 import type { WorkoutModel } from './coach/workout-model';
 import type { Database } from './database/database';
 import type { Keyring } from './keyring';
@@ -13,5 +14,6 @@ export interface Services {
   mailer: Mailer;
   /** Null when Sign in with Apple is not configured. */
   identityVerifier: IdentityVerifier | null;
+  receiptVerifiers: ReceiptVerifiers;
   workoutModel: WorkoutModel;
 }

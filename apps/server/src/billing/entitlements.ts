@@ -2,12 +2,16 @@ import { DAY_MS, isTrialActive, TRIAL_DAYS, type Entitlement } from '@tracker/co
 import { eq } from 'drizzle-orm';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
+import { findActiveSubscription } from './subscriptions';
 import { trials } from './tables';
 
 export async function getEntitlement({ database, getNow }: Services, userId: string): Promise<Entitlement> {
+  const now = getNow();
   const [trial] = await database.select().from(trials).where(eq(trials.userId, userId));
   const trialEndsAt = trial?.endsAt ?? null;
-  return { aiEntitled: isTrialActive(trialEndsAt, getNow()), trialEndsAt };
+  const subscription = await findActiveSubscription(database, userId, now);
+  const aiEntitled = subscription !== null || isTrialActive(trialEndsAt, now);
+  return { aiEntitled, trialEndsAt, subscription, verifiedAt: now };
 }
 
 export async function requireEntitlement(services: Services, userId: string): Promise<void> {

@@ -1,1 +1,4 @@
 export * from './entitlement';
+export * from './entitlement-cache';
+export * from './prices';
+export * from './subscription';
