@@ -14,6 +14,7 @@ import {
 const UNUSUAL_LOAD_FACTOR = 2;
 const UNUSUAL_LOAD_MARGIN_KG = 20;
 const MAX_SET_DISTANCE_M = 100_000;
+export const MAX_SET_DURATION_SEC = 10 * 3600;
 
 export function getMaxPlausibleKg(equipment: Equipment): number {
   return equipment === 'machine' ? MAX_MACHINE_KG : MAX_FREE_WEIGHT_KG;
@@ -49,12 +50,9 @@ export function parseSetDistance(text: string): ParsedNumber {
   return { error: `The most you can log is ${formatInteger(MAX_SET_DISTANCE_M)} m.` };
 }
 
-/** Returns the weight of the heaviest working set, or null without one. */
-export function getHeaviestSetKg(sets: readonly SetValues[]): number | null {
-  return sets.reduce<number | null>(
-    (maxKg, set) => (isWorkingSet(set) ? Math.max(maxKg ?? 0, set.kg) : maxKg),
-    null,
-  );
+/** Returns the greatest of `initialKg` and the weights of the working sets, or null without either. */
+export function getHeaviestSetKg(sets: readonly SetValues[], initialKg: number | null): number | null {
+  return sets.reduce((maxKg, set) => (isWorkingSet(set) ? Math.max(maxKg ?? 0, set.kg) : maxKg), initialKg);
 }
 
 /** Returns true when `kg` is so far above `heaviestKg` that it is probably a typing error. */

@@ -1,44 +1,99 @@
-import { formatCount, getAllSets, isLogged, type Session } from '@tracker/core';
+import {
+  formatCount,
+  formatMinutes,
+  formatTimeOfDay,
+  getAllSets,
+  isLogged,
+  MINUTE_MS,
+  SECOND_MS,
+  type Session,
+} from '@tracker/core';
 import type { ReactNode } from 'react';
+import { useNow } from '../../platform/use-clock';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
-import { attemptSave } from '../../ui/toast';
-import { useWorkout } from './use-workout';
+import { Sheet } from '../../ui/sheets/sheet';
+import { Text } from '../../ui/text';
 
 interface EndSheetProps {
   session: Session;
   onClose: () => void;
 }
 
-export function FinishSheet({ session, onClose }: EndSheetProps): ReactNode {
-  const workout = useWorkout();
+interface FinishSheetProps extends EndSheetProps {
+  /** Without `endedAt`, the session ends now. */
+  onFinish: (endedAt?: number) => void;
+}
+
+function describePendingSets(session: Session): string {
   const pendingCount = getAllSets(session).filter((set) => !isLogged(set)).length;
+  return `${formatCount(pendingCount, 'set')} you haven’t logged will be left out. Everything you logged is kept.`;
+}
+
+/** Offers the time of the last set as the end of a session that was left running. */
+export function LateFinishSheet({
+  session,
+  lastSetAt,
+  onFinish,
+  onClose,
+}: FinishSheetProps & { lastSetAt: number }): ReactNode {
+  const now = useNow(MINUTE_MS);
+  const lastSetTime = formatTimeOfDay(lastSetAt, session.utcOffsetMin);
+  const formatLength = (endedAt: number): string => formatMinutes((endedAt - session.startedAt) / SECOND_MS);
+  return (
+    <Sheet title="Forgot to finish?" onClose={onClose}>
+      <Text color="textSecondary">
+        Your last set was at {lastSetTime}. Ending there makes this workout {formatLength(lastSetAt)} long
+        instead of {formatLength(now)}.
+      </Text>
+      {!getAllSets(session).every(isLogged) && (
+        <Text color="textSecondary">{describePendingSets(session)}</Text>
+      )}
+      <Column gap={8} style={{ paddingTop: 8 }}>
+        <Button label={`End at ${lastSetTime}`} onPress={() => onFinish(lastSetAt)} />
+        <Button label="End now" variant="secondary" onPress={onFinish} />
+      </Column>
+    </Sheet>
+  );
+}
+
+export function FinishSheet({ session, onFinish, onClose }: FinishSheetProps): ReactNode {
   return (
     <ConfirmSheet
       title="Finish this workout?"
-      message={`${formatCount(pendingCount, 'set')} you haven’t logged will be left out. Everything you logged is kept.`}
+      message={describePendingSets(session)}
       confirmLabel="Finish workout"
       cancelLabel="Keep going"
-      onConfirm={() => attemptSave(() => workout.finishSession())}
+      onConfirm={onFinish}
       onClose={onClose}
     />
   );
 }
 
-export function DiscardSheet({ session, onClose }: EndSheetProps): ReactNode {
-  const workout = useWorkout();
+export function DiscardSheet({
+  session,
+  onDiscard,
+  onClose,
+}: EndSheetProps & { onDiscard: () => void }): ReactNode {
   const loggedCount = getAllSets(session).filter(isLogged).length;
+  const cardioCount = session.cardio.length;
+  const losses = [
+    loggedCount > 0 && formatCount(loggedCount, 'logged set'),
+    cardioCount > 0 && formatCount(cardioCount, 'cardio entry', 'cardio entries'),
+  ].filter(Boolean);
   return (
     <ConfirmSheet
       isDestructive
       title="Discard this workout?"
       message={
-        loggedCount === 0
+        losses.length === 0
           ? 'You haven’t logged a set yet, so there is nothing to save.'
-          : `${formatCount(loggedCount, 'logged set')} will be deleted. This can’t be undone.`
+          : `${losses.join(' and ')} will be deleted. This can’t be undone.`
       }
       confirmLabel="Discard"
       cancelLabel="Keep going"
-      onConfirm={() => attemptSave(() => workout.discardSession())}
+      onConfirm={onDiscard}
       onClose={onClose}
     />
   );

@@ -1,29 +1,27 @@
-import { addSet, findPreviousSet, isLogged, isPlateLoaded, type ExerciseBlock } from '@tracker/core';
-import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactNode } from 'react';
+import { findPreviousSet, type ExerciseBlock } from '@tracker/core';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLoadContext } from '../../data/hooks';
-import { useServices } from '../../platform/services-context';
-import { TextButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
-import { LoadGlyph } from '../../ui/plates/plate-stack';
-import { Pressable } from '../../ui/pressable';
-import { Text } from '../../ui/text';
-import { SCREEN_MARGIN, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/typography';
+import { EffortPrompt } from '../plan/effort-prompt';
+import { ExerciseFooter } from './exercise-footer';
 import { ExerciseHeader } from './exercise-header';
 import type { SessionEditor } from './session-editor';
-import { SetSheet } from './set-sheet/set-sheet';
-import { SetColumnHeaders, SetRow } from './set-row';
+import { getRowFields } from './set-fields';
+import { SetRow } from './set-row/set-row';
+import { TableHeader } from './set-row/table-row';
 import type { ExerciseProgress } from './use-exercise-progress';
+import { useSetCommands } from './use-set-commands';
 
-interface ExerciseCardProps {
+export interface ExerciseCardProps {
   block: ExerciseBlock;
   progress: ExerciseProgress;
   /** The other exercises of the block's superset. */
   partnerNames: string;
   nextSetId: string | null;
   editor: SessionEditor;
+  onOpenMenu: (blockId: string) => void;
 }
 
 export const ExerciseCard = memo(function ExerciseCard({
@@ -32,71 +30,55 @@ export const ExerciseCard = memo(function ExerciseCard({
   partnerNames,
   nextSetId,
   editor,
+  onOpenMenu,
 }: ExerciseCardProps): ReactNode {
   const styles = useStyles();
-  const { createId } = useServices();
+  const isLargeText = useIsLargeText();
   const context = useLoadContext(block.exerciseId);
-  const [openSetId, setOpenSetId] = useState<string | null>(null);
-  const openSet = block.sets.find((set) => set.id === openSetId);
-  const pendingSet =
-    block.sets.find((set) => set.id === nextSetId) ?? block.sets.find((set) => !isLogged(set));
-  const hasTargets = block.sets.some((set) => set.targetReps !== null);
-  const { name } = context.exercise;
+  const { commands, setSheet } = useSetCommands(block, context, progress, editor);
+  const isActive = editor.mode === 'active';
+  const hasTargets = isActive && block.sets.some((set) => set.targetReps !== null);
+  const fields = getRowFields(context.exercise, editor.mode !== 'routine');
 
   return (
     <View style={styles.card}>
-      <ExerciseHeader block={block} exercise={context.exercise} partnerNames={partnerNames} editor={editor} />
-      <SetColumnHeaders unit={context.unit} hasTargets={hasTargets} />
+      <ExerciseHeader
+        block={block}
+        exercise={context.exercise}
+        partnerNames={partnerNames}
+        editor={editor}
+        onOpenMenu={() => onOpenMenu(block.id)}
+      />
+      {!isLargeText && block.sets.length > 0 && (
+        <TableHeader context={context} fields={fields} hasTargets={hasTargets} />
+      )}
       {block.sets.map((set) => (
         <SetRow
           key={set.id}
           location={{ block, set }}
           context={context}
+          fields={fields}
+          mode={editor.mode}
           hasTargets={hasTargets}
           isNext={set.id === nextSetId}
           previousSet={findPreviousSet({ block, set }, progress.previousSets)}
           record={progress.recordsBySetId.get(set.id)}
-          editor={editor}
-          onOpen={() => setOpenSetId(set.id)}
+          commands={commands}
         />
       ))}
-      <Row justify="space-between" style={styles.footer}>
-        <TextButton
-          label="Add set"
-          spokenLabel={`Add set to ${name}`}
-          icon={Plus}
-          size="small"
-          onPress={() => editor.updateSession((session) => addSet(session, block.id, createId()))}
-        />
-        {pendingSet && isPlateLoaded(context.exercise) && (
-          <Pressable
-            aria-label={`Load bar for ${name}`}
-            onPress={() => setOpenSetId(pendingSet.id)}
-            style={styles.loadBar}
-          >
-            <LoadGlyph kg={pendingSet.kg} context={context} width={34} />
-            <Text variant="footnoteStrong" color="textSecondary">
-              Load bar
-            </Text>
-          </Pressable>
-        )}
-      </Row>
-      {openSet && (
-        <SetSheet
-          key={openSet.id}
-          location={{ block, set: openSet }}
-          context={context}
-          progress={progress}
-          editor={editor}
-          onClose={() => setOpenSetId(null)}
-        />
-      )}
+      {isActive && <EffortPrompt block={block} editor={editor} />}
+      <ExerciseFooter
+        block={block}
+        context={context}
+        nextSetId={nextSetId}
+        editor={editor}
+        onLoadBar={(set) => commands.openSet(set, 'weight')}
+      />
+      {setSheet}
     </View>
   );
 });
 
 const useStyles = createStyles((colors) => ({
   card: { borderBottomWidth: 1, borderColor: colors.border },
-  footer: { paddingHorizontal: SCREEN_MARGIN },
-  loadBar: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH_TARGET },
 }));

@@ -1,7 +1,6 @@
 import {
   findNextSet,
   formatDuration,
-  formatSet,
   getRemainingRestSec,
   isBlankSet,
   REST_STEP_SEC,
@@ -29,8 +28,9 @@ import { useBottomPadding } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { attemptSave } from '../../ui/toast';
-import { getSetName } from './set-labels';
+import { formatFullSet, getSetName } from './set-labels';
 import { useWorkout } from './use-workout';
 
 const TICK_INTERVAL_MS = 250;
@@ -64,14 +64,12 @@ function Countdown({ timer }: { timer: RestTimer }): ReactNode {
 
 function NextSet({ location }: { location: SetLocation }): ReactNode {
   const { block, set } = location;
-  const { exercise, unit } = useLoadContext(block.exerciseId);
+  const context = useLoadContext(block.exerciseId);
   const isSameExercise = block.supersetGroup === null && block.sets[0] !== set;
   return (
     <Text variant="footnote" color="textSecondary" align="right" fill>
-      Next: {isSameExercise ? getSetName(location) : exercise.name}
-      {!isBlankSet(set) && (
-        <Text variant="footnoteStrong"> · {formatSet(set, exercise.tracking, unit, { showUnit: true })}</Text>
-      )}
+      Next: {isSameExercise ? getSetName(location) : context.exercise.name}
+      {!isBlankSet(set) && <Text variant="footnoteStrong"> · {formatFullSet(set, context)}</Text>}
     </Text>
   );
 }
@@ -80,19 +78,27 @@ export function RestTimerDock({ session }: { session: Session }): ReactNode {
   const styles = useStyles();
   const workout = useWorkout();
   const paddingBottom = useBottomPadding();
+  const isLargeText = useIsLargeText();
   const timer = useActiveSession((state) => state.restTimer);
   if (!timer) return null;
 
   const next = findNextSet(session);
   const adjustRest = (deltaSec: number): boolean => attemptSave(() => workout.adjustRest(deltaSec));
+  const restLabel = (
+    <Text variant="footnote" color="textSecondary">
+      Rest {formatDuration(timer.durationSec)}
+    </Text>
+  );
   return (
     <Animated.View entering={SlideInDown.duration(220)} style={[styles.dock, { paddingBottom }]}>
       <Row justify="space-between" gap={8} wrap>
         <Countdown key={timer.endsAt} timer={timer} />
-        <Row gap={6}>
+        {isLargeText && restLabel}
+        <Row gap={6} style={isLargeText && styles.fullWidth}>
           <Button
             variant="secondary"
             size="small"
+            fill={isLargeText}
             label={`−${REST_STEP_SEC}`}
             spokenLabel={`Rest ${REST_STEP_SEC} seconds less`}
             onPress={() => adjustRest(-REST_STEP_SEC)}
@@ -100,6 +106,7 @@ export function RestTimerDock({ session }: { session: Session }): ReactNode {
           <Button
             variant="secondary"
             size="small"
+            fill={isLargeText}
             label={`+${REST_STEP_SEC}`}
             spokenLabel={`Rest ${REST_STEP_SEC} seconds more`}
             onPress={() => adjustRest(REST_STEP_SEC)}
@@ -107,23 +114,25 @@ export function RestTimerDock({ session }: { session: Session }): ReactNode {
           <Button
             variant="secondary"
             size="small"
+            fill={isLargeText}
             label="Skip"
             spokenLabel="Skip rest"
             onPress={() => attemptSave(() => workout.skipRest())}
           />
         </Row>
       </Row>
-      <Row gap={12} align="flex-start">
-        <Text variant="footnote" color="textSecondary">
-          Rest {formatDuration(timer.durationSec)}
-        </Text>
-        {next && <NextSet location={next} />}
-      </Row>
+      {!isLargeText && (
+        <Row gap={12} align="flex-start">
+          {restLabel}
+          {next && <NextSet location={next} />}
+        </Row>
+      )}
     </Animated.View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  fullWidth: { width: '100%' },
   dock: {
     gap: 8,
     padding: SCREEN_MARGIN,

@@ -9,9 +9,16 @@ import { useMemo } from 'react';
 import { attemptSave, showToast } from '../../ui/toast';
 import { useWorkout } from './use-workout';
 
+/** What the cards show: the workout in progress, a completed session or a routine. */
+export type EditorMode = 'active' | 'past' | 'routine';
+
 /** How the exercise cards change their session. Its identity is stable, so that memoized cards do not re-render. */
 export interface SessionEditor {
-  updateSession(update: (session: Session) => Session): void;
+  mode: EditorMode;
+  /** Returns false when the change could not be saved. */
+  updateSession(update: (session: Session) => Session): boolean;
+  /** Also updates the pending sets that depend on the changed values. */
+  updateSet(setId: string, changes: SetChanges): void;
   logSet(setId: string, changes?: SetChanges): void;
 }
 
@@ -27,8 +34,10 @@ export function useActiveSessionEditor(): SessionEditor {
   const workout = useWorkout();
   return useMemo(
     () => ({
+      mode: 'active',
       updateSession: (update) =>
         attemptSave(() => workout.updateSession((session) => updateWithinSetLimit(session, update))),
+      updateSet: (setId, changes) => attemptSave(() => workout.updateSet(setId, changes)),
       logSet: (setId, changes) => attemptSave(() => workout.logSet(setId, changes)),
     }),
     [workout],

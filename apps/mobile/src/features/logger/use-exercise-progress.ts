@@ -2,6 +2,7 @@ import {
   findBrokenRecords,
   getAllSets,
   getExerciseRecords,
+  getHeaviestSetKg,
   getPriorPerformances,
   type BrokenRecord,
   type ExerciseRecords,
@@ -16,6 +17,8 @@ export interface ExerciseProgress {
   previousSets: readonly SetValues[];
   /** The records before this session. */
   priorRecords: ExerciseRecords;
+  /** The weight of the heaviest working set before this session. */
+  priorHeaviestKg: number | null;
   /** For each set that beat a record, the one with the widest scope. */
   recordsBySetId: ReadonlyMap<string, BrokenRecord>;
   bodyweightKg: number;
@@ -35,6 +38,7 @@ export function useExerciseProgress(session: Session, exerciseId: string): Exerc
     const performances = getPriorPerformances(history, exercise.id, { id, startedAt });
     return {
       previousSets: performances.at(-1)?.sets ?? [],
+      priorHeaviestKg: performances.reduce<number | null>((kg, { sets }) => getHeaviestSetKg(sets, kg), null),
       priorRecords: getExerciseRecords(performances, exercise, localDate),
     };
   }, [history, exercise, id, startedAt, localDate]);

@@ -1,17 +1,23 @@
 import {
+  adjustRemainingSets,
   adjustRestTimer,
   completeSession,
   createSession,
+  findSet,
   getRestAfterSet,
+  isLogged,
   logSet,
   startRestTimer,
-  updateSet,
+  updateSetAndCarryWeight,
   type Session,
   type SetChanges,
 } from '@tracker/core';
 import type { LocalStore } from '../../data/store/local-store';
-import { getProfile } from '../../data/store/selectors';
+import { getLoadContext, getProfile } from '../../data/store/selectors';
 import type { Services } from '../../platform/services';
+
+/** The values of a logged set that decide the suggestion for the sets after it. */
+const EFFORT_KEYS = ['kg', 'reps', 'rpe'] as const;
 
 /** The commands of the active strength session. It holds no state and does not depend on React. */
 export class Workout {
@@ -39,10 +45,22 @@ export class Workout {
     this.store.activeSession.saveSession(update(this.requireSession()));
   }
 
+  /** Changes a set without logging it. Correcting a logged set adjusts the remaining sets again. */
+  updateSet(setId: string, changes: SetChanges): void {
+    this.updateSession((session) => {
+      const set = findSet(session, setId)?.set;
+      const isEffortCorrected =
+        set && isLogged(set) && EFFORT_KEYS.some((key) => key in changes && changes[key] !== set[key]);
+      const updatedSession = updateSetAndCarryWeight(session, setId, changes);
+      return isEffortCorrected ? this.adjustSetsAfter(updatedSession, setId) : updatedSession;
+    });
+  }
+
   /** Logs the set with `changes` applied, and starts the rest that follows it. */
   logSet(setId: string, changes: SetChanges = {}): void {
     const now = this.services.clock.getNow();
-    const session = logSet(updateSet(this.requireSession(), setId, changes), setId, now);
+    const updatedSession = updateSetAndCarryWeight(this.requireSession(), setId, changes);
+    const session = this.adjustSetsAfter(logSet(updatedSession, setId, now), setId);
     const restSec = getRestAfterSet(session, setId);
     // The set is written last, so that a failed call never leaves it logged.
     this.store.activeSession.saveRestTimer(restSec > 0 ? startRestTimer(restSec, now) : null);
@@ -67,6 +85,12 @@ export class Workout {
 
   discardSession(): void {
     this.store.activeSession.discardSession();
+  }
+
+  private adjustSetsAfter(session: Session, setId: string): Session {
+    const block = findSet(session, setId)?.block;
+    if (!block) return session;
+    return adjustRemainingSets(session, setId, getLoadContext(this.store.documents, block.exerciseId));
   }
 
   private requireSession(): Session {

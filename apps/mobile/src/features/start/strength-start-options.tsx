@@ -4,10 +4,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { IconCircle } from '../../ui/icon';
+import { DividedList } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { attemptSave } from '../../ui/toast';
 import { useEntitlement } from '../billing/use-entitlement';
 import { useWorkout } from '../logger/use-workout';
+import { SavedPlanRow } from '../plan/saved-plan-row';
+import { RoutineStartRows } from '../routines/routine-start-rows';
 
 export function StrengthStartOptions({ onClose }: { onClose: () => void }): ReactNode {
   const workout = useWorkout();
@@ -25,13 +28,17 @@ export function StrengthStartOptions({ onClose }: { onClose: () => void }): Reac
 
   return (
     <>
-      <ListRow
-        leading={<IconCircle icon={isEntitled ? Sparkles : Lock} />}
-        title="Today’s plan"
-        subtitle="Exact loads, worked out for you"
-        hasChevron
-        onPress={openGenerator}
-      />
+      <SavedPlanRow onStarted={onClose} />
+      <DividedList>
+        <ListRow
+          leading={<IconCircle icon={isEntitled ? Sparkles : Lock} />}
+          title="Today’s plan"
+          subtitle="Exact loads, worked out for you"
+          hasChevron
+          onPress={openGenerator}
+        />
+        <RoutineStartRows onClose={onClose} />
+      </DividedList>
       <Button label="Start empty workout" onPress={startEmptyWorkout} />
     </>
   );

@@ -13,8 +13,9 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { PlateButton } from './plate-button';
+import { LargeInput } from './set-input';
 import { useBarBuilder } from './use-bar-builder';
-import { WeightInput, type WeightEditorProps } from './weight-input';
+import type { WeightEditorProps } from './weight-editor';
 
 /** The height of the sheet without the drawing, which takes what is left. */
 const CONTROLS_HEIGHT = 640;
@@ -51,7 +52,8 @@ export function BarBuilder({ draft, context, hint }: WeightEditorProps): ReactNo
   const warning = getWarning();
   return (
     <Column style={{ marginTop: -8, paddingBottom: 8 }}>
-      <WeightInput
+      <LargeInput
+        label={`Weight in ${unit}`}
         field={draft.weightField}
         unit={unit}
         variant={drawingHeight > MIN_DRAWING_HEIGHT ? 'display1' : 'display2'}

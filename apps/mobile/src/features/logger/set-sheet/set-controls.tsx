@@ -1,18 +1,14 @@
-import { isWorkingSet, MAX_REPS, MAX_RPE, MIN_RPE, RPE_STEP } from '@tracker/core';
+import { MAX_REPS, MAX_RPE, MIN_RPE, RPE_STEP, type WeightUnit } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { NumberInput } from '../../../ui/number-input';
-import { Pressable } from '../../../ui/pressable';
-import { SelectionMark } from '../../../ui/selectable';
+import { StyleSheet } from 'react-native';
 import { Stepper, type StepDirection } from '../../../ui/stepper';
 import { Text } from '../../../ui/text';
-import { BUTTON_HEIGHT, RADII } from '../../../ui/theme/metrics';
-import { createStyles } from '../../../ui/theme/theme';
+import { SetInput } from './set-input';
 import type { SetDraft } from './use-set-draft';
 
 const TYPICAL_RPE = 8;
 
-export function RepsStepper({ draft }: { draft: SetDraft }): ReactNode {
-  const styles = useStyles();
+export function RepsStepper({ draft, autoFocus }: { draft: SetDraft; autoFocus: boolean }): ReactNode {
   const { reps } = draft.values;
   return (
     <Stepper
@@ -22,13 +18,38 @@ export function RepsStepper({ draft }: { draft: SetDraft }): ReactNode {
       canIncrease={reps < MAX_REPS}
       onStep={(direction) => draft.changeValues({ reps: reps + direction })}
     >
-      <NumberInput
+      <SetInput
+        autoFocus={autoFocus}
         aria-label="Reps"
         field={draft.repsField}
         inputMode="numeric"
         variant="title1"
         hitSlop={8}
-        style={styles.repsInput}
+        style={styles.input}
+      />
+    </Stepper>
+  );
+}
+
+/** The weight of a carry or a sled, whose main values are distance and time. */
+export function WeightStepper({
+  draft,
+  unit,
+  autoFocus,
+}: {
+  draft: SetDraft;
+  unit: WeightUnit;
+  autoFocus: boolean;
+}): ReactNode {
+  return (
+    <Stepper label="weight" caption={unit} canDecrease={draft.values.kg > 0} onStep={draft.stepWeight}>
+      <SetInput
+        autoFocus={autoFocus}
+        aria-label={`Weight in ${unit}`}
+        field={draft.weightField}
+        variant="title1"
+        hitSlop={8}
+        style={styles.input}
       />
     </Stepper>
   );
@@ -57,32 +78,6 @@ export function RpeStepper({ draft, targetRpe }: { draft: SetDraft; targetRpe: n
   );
 }
 
-export function WarmupToggle({ draft }: { draft: SetDraft }): ReactNode {
-  const styles = useStyles();
-  const isWarmup = !isWorkingSet(draft.values);
-  return (
-    <Pressable
-      role="checkbox"
-      aria-label="Warm-up"
-      aria-checked={isWarmup}
-      onPress={() => draft.changeValues({ type: isWarmup ? 'normal' : 'warmup' })}
-      style={styles.toggle}
-    >
-      <SelectionMark isSelected={isWarmup} isSquare />
-      <Text variant="bodyStrong">Warm-up</Text>
-    </Pressable>
-  );
-}
-
-const useStyles = createStyles((colors) => ({
-  repsInput: { width: '100%', minHeight: 32, textAlign: 'center' },
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: BUTTON_HEIGHT,
-    paddingHorizontal: 16,
-    borderRadius: RADII.button,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));
+const styles = StyleSheet.create({
+  input: { width: '100%', minHeight: 32, textAlign: 'center' },
+});

@@ -1,0 +1,1 @@
+export { NewSessionScreen as default } from '../../../features/session-edit/new-session-screen';

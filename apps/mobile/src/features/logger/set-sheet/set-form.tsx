@@ -1,0 +1,139 @@
+import {
+  convertToKg,
+  getPreferredBar,
+  isBlankSet,
+  isLogged,
+  isPlateLoaded,
+  type LoadContext,
+  type SetEntry,
+  type SetType,
+} from '@tracker/core';
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { ErrorText } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Icon } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
+import { Pressable } from '../../../ui/pressable';
+import { BUTTON_HEIGHT, RADII } from '../../../ui/theme/metrics';
+import { createStyles } from '../../../ui/theme/theme';
+import type { EditorMode } from '../session-editor';
+import { hasField, type SetField } from '../set-fields';
+import type { ExerciseProgress } from '../use-exercise-progress';
+import { BarBuilder } from './bar-builder';
+import { RecordHint } from './record-hint';
+import { RepsStepper, RpeStepper, WeightStepper } from './set-controls';
+import { SetOptions, SetTypeToggle } from './set-type-controls';
+import { TimeEditor } from './time-editor';
+import { useSetDraft, type DraftValues } from './use-set-draft';
+import { WeightEditor } from './weight-editor';
+
+export interface SetFormProps {
+  /** The values that the form starts with. */
+  set: SetEntry;
+  context: LoadContext;
+  progress: ExerciseProgress;
+  mode: EditorMode;
+  /** The field that gets the keyboard, unless the exercise is loaded with plates. */
+  initialField: SetField;
+  /** Exposes the current values, or null while a field is invalid. */
+  valuesRef: Ref<DraftValues | null>;
+  onSave: (values: DraftValues) => void;
+  onLog: (values: DraftValues) => void;
+  onDelete: () => void;
+}
+
+export function SetForm({
+  set,
+  context,
+  progress,
+  mode,
+  initialField,
+  valuesRef,
+  onSave,
+  onLog,
+  onDelete,
+}: SetFormProps): ReactNode {
+  const styles = useStyles();
+  const usesBar = isPlateLoaded(context.exercise);
+  const hasReps = hasField(context.exercise, 'reps');
+  const hasDistance = hasField(context.exercise, 'distance');
+  const isLoggable = mode === 'active' && !isLogged(set);
+  const startsFromEmptyBar = usesBar && set.kg === 0 && !isLogged(set);
+  const draft = useSetDraft(
+    startsFromEmptyBar ? { ...set, kg: convertToKg(getPreferredBar(context), context.unit) } : set,
+    context,
+  );
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  useImperativeHandle<DraftValues | null, DraftValues | null>(valuesRef, () =>
+    draft.error === null ? draft.values : null,
+  );
+
+  function changeType(type: SetType): void {
+    draft.changeValues({ type });
+    setAreOptionsOpen(false);
+  }
+
+  function renderEditor(): ReactNode {
+    if (!hasReps) {
+      return (
+        <TimeEditor
+          draft={draft}
+          hasDistance={hasDistance}
+          hasStopwatch={isLoggable}
+          initialField={initialField}
+        />
+      );
+    }
+    const hint = mode === 'active' && <RecordHint set={draft.values} context={context} progress={progress} />;
+    if (usesBar) return <BarBuilder draft={draft} context={context} hint={hint} />;
+    return <WeightEditor draft={draft} context={context} hint={hint} autoFocus={initialField === 'weight'} />;
+  }
+
+  return (
+    <Column gap={8}>
+      {renderEditor()}
+      <ErrorText message={draft.error} />
+      {areOptionsOpen && <SetOptions type={draft.values.type} onChange={changeType} onDelete={onDelete} />}
+      <Row gap={8} style={areOptionsOpen && styles.hidden}>
+        {hasReps && <RepsStepper draft={draft} autoFocus={!usesBar && initialField === 'reps'} />}
+        {hasDistance && (
+          <WeightStepper draft={draft} unit={context.unit} autoFocus={initialField === 'weight'} />
+        )}
+        {mode !== 'routine' && <RpeStepper draft={draft} targetRpe={set.targetRpe} />}
+      </Row>
+      <Row gap={8} wrap>
+        <SetTypeToggle type={draft.values.type} onChange={changeType} />
+        <Pressable
+          aria-label="Set options"
+          aria-expanded={areOptionsOpen}
+          onPress={() => setAreOptionsOpen(!areOptionsOpen)}
+          style={styles.optionsButton}
+        >
+          <Icon icon={Ellipsis} color={areOptionsOpen ? 'accent' : 'textPrimary'} />
+        </Pressable>
+        <Button
+          fill
+          icon={Check}
+          label={isLoggable ? 'Log set' : 'Save set'}
+          // A set of 0 reps is a failed attempt, but a set without time or distance records nothing.
+          isDisabled={draft.error !== null || (!hasReps && isBlankSet(draft.values))}
+          onPress={() => (isLoggable ? onLog(draft.values) : onSave(draft.values))}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  hidden: { display: 'none' },
+  optionsButton: {
+    width: 48,
+    minHeight: BUTTON_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));
