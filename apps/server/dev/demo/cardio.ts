@@ -1,9 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { createCardioEntry, getCardioTitle, SECOND_MS, type CardioEntry, type Session } from '@tracker/core';
+import {
+  analyzeCardioEntry,
+  createCardioEntry,
+  createTrackChunks,
+  getCardioTitle,
+  SECOND_MS,
+  type CardioEntry,
+  type Session,
+  type TrackChunk,
+} from '@tracker/core';
 import { createDemoSession, createRandom, getTimeOfDay, type DemoDay, type Random } from './demo-day';
+import { generateTrack } from './track';
 
 /** Speed and power are those at the end of the six months. */
-export interface CardioWorkout extends Pick<CardioEntry, 'sport' | 'indoor' | 'distanceM'> {
+interface CardioWorkout extends Pick<CardioEntry, 'sport' | 'indoor' | 'distanceM'> {
   speedMps: number;
   heartRate: number;
   powerW?: number;
@@ -13,6 +23,8 @@ export interface CardioWorkout extends Pick<CardioEntry, 'sport' | 'indoor' | 'd
 
 const SPEED_GAIN = 0.09;
 const TUESDAY = 2;
+/** Older sessions keep only their splits, so that the account fits the browser preview's storage. */
+const MAX_TRACK_AGE_DAYS = 28;
 
 const TEMPO_RUN: CardioWorkout = {
   sport: 'run',
@@ -78,22 +90,31 @@ function createEntry(workout: CardioWorkout): CardioEntry {
   });
 }
 
-/** Returns a tempo run for each Tuesday, and one of the weekend workouts for any other day. */
-export function generateCardio(days: readonly DemoDay[]): { sessions: Session[] } {
-  const random = createRandom(3);
-  const sessions = days.map((day) => {
-    const weekendWorkout = WEEKEND_WORKOUTS[Math.floor((day.ageDays - 1) / 7) % WEEKEND_WORKOUTS.length];
-    const workout = day.weekday === TUESDAY ? TEMPO_RUN : (weekendWorkout ?? TEMPO_RUN);
-    const entry = createEntry(varyWorkout(workout, day, random));
-    const startedAt = getTimeOfDay(day, random.drawNormal(day.weekday === TUESDAY ? 7 : 10, 0.2));
-    const endedAt = startedAt + entry.durationSec * SECOND_MS;
-    return createDemoSession(day, {
-      kind: 'cardio',
-      title: getCardioTitle(entry),
-      startedAt,
-      endedAt,
-      cardio: [entry],
-    });
+function createCardioSession(day: DemoDay, random: Random): { session: Session; trackChunks: TrackChunk[] } {
+  const isTempoDay = day.weekday === TUESDAY;
+  const weekendWorkout = WEEKEND_WORKOUTS[Math.floor((day.ageDays - 1) / 7) % WEEKEND_WORKOUTS.length];
+  const entry = createEntry(varyWorkout(isTempoDay ? TEMPO_RUN : (weekendWorkout ?? TEMPO_RUN), day, random));
+  const startedAt = getTimeOfDay(day, random.drawNormal(isTempoDay ? 7 : 10, 0.2));
+  const track = entry.sport === 'swim' ? [] : generateTrack(entry, startedAt, random);
+  const id = randomUUID();
+  const trackChunks = day.ageDays <= MAX_TRACK_AGE_DAYS ? createTrackChunks(id, track) : [];
+  const session = createDemoSession(day, {
+    id,
+    kind: 'cardio',
+    title: getCardioTitle(entry),
+    startedAt,
+    endedAt: startedAt + entry.durationSec * SECOND_MS,
+    cardio: [{ ...analyzeCardioEntry(entry, 'km', track), trackChunkCount: trackChunks.length }],
   });
-  return { sessions };
+  return { session, trackChunks };
+}
+
+/** Returns a tempo run for each Tuesday, and one of the weekend workouts for any other day. */
+export function generateCardio(days: readonly DemoDay[]): { sessions: Session[]; trackChunks: TrackChunk[] } {
+  const random = createRandom(3);
+  const results = days.map((day) => createCardioSession(day, random));
+  return {
+    sessions: results.map(({ session }) => session),
+    trackChunks: results.flatMap(({ trackChunks }) => trackChunks),
+  };
 }

@@ -51,6 +51,7 @@ export function generateDemoDocuments(today: LocalDate, utcOffsetMin: number): D
   const snapshots = days.flatMap(({ date }) => createScoreSnapshot(calculator, date) ?? []);
   return [
     ...toDemoDocuments('session', sessions),
+    ...toDemoDocuments('track', cardio.trackChunks),
     ...toDemoDocuments('routine', lifting.routines),
     ...toDemoDocuments('readiness', readinessEntries),
     ...toDemoDocuments('bodyweight', bodyweightEntries),
