@@ -7,6 +7,8 @@ import {
   type ReadinessSource,
 } from './readiness-document';
 
+/** A score below this calls for an easier workout. */
+export const LOW_READINESS = 40;
 export const SLEEP_GOAL_HOURS = 8;
 export const BASELINE_WINDOW_DAYS = 28;
 export const MIN_BASELINE_VALUE_COUNT = 7;
