@@ -13,6 +13,7 @@ import { addFakeAuth } from './fake-server/auth';
 import { addFakeBilling } from './fake-server/billing';
 import { addFakeCoach } from './fake-server/coach';
 import { FakeServer } from './fake-server/fake-server';
+import { addFakeRanking } from './fake-server/ranking';
 import { addFakeSync } from './fake-server/sync';
 import { advanceTime } from './user-actions';
 
@@ -30,6 +31,7 @@ export class TestApp {
   readonly auth = addFakeAuth(this.server);
   readonly sync = addFakeSync(this.server, this.auth.getUserId);
   readonly billing = addFakeBilling(this.server);
+  readonly ranking = addFakeRanking(this.server, this.sync);
   readonly storageContents: StorageContents = new Map();
   isStorageFull = false;
   readonly fakes = createFakeServices(
