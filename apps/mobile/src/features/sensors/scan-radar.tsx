@@ -73,7 +73,7 @@ export function ScanRadar({ icon, isScanning, sensors }: ScanRadarProps): ReactN
             cy={CENTER}
             r={radius}
             fill={ringColor}
-            fillOpacity={0.05}
+            fillOpacity={isScanning ? 0.05 : 0}
             stroke={ringColor}
             strokeOpacity={strokeOpacity}
           />

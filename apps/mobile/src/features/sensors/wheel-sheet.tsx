@@ -35,11 +35,7 @@ export function WheelSheet({ circumferenceMm, onSave, onClose }: WheelSheetProps
   }
 
   return (
-    <Sheet
-      title="Wheel circumference"
-      subtitle="Pick the size on your tyre, or measure one turn."
-      onClose={onClose}
-    >
+    <Sheet title="Wheel circumference" subtitle="Pick your tyre size or measure one turn." onClose={onClose}>
       <Row role="radiogroup" aria-label="Tyre size" wrap style={{ columnGap: 8 }}>
         {TYRE_SIZES.map((size) => (
           <Chip
