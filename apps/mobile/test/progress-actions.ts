@@ -2,4 +2,5 @@ import { tapControl } from './user-actions';
 
 export async function openRecords() {
   await tapControl('Progress', 'tab');
+  await tapControl('Records', 'radio');
 }

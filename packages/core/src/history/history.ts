@@ -2,9 +2,23 @@ import type { SessionSummary, SetValues } from '../sessions';
 import type { LocalDate } from '../time';
 
 /** The sets of one exercise in one session. */
-export interface Performance {
-  session: SessionSummary;
-  sets: readonly SetValues[];
+export class Performance {
+  private loadedSets: readonly SetValues[] | null = null;
+
+  constructor(
+    readonly session: SessionSummary,
+    readonly exerciseId: string,
+    /** The sets that can hold a record. */
+    readonly topSets: readonly SetValues[],
+  ) {}
+
+  /** Reads `session.blocks`. */
+  get sets(): readonly SetValues[] {
+    this.loadedSets ??= this.session.blocks.flatMap((block) =>
+      block.exerciseId === this.exerciseId ? block.sets : [],
+    );
+    return this.loadedSets;
+  }
 }
 
 /** An immutable snapshot of all completed sessions. A change to any session produces a new instance. */
@@ -36,12 +50,11 @@ export class History {
 function indexPerformances(sessions: readonly SessionSummary[]): Map<string, Performance[]> {
   const index = new Map<string, Performance[]>();
   for (const session of sessions) {
-    for (const { exerciseId, sets } of session.blocks) {
+    for (const { exerciseId, sets } of session.topSets) {
+      const performance = new Performance(session, exerciseId, sets);
       const performances = index.get(exerciseId);
-      const last = performances?.at(-1);
-      if (!performances) index.set(exerciseId, [{ session, sets }]);
-      else if (last?.session === session) last.sets = [...last.sets, ...sets];
-      else performances.push({ session, sets });
+      if (performances) performances.push(performance);
+      else index.set(exerciseId, [performance]);
     }
   }
   return index;

@@ -1,1 +1,4 @@
+export * from './calendar';
 export * from './history';
+export * from './share-text';
+export * from './weeks';

@@ -1,1 +1,2 @@
 export * from './bodyweight';
+export * from './training-load';

@@ -1,7 +1,7 @@
 import type { Exercise } from '../exercises';
 import { isWorkingSet, type Session, type SetValues } from '../sessions';
 import type { LocalDate } from '../time';
-import { getEffectiveKg, getSetE1rm, MAX_E1RM_REPS } from './e1rm';
+import { getEffectiveKg, getEpleyKg, getSetE1rm, MAX_E1RM_REPS } from './e1rm';
 
 /** The measure that ranks the sets of an exercise. */
 export type RecordKind = 'e1rm' | 'reps' | 'duration' | 'distance';
@@ -39,30 +39,58 @@ export function getRecordValue(set: SetValues, exercise: Exercise, bodyweightKg:
 
 /** Compares at a resolution of 0.01, so that a unit conversion cannot break a tie. */
 export function beatsRecord(value: number, record: { value: number } | null | undefined): boolean {
-  return !record || Math.round(value * 100) > Math.round(record.value * 100);
+  return !record || (value > record.value && Math.round(value * 100) > Math.round(record.value * 100));
 }
 
 export function createBests(): Bests {
   return { best: null, repMaxes: new Array<RecordEntry | null>(MAX_E1RM_REPS).fill(null) };
 }
 
-/** Mutates `bests` to include `set`. Call it in chronological order: the earlier entry keeps a tie. */
+export function copyBests({ best, repMaxes }: Bests): Bests {
+  return { best, repMaxes: [...repMaxes] };
+}
+
+/**
+ * Mutates `bests` to include `set`, and returns whether that changed it.
+ * Call it in chronological order: the earlier entry keeps a tie.
+ */
 export function addSetToBests(
   bests: Bests,
   set: SetValues,
   exercise: Exercise,
   session: RecordSession,
-): void {
+): boolean {
+  if (!isWorkingSet(set)) return false;
   const { id: sessionId, localDate, bodyweightKg } = session;
-  const value = getRecordValue(set, exercise, bodyweightKg);
-  if (value !== null && beatsRecord(value, bests.best)) bests.best = { value, set, sessionId, localDate };
-
+  let isChanged = false;
   const kg = getEffectiveKg(set.kg, exercise, bodyweightKg);
-  if (kg === null || kg <= 0 || !isWorkingSet(set)) return;
+  const value = kg === null ? getRecordValue(set, exercise, bodyweightKg) : getEpleyKg(kg, set.reps);
+  if (value !== null && beatsRecord(value, bests.best)) {
+    bests.best = { value, set, sessionId, localDate };
+    isChanged = true;
+  }
+
+  if (kg === null || kg <= 0) return isChanged;
   // Rep maxes never decrease toward fewer reps, so the first one that stands ends the search.
   let index = Math.min(set.reps, MAX_E1RM_REPS) - 1;
   while (index >= 0 && beatsRecord(kg, bests.repMaxes[index])) {
     bests.repMaxes[index] = { value: kg, set, sessionId, localDate };
+    isChanged = true;
     index -= 1;
   }
+  return isChanged;
+}
+
+/** Like `addSetToBests`, for the sets of one session. */
+export function addSetsToBests(
+  bests: Bests,
+  sets: readonly SetValues[],
+  exercise: Exercise,
+  session: RecordSession,
+): boolean {
+  let isChanged = false;
+  for (const set of sets) {
+    if (addSetToBests(bests, set, exercise, session)) isChanged = true;
+  }
+  return isChanged;
 }

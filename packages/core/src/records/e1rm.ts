@@ -1,12 +1,16 @@
 import type { Exercise } from '../exercises';
-import { isWorkingSet, type SetValues } from '../sessions';
+import { isWorkingSet, type SetValues } from '../sessions/set-entry';
 
 export const MAX_E1RM_REPS = 12;
 
+/** Returns the Epley estimate, or null for 0 kg or `reps` outside 1–12. */
+export function getEpleyKg(kg: number, reps: number): number | null {
+  return kg <= 0 || reps < 1 || reps > MAX_E1RM_REPS ? null : kg * (1 + reps / 30);
+}
+
 /** Returns the Epley estimate in kg, or null for a warm-up, 0 kg, or `reps` outside 1–12. */
 export function estimateOneRepMax(set: SetValues): number | null {
-  if (!isWorkingSet(set) || set.kg <= 0 || set.reps < 1 || set.reps > MAX_E1RM_REPS) return null;
-  return set.kg * (1 + set.reps / 30);
+  return isWorkingSet(set) ? getEpleyKg(set.kg, set.reps) : null;
 }
 
 /** Returns the load that e1RM uses for a set of `kg`, or null for an exercise without an e1RM. */

@@ -1,8 +1,9 @@
 import type { Exercise } from '../exercises';
 import type { Performance } from '../history/history';
+import type { SetValues } from '../sessions';
 import { formatDuration, type LocalDate } from '../time';
 import { formatE1rm, formatInteger, type WeightUnit } from '../units';
-import { addSetToBests, createBests, type Bests, type RecordKind } from './bests';
+import { addSetsToBests, createBests, type Bests, type RecordKind } from './bests';
 import { createScopeFilter, type RecordScope } from './scopes';
 
 export type ExerciseRecords = Record<RecordScope, Bests>;
@@ -15,9 +16,8 @@ export function getBests(
 ): Bests {
   const isInScope = createScopeFilter(scope, today);
   const bests = createBests();
-  for (const { session, sets } of performances) {
-    if (!isInScope(session.localDate)) continue;
-    for (const set of sets) addSetToBests(bests, set, exercise, session);
+  for (const { session, topSets } of performances) {
+    if (isInScope(session.localDate)) addSetsToBests(bests, topSets, exercise, session);
   }
   return bests;
 }
@@ -33,6 +33,13 @@ export function getExerciseRecords(
     year: getBests(performances, exercise, 'year', today),
     current: getBests(performances, exercise, 'current', today),
   };
+}
+
+/** Returns the element of `performance.sets` with the best record value, or null when none has one. */
+export function findBestSet({ session, sets }: Performance, exercise: Exercise): SetValues | null {
+  const bests = createBests();
+  addSetsToBests(bests, sets, exercise, session);
+  return bests.best?.set ?? null;
 }
 
 export function formatRecordValue(

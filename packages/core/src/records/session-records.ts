@@ -1,21 +1,16 @@
 import type { Exercise, GetExercise } from '../exercises';
 import type { History, Performance } from '../history/history';
 import { compareSessions, isLogged, type Session, type SessionPosition, type SetEntry } from '../sessions';
-import { addSetToBests, getRecordKind, type Bests, type RecordKind, type RecordSession } from './bests';
+import { addSetsToBests, addSetToBests, copyBests, getRecordKind, type RecordSession } from './bests';
 import { MAX_E1RM_REPS } from './e1rm';
-import { getExerciseRecords, type ExerciseRecords } from './exercise-records';
+import { getBests, getExerciseRecords, type ExerciseRecords } from './exercise-records';
+import { findRecordChanges, type RecordChange } from './record-changes';
 import { RECORD_SCOPES, type RecordScope } from './scopes';
 
 /** A record that a set beat, in the widest scope in which it did. A first entry beats nothing. */
-export interface BrokenRecord {
+export interface BrokenRecord extends RecordChange {
   setId: string;
-  exerciseId: string;
-  kind: RecordKind | 'repMax';
   scope: RecordScope;
-  /** The set's reps, limited to 12. */
-  reps: number;
-  value: number;
-  previousValue: number;
 }
 
 export function getPriorPerformances(
@@ -38,7 +33,7 @@ export function findBrokenRecords(
   const loggedSets = sets.filter(isLogged).sort((a, b) => (a.loggedAt ?? 0) - (b.loggedAt ?? 0));
   const records = new Map<string, BrokenRecord>();
   for (const scope of RECORD_SCOPES) {
-    const bests: Bests = { best: priorRecords[scope].best, repMaxes: [...priorRecords[scope].repMaxes] };
+    const bests = copyBests(priorRecords[scope]);
     for (const set of loggedSets) {
       const reps = Math.min(set.reps, MAX_E1RM_REPS);
       const before = { best: bests.best, repMax: bests.repMaxes[reps - 1] };
@@ -65,21 +60,54 @@ export function findBrokenRecords(
   return [...records.values()];
 }
 
-/** Returns the records that `session` beat on its date. */
+function listExerciseIds({ blocks }: Session): string[] {
+  return [...new Set(blocks.map((block) => block.exerciseId))];
+}
+
+/** Returns one record per exercise and kind: the best of `session` against the value before it. */
 export function findSessionRecords(
   session: Session,
   history: History,
   getExercise: GetExercise,
 ): BrokenRecord[] {
-  const exerciseIds = new Set(session.blocks.map((block) => block.exerciseId));
-  return [...exerciseIds].flatMap((exerciseId) => {
+  return listExerciseIds(session).flatMap((exerciseId) => {
     const exercise = getExercise(exerciseId);
-    const sets = session.blocks.flatMap((block) => (block.exerciseId === exerciseId ? block.sets : []));
+    const sets = session.blocks
+      .flatMap((block) => (block.exerciseId === exerciseId ? block.sets : []))
+      .filter(isLogged);
     const priorRecords = getExerciseRecords(
       getPriorPerformances(history, exerciseId, session),
       exercise,
       session.localDate,
     );
-    return findBrokenRecords(sets, exercise, session, priorRecords);
+    const recordsByKind = new Map<string, BrokenRecord>();
+    for (const scope of RECORD_SCOPES) {
+      const bests = copyBests(priorRecords[scope]);
+      addSetsToBests(bests, sets, exercise, session);
+      for (const { set, ...change } of findRecordChanges(priorRecords[scope], bests, exercise)) {
+        const setId = sets.find((candidate) => candidate === set)?.id;
+        if (setId !== undefined && !recordsByKind.has(change.kind))
+          recordsByKind.set(change.kind, { ...change, setId, scope });
+      }
+    }
+    return [...recordsByKind.values()];
+  });
+}
+
+/** Returns the all-time records that `session` still holds; `previousValue` is the record without it. */
+export function findRevertedRecords(
+  session: Session,
+  history: History,
+  getExercise: GetExercise,
+): RecordChange[] {
+  return listExerciseIds(session).flatMap((exerciseId) => {
+    const exercise = getExercise(exerciseId);
+    const performances = history.getPerformances(exerciseId);
+    const otherPerformances = performances.filter((performance) => performance.session.id !== session.id);
+    return findRecordChanges(
+      getBests(otherPerformances, exercise, 'alltime', session.localDate),
+      getBests(performances, exercise, 'alltime', session.localDate),
+      exercise,
+    );
   });
 }

@@ -3,7 +3,7 @@ import { formatDuration } from '../time';
 import { formatCount, formatInteger, formatWeight, type WeightUnit } from '../units';
 import type { SetValues } from './set-entry';
 
-/** Returns `102.5 × 6`, `+10 × 5`, `−30 × 8`, `12 reps`, `1:15` or `400 m · 1:30`. */
+/** Returns `102.5 × 6`, `+10 × 5`, `−30 × 8`, `12 reps`, `1:15` or `40 kg · 400 m · 1:30`. */
 export function formatSet(
   set: SetValues,
   tracking: TrackingType,
@@ -22,6 +22,12 @@ export function formatSet(
     case 'duration':
       return duration;
     case 'distanceDuration':
-      return `${formatInteger(set.distanceM ?? 0)} m · ${duration}`;
+      return [
+        set.kg > 0 && `${formatWeight(set.kg, unit)} ${unit}`,
+        set.distanceM && `${formatInteger(set.distanceM)} m`,
+        set.durationSec && duration,
+      ]
+        .filter(Boolean)
+        .join(' · ');
   }
 }

@@ -1,6 +1,7 @@
 import { summarizeCardioEntry, type CardioSummary } from '../cardio/cardio-entry';
 import type { ExerciseBlock, Session } from './session';
 import { isLogged, type SetEntry, type SetValues } from './set-entry';
+import { selectTopSets } from './top-sets';
 
 export interface BlockSummary {
   exerciseId: string;
@@ -22,11 +23,14 @@ export interface SessionSummary extends Pick<
   | 'sourceIds'
 > {
   endedAt: number;
+  /** A stored summary loads this on first access, so avoid reading it for all of history. */
   blocks: BlockSummary[];
+  /** The part of `blocks` that records read; see `selectTopSets`. */
+  topSets: BlockSummary[];
   cardio: CardioSummary[];
 }
 
-/** Omits default values, because the size of the summaries decides the start-up time. */
+/** Omits default values, because the size of the summaries decides their load time. */
 function summarizeSet(set: SetEntry): SetValues {
   const values: SetValues = { kg: set.kg, reps: set.reps };
   if (set.type !== 'normal') values.type = set.type;
@@ -44,6 +48,7 @@ function summarizeBlock({ exerciseId, sets }: ExerciseBlock): BlockSummary {
 }
 
 export function summarizeSession(session: Session): SessionSummary {
+  const blocks = session.blocks.map(summarizeBlock).filter((block) => block.sets.length > 0);
   return {
     id: session.id,
     kind: session.kind,
@@ -56,7 +61,8 @@ export function summarizeSession(session: Session): SessionSummary {
     bodyweightKg: session.bodyweightKg,
     source: session.source,
     sourceIds: session.sourceIds,
-    blocks: session.blocks.map(summarizeBlock).filter((block) => block.sets.length > 0),
+    blocks,
+    topSets: selectTopSets(blocks),
     cardio: session.cardio.map(summarizeCardioEntry),
   };
 }

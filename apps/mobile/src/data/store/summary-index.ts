@@ -8,11 +8,12 @@ import {
   type SyncDocument,
 } from '@tracker/core';
 import type { KeyValueStore } from '../../platform/key-value-store';
-import { createJsonMap, createJsonValue, type JsonMap, type JsonValue } from '../storage/json-storage';
+import { createJsonValue, type JsonMap, type JsonValue } from '../storage/json-storage';
+import { SummaryMonths } from './summary-months';
 
-/** The summaries of completed sessions, one key per month. They are derived, so they can always be rebuilt. */
+/** The summaries of completed sessions, stored by month. They are derived, so they can always be rebuilt. */
 export class SummaryIndex {
-  private readonly storedMonths: JsonMap<SessionSummary[]>;
+  private readonly storedMonths: SummaryMonths;
   /** The sessions whose documents may be ahead of their summaries. */
   private readonly dirtyIds: JsonValue<string[]>;
   private readonly months = new Map<string, SessionSummary[]>();
@@ -22,10 +23,10 @@ export class SummaryIndex {
     store: KeyValueStore,
     private readonly sessionDocuments: JsonMap<SyncDocument>,
   ) {
-    this.storedMonths = createJsonMap(store, 'month');
+    this.storedMonths = new SummaryMonths(store);
     this.dirtyIds = createJsonValue(store, 'dirtyIds');
-    for (const month of this.storedMonths.listIds().sort())
-      this.months.set(month, this.storedMonths.get(month) ?? []);
+    for (const month of this.storedMonths.listMonths())
+      this.months.set(month, this.storedMonths.readMonth(month));
   }
 
   getHistory(): History {
@@ -74,7 +75,11 @@ export class SummaryIndex {
       changedMonths.set(month, [...(changedMonths.get(month) ?? this.months.get(month) ?? []), summary]);
     }
     for (const [month, summaries] of changedMonths) {
-      this.storedMonths.set(month, summaries.sort(compareSessions));
+      // Serializing also loads the previous blocks, which earlier snapshots need after the write.
+      const previousJson = JSON.stringify(this.months.get(month));
+      this.storedMonths.writeMonth(month, summaries.sort(compareSessions));
+      // Editing a note changes no summary; keeping the History keeps every result cached for it.
+      if (JSON.stringify(summaries) === previousJson) continue;
       this.months.set(month, summaries);
       this.history = null;
     }

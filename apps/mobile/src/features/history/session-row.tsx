@@ -1,39 +1,91 @@
 import {
+  describeCardioEntry,
   formatCount,
+  formatInteger,
   formatMinutes,
   formatRelativeDate,
   formatVolume,
   getSessionTotals,
+  type GetExercise,
   type SessionSummary,
+  type WeightUnit,
 } from '@tracker/core';
 import { router } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useCatalog, useProfile, useSyncState } from '../../data/hooks';
 import { useToday } from '../../platform/use-clock';
-import { IconCircle } from '../../ui/icon';
+import { Icon, IconCircle } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Quantity } from '../../ui/metric';
+import { Text } from '../../ui/text';
+import { useRecordCount } from '../records/use-record-count';
 import { SyncBadge } from '../sync/sync-badge';
 import { getSessionIcon } from './session-icon';
 
-export function SessionRow({ session }: { session: SessionSummary }): ReactNode {
+const ICON_COLORS = {
+  strength: { color: 'accent', background: 'accentSubtle' },
+  cardio: { color: 'textPrimary', background: 'surfaceRaised' },
+} as const;
+
+interface SessionDescription {
+  detail: string;
+  quantity: { value: string; unit: string } | null;
+}
+
+function describeSession(
+  session: SessionSummary,
+  getExercise: GetExercise,
+  unit: WeightUnit,
+): SessionDescription {
+  const [cardioEntry] = session.cardio;
+  if (cardioEntry && session.topSets.length === 0) return describeCardioEntry(cardioEntry, unit);
+
+  const { durationSec, setCount, repCount, volumeKg } = getSessionTotals(session, getExercise);
+  const detail = `${formatMinutes(durationSec)} · ${formatCount(setCount, 'set')}`;
+  if (volumeKg > 0) return { detail, quantity: { value: formatVolume(volumeKg, unit), unit } };
+  return { detail, quantity: repCount > 0 ? { value: formatInteger(repCount), unit: 'reps' } : null };
+}
+
+function RecordCount({ count }: { count: number }): ReactNode {
+  return (
+    <Row role="img" aria-label={formatCount(count, 'all-time record')} gap={2}>
+      <Icon icon={Trophy} size={14} color="record" />
+      <Text variant="captionStrong" color="record">
+        {count}
+      </Text>
+    </Row>
+  );
+}
+
+interface SessionRowProps {
+  session: SessionSummary;
+  /** Called before the session opens. */
+  onOpen?: () => void;
+}
+
+export function SessionRow({ session, onOpen }: SessionRowProps): ReactNode {
   const today = useToday();
-  const { unit } = useProfile();
   const syncState = useSyncState(session.id);
-  const { durationSec, setCount, volumeKg } = getSessionTotals(session, useCatalog().getExercise);
+  const recordCount = useRecordCount(session);
+  const { detail, quantity } = describeSession(session, useCatalog().getExercise, useProfile().unit);
+
+  function openSession(): void {
+    onOpen?.();
+    router.push(`/session/${session.id}`);
+  }
+
   return (
     <ListRow
-      leading={<IconCircle icon={getSessionIcon(session)} color="accent" background="accentSubtle" />}
+      leading={<IconCircle icon={getSessionIcon(session)} {...ICON_COLORS[session.kind]} />}
       title={session.title}
-      subtitle={`${formatRelativeDate(session.localDate, today)} · ${formatMinutes(durationSec)} · ${formatCount(setCount, 'set')}`}
+      titleAccessory={recordCount > 0 && <RecordCount count={recordCount} />}
+      subtitle={`${formatRelativeDate(session.localDate, today)} · ${detail}`}
       trailing={
-        syncState === 'synced' ? (
-          <Quantity value={formatVolume(volumeKg, unit)} unit={unit} />
-        ) : (
-          <SyncBadge state={syncState} />
-        )
+        syncState === 'synced' ? quantity && <Quantity {...quantity} /> : <SyncBadge state={syncState} />
       }
-      onPress={() => router.push(`/session/${session.id}`)}
+      onPress={openSession}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useDocumentStore, useProfile } from '../../data/hooks';
+import { useToday } from '../../platform/use-clock';
 import { ErrorText } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen, ScreenHeader } from '../../ui/screen';
@@ -12,12 +13,20 @@ import { useProfileForm } from './use-profile-form';
 
 export function ProfileScreen(): ReactNode {
   const documents = useDocumentStore();
-  const form = useProfileForm(useProfile());
+  const today = useToday();
+  const savedProfile = useProfile();
+  const form = useProfileForm(savedProfile);
   const { leaveScreen, leaveSheet } = useLeaveGuard(form.isEdited);
 
   function saveProfile(): void {
     const profile = form.validateProfile();
-    if (profile && attemptSave(() => documents.saveBody('profile', profile))) leaveScreen();
+    if (!profile) return;
+    const isSaved = attemptSave(() => {
+      if (profile.bodyweightKg !== savedProfile.bodyweightKg)
+        documents.saveBody('bodyweight', { localDate: today, kg: profile.bodyweightKg });
+      documents.saveBody('profile', profile);
+    });
+    if (isSaved) leaveScreen();
   }
 
   const footer = (

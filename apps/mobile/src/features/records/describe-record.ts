@@ -1,7 +1,7 @@
 import {
   formatRecordValue,
   formatWeight,
-  type BrokenRecord,
+  type RecordChange,
   type RecordKind,
   type WeightUnit,
 } from '@tracker/core';
@@ -22,7 +22,7 @@ interface RecordDescription {
 }
 
 export function describeRecord(
-  { kind, reps, value, previousValue }: BrokenRecord,
+  { kind, reps, value, previousValue }: RecordChange,
   unit: WeightUnit,
 ): RecordDescription {
   const formatValue = (amount: number): { value: string; unit: string } =>

@@ -2,56 +2,88 @@ import {
   formatRecordValue,
   formatRelativeDate,
   formatSet,
-  getBests,
   getRecordKind,
-  type RecordEntry,
-  type RecordScope,
+  type LiftRecord,
 } from '@tracker/core';
-import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
-import { useCatalog, useHistory, useLoadContext } from '../../data/hooks';
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { useState, type ReactNode } from 'react';
+import { useLoadContext } from '../../data/hooks';
 import { useToday } from '../../platform/use-clock';
-import { EmptyState } from '../../ui/empty-state';
-import { DividedList } from '../../ui/layout';
+import { TextButton } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column, DividedList, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Quantity } from '../../ui/metric';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
+import { Text } from '../../ui/text';
+import { RECORD_KIND_LABELS } from './describe-record';
 
-function LiftRecordRow({ exerciseId, record }: { exerciseId: string; record: RecordEntry }): ReactNode {
+const COLLAPSED_ROW_COUNT = 6;
+
+function LiftRecordRow({ record: { exerciseId, best } }: { record: LiftRecord }): ReactNode {
   const today = useToday();
   const context = useLoadContext(exerciseId);
   const { exercise, unit } = context;
+  const kind = getRecordKind(exercise);
+  const isNew = best.localDate === today;
+  const subtitle = (
+    <>
+      {kind === 'e1rm' ? formatSet(best.set, exercise.tracking, unit) : RECORD_KIND_LABELS[kind]}
+      {' · '}
+      {isNew ? (
+        <Text variant="footnoteStrong" color="record">
+          New today
+        </Text>
+      ) : (
+        formatRelativeDate(best.localDate, today)
+      )}
+    </>
+  );
   return (
     <ListRow
-      leading={<LoadGlyph kg={record.set.kg} context={context} />}
+      leading={<LoadGlyph kg={best.set.kg} context={context} />}
       title={exercise.name}
-      subtitle={`${formatSet(record.set, exercise.tracking, unit)} · ${formatRelativeDate(record.localDate, today)}`}
+      subtitle={subtitle}
       trailing={
         <Quantity
           variant="title2"
-          color={record.localDate === today ? 'record' : 'textPrimary'}
-          {...formatRecordValue(record.value, getRecordKind(exercise), unit)}
+          color={isNew ? 'record' : 'textPrimary'}
+          {...formatRecordValue(best.value, kind, unit)}
         />
       }
+      hasChevron
+      onPress={() => router.push(`/exercise/${exerciseId}`)}
     />
   );
 }
 
-export function LiftRecords({ scope }: { scope: RecordScope }): ReactNode {
-  const history = useHistory();
-  const today = useToday();
-  const { getExercise } = useCatalog();
-  const rows = history.getExerciseIds().flatMap((exerciseId) => {
-    const { best } = getBests(history.getPerformances(exerciseId), getExercise(exerciseId), scope, today);
-    return best ? <LiftRecordRow key={exerciseId} exerciseId={exerciseId} record={best} /> : [];
-  });
-  if (rows.length === 0)
-    return (
-      <EmptyState
-        icon={Trophy}
-        title="No records yet"
-        message="Log a working set and your best lifts appear here."
-      />
-    );
-  return <DividedList>{rows}</DividedList>;
+export function LiftRecords({ records }: { records: readonly LiftRecord[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (records.length === 0) return null;
+  return (
+    <Column gap={4}>
+      <Row gap={8}>
+        <Icon icon={Dumbbell} color="accent" />
+        <Text role="heading" variant="title3" fill>
+          Lifts
+        </Text>
+        <Text variant="captionStrong" color="textTertiary" style={{ paddingRight: 30 }}>
+          e1RM
+        </Text>
+      </Row>
+      <DividedList>
+        {(isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT)).map((record) => (
+          <LiftRecordRow key={record.exerciseId} record={record} />
+        ))}
+        {records.length > COLLAPSED_ROW_COUNT && (
+          <TextButton
+            label={isExpanded ? 'Show fewer lifts' : `Show all ${records.length} lifts`}
+            size="small"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </DividedList>
+    </Column>
+  );
 }

@@ -1,77 +1,45 @@
-import {
-  formatCount,
-  formatSet,
-  formatVolume,
-  getVolumeKg,
-  isWorkingSet,
-  type ExerciseBlock,
-} from '@tracker/core';
-import Trophy from 'lucide-react-native/icons/trophy';
+import { formatVolume, getVolumeKg, type ExerciseBlock } from '@tracker/core';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLoadContext } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
-import { RADII } from '../../ui/theme/metrics';
-import { createStyles } from '../../ui/theme/theme';
+import { TOUCH_TARGET } from '../../ui/theme/metrics';
+import { SetGrid } from './set-grid';
 
-export function BlockDetail({
-  block,
-  recordSetIds,
-}: {
+interface BlockDetailProps {
   block: ExerciseBlock;
   recordSetIds: ReadonlySet<string>;
-}): ReactNode {
-  const styles = useStyles();
-  const { exercise, unit } = useLoadContext(block.exerciseId);
-  const workingSets = block.sets.filter(isWorkingSet);
-  const warmupCount = block.sets.length - workingSets.length;
+}
+
+export function BlockDetail({ block, recordSetIds }: BlockDetailProps): ReactNode {
+  const context = useLoadContext(block.exerciseId);
+  const { exercise, unit } = context;
   const volumeKg = getVolumeKg(block.sets, exercise);
-  const totals = [
-    volumeKg > 0 && `${formatVolume(volumeKg, unit)} ${unit}`,
-    warmupCount > 0 && formatCount(warmupCount, 'warm-up'),
-  ];
   return (
-    <Column gap={8} style={styles.block}>
-      <Row gap={8} justify="space-between" wrap>
-        <Row gap={6}>
-          <Text role="heading" variant="title3">
+    <Column style={styles.block}>
+      <Pressable onPress={() => router.push(`/exercise/${exercise.id}`)} style={styles.heading}>
+        <Row gap={6} fill>
+          <Text variant="title3" style={styles.name}>
             {exercise.name}
           </Text>
           {block.supersetGroup !== null && <Badge label={block.supersetGroup} />}
         </Row>
-        <Text variant="footnote" color="textSecondary">
-          {totals.filter(Boolean).join(' + ')}
-        </Text>
-      </Row>
-      <Row gap={4} align="stretch" wrap>
-        {workingSets.map((set) => {
-          const isRecord = recordSetIds.has(set.id);
-          return (
-            <Column
-              key={set.id}
-              align="center"
-              justify="center"
-              style={[styles.set, isRecord && styles.recordSet]}
-            >
-              <Text variant="tableValue" color={isRecord ? 'record' : 'textPrimary'}>
-                {formatSet(set, exercise.tracking, unit)}
-              </Text>
-              <Row gap={4}>
-                {isRecord && <Icon icon={Trophy} size={12} color="record" />}
-                {set.rpe !== null && (
-                  <Text variant="caption" color={isRecord ? 'record' : 'textSecondary'}>
-                    RPE {set.rpe}
-                  </Text>
-                )}
-              </Row>
-            </Column>
-          );
-        })}
-      </Row>
+        {volumeKg > 0 && (
+          <Text variant="footnote" color="textSecondary">
+            {formatVolume(volumeKg, unit)} {unit}
+          </Text>
+        )}
+        <Icon icon={ChevronRight} size={18} color="textTertiary" />
+      </Pressable>
+      <SetGrid sets={block.sets} context={context} recordSetIds={recordSetIds} />
       {block.notes !== '' && (
-        <Text variant="footnote" color="textSecondary">
+        <Text variant="footnote" color="textSecondary" style={styles.note}>
           {block.notes}
         </Text>
       )}
@@ -79,14 +47,15 @@ export function BlockDetail({
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  block: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
-  set: {
-    minWidth: '24%',
-    minHeight: 50,
-    padding: 6,
-    borderRadius: RADII.cell,
-    backgroundColor: colors.surface,
+const styles = StyleSheet.create({
+  block: { paddingBottom: 12 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 6,
   },
-  recordSet: { backgroundColor: colors.recordSubtle },
-}));
+  name: { flexShrink: 1 },
+  note: { paddingTop: 8 },
+});

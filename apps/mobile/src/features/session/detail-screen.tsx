@@ -1,67 +1,79 @@
-import { formatLocalDate, formatTimeOfDay, type Session } from '@tracker/core';
+import { formatLocalDate, formatTimeOfDay, getYear, type LocalDate, type Session } from '@tracker/core';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useDocumentStore, useSyncState } from '../../data/hooks';
-import { IconButton } from '../../ui/button';
-import { goBack } from '../../ui/go-back';
-import { Column, Row } from '../../ui/layout';
+import { useSyncState } from '../../data/hooks';
+import { useToday } from '../../platform/use-clock';
+import { IconButton, TextButton } from '../../ui/button';
+import { Column, DividedList, Divider, Row } from '../../ui/layout';
 import { Screen, ScreenHeader, ScreenTitle } from '../../ui/screen';
-import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
-import { attemptSave } from '../../ui/toast';
+import { CardioEntryRow } from '../cardio/cardio-entry-row';
+import { CardioSessionScreen } from '../cardio/cardio-session-screen';
+import { SessionReuseActions } from '../routines/session-reuse-actions';
+import { SessionScoreChange } from '../score/session-score-change';
 import { SessionNotFoundScreen } from '../shell/not-found-screen';
 import { SyncBadge } from '../sync/sync-badge';
 import { BlockDetail } from './block-detail';
-import { SessionNoteRow } from './session-note-row';
+import { DeleteSessionSheet } from './delete-session-sheet';
+import { RecordsCard } from './records-card';
+import { SavedNoteRow } from './saved-note-row';
 import { SessionTotals } from './session-totals';
+import { ShareSessionButton } from './share-session-button';
 import { useRouteSession } from './use-route-session';
 import { useSessionRecords } from './use-session-records';
 
-function Detail({ session }: { session: Session }): ReactNode {
-  const documents = useDocumentStore();
-  const syncState = useSyncState(session.id);
-  const recordSetIds = new Set(useSessionRecords(session).map((record) => record.setId));
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const times = [session.startedAt, session.endedAt ?? session.startedAt].map((time) =>
-    formatTimeOfDay(time, session.utcOffsetMin),
-  );
+/** Returns `Thu 22 Oct · 9:27–10:21`, with the year when it is not that of `today`. */
+function formatSessionTime(
+  { localDate, startedAt, endedAt, utcOffsetMin }: Session,
+  today: LocalDate,
+): string {
+  const pattern = getYear(localDate) === getYear(today) ? 'EEE d MMM' : 'EEE d MMM yyyy';
+  const times = [startedAt, endedAt ?? startedAt].map((time) => formatTimeOfDay(time, utcOffsetMin));
+  return `${formatLocalDate(localDate, pattern)} · ${times.join('–')}`;
+}
 
-  function deleteSession(): void {
-    if (attemptSave(() => documents.deleteDocuments('session', [session]))) goBack();
-  }
+function StrengthDetail({ session }: { session: Session }): ReactNode {
+  const today = useToday();
+  const syncState = useSyncState(session.id);
+  const records = useSessionRecords(session);
+  const recordSetIds = new Set(records.map((record) => record.setId));
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   const header = (
     <ScreenHeader>
-      <IconButton icon={Trash} label="Delete session" onPress={() => setIsConfirmingDelete(true)} />
+      <ShareSessionButton session={session} />
+      <IconButton icon={Trash} label="Delete session" onPress={() => setIsDeleteSheetOpen(true)} />
+      <TextButton label="Edit" onPress={() => router.push(`/session/edit/${session.id}`)} />
     </ScreenHeader>
   );
   return (
-    <Screen header={header} gap={12}>
+    <Screen header={header}>
       <Row gap={8} align="flex-start">
         <Column fill>
-          <ScreenTitle title={session.title}>
-            {formatLocalDate(session.localDate, 'EEE d MMM')} · {times.join('–')}
-          </ScreenTitle>
+          <ScreenTitle title={session.title}>{formatSessionTime(session, today)}</ScreenTitle>
         </Column>
-        <SyncBadge state={syncState} />
+        <Column style={{ paddingTop: 8 }}>
+          <SyncBadge state={syncState} />
+        </Column>
       </Row>
       <SessionTotals session={session} />
-      {session.blocks.map((block) => (
-        <BlockDetail key={block.id} block={block} recordSetIds={recordSetIds} />
-      ))}
-      <SessionNoteRow
-        notes={session.notes}
-        onChange={(notes) => attemptSave(() => documents.saveBody('session', { ...session, notes }))}
-      />
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          isDestructive
-          title="Delete this session?"
-          message="Its sets and records will be removed from all your devices."
-          confirmLabel="Delete session"
-          cancelLabel="Keep session"
-          onConfirm={deleteSession}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
+      <Column>
+        <Divider />
+        <DividedList>
+          {session.blocks.map((block) => (
+            <BlockDetail key={block.id} block={block} recordSetIds={recordSetIds} />
+          ))}
+          {session.cardio.map((entry) => (
+            <CardioEntryRow key={entry.id} entry={entry} />
+          ))}
+          <SavedNoteRow session={session} />
+          {session.blocks.length > 0 && <SessionReuseActions session={session} />}
+        </DividedList>
+      </Column>
+      <RecordsCard records={records} />
+      <SessionScoreChange session={session} variant="card" />
+      {isDeleteSheetOpen && (
+        <DeleteSessionSheet session={session} onClose={() => setIsDeleteSheetOpen(false)} />
       )}
     </Screen>
   );
@@ -69,5 +81,7 @@ function Detail({ session }: { session: Session }): ReactNode {
 
 export function DetailScreen(): ReactNode {
   const session = useRouteSession();
-  return session ? <Detail session={session} /> : <SessionNotFoundScreen />;
+  if (!session) return <SessionNotFoundScreen />;
+  if (session.kind === 'cardio') return <CardioSessionScreen session={session} variant="detail" />;
+  return <StrengthDetail session={session} />;
 }

@@ -1,5 +1,6 @@
 import {
   formatDuration,
+  formatInteger,
   formatVolume,
   getSessionTotals,
   summarizeSession,
@@ -16,7 +17,11 @@ export function SessionTotals({ session }: { session: Session }): ReactNode {
   return (
     <Row justify="space-between" gap={12} wrap>
       <MetricTile label="Time" value={formatDuration(totals.durationSec)} />
-      <MetricTile label="Volume" value={formatVolume(totals.volumeKg, unit)} unit={unit} />
+      {totals.volumeKg > 0 ? (
+        <MetricTile label="Volume" value={formatVolume(totals.volumeKg, unit)} unit={unit} />
+      ) : (
+        <MetricTile label="Reps" value={totals.repCount > 0 ? formatInteger(totals.repCount) : '—'} />
+      )}
       <MetricTile label="Sets" value={String(totals.setCount)} />
       <MetricTile label="Avg RPE" value={totals.meanRpe?.toFixed(1) ?? '—'} />
     </Row>
