@@ -10,20 +10,26 @@ import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Mic from 'lucide-react-native/icons/mic';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useProfile } from '../../data/hooks';
+import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Quantity } from '../../ui/metric';
 import { PlateStack } from '../../ui/plates/plate-stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/theme';
+import { formatDaysLeft } from './billing-labels';
+import { useEntitlement } from './use-entitlement';
 
 const EXAMPLE_E1RM_KG = 134;
+/** A shorter window has no room for the example week above the plans. */
+const MIN_FULL_LAYOUT_HEIGHT = 800;
 
 const BENEFITS = [
   { icon: TrendingUp, text: 'Exact loads that rise as you get stronger' },
   { icon: BatteryMedium, text: 'Lighter days when your body needs rest' },
-  { icon: Mic, text: 'A coach that remembers, by chat or voice' },
+  { icon: Mic, text: 'A chat and voice coach that remembers' },
 ];
 
 function ExampleWeek(): ReactNode {
@@ -46,7 +52,7 @@ function ExampleWeek(): ReactNode {
                 A week of squats
               </Text>
             )}
-            <Column justify="space-between" gap={8} style={[styles.day, { minHeight: 124 + 18 * index }]}>
+            <Column justify="space-between" gap={2} style={[styles.day, { minHeight: 108 + 12 * index }]}>
               <Quantity variant="title1" value={String(getBarTotal(loadedBar))} unit={unit} />
               <Column>
                 <PlateStack plates={loadedBar.plates} unit={unit} />
@@ -63,30 +69,52 @@ function ExampleWeek(): ReactNode {
   );
 }
 
+function TrialBadge(): ReactNode {
+  const { trialEndsAt, trialDaysLeft, subscription } = useEntitlement();
+  if (trialEndsAt === null || subscription) return null;
+  if (trialDaysLeft === 0) return <Badge label="Trial ended" />;
+  return <Badge label={`Trial, ${formatDaysLeft(trialDaysLeft)}`} tone="accent" />;
+}
+
 export function PaywallPitch(): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   return (
     <>
       <Column gap={6}>
-        <Text variant="overline" color="accent">
-          Strength Tracker Coach
-        </Text>
-        <Text role="heading" variant="display4">
+        <Row justify="space-between" wrap>
+          <Text variant="overline" color="accent">
+            Strength Tracker Coach
+          </Text>
+          <TrialBadge />
+        </Row>
+        <Text role="heading" variant={isCompact ? 'largeTitle' : 'display4'}>
           Walk in knowing{'\n'}what to lift.
         </Text>
       </Column>
-      <ExampleWeek />
-      <Column gap={12}>
-        {BENEFITS.map(({ icon, text }) => (
-          <Row key={text} gap={12}>
-            <Icon icon={icon} color="accent" />
-            <Text fill>{text}</Text>
-          </Row>
-        ))}
-      </Column>
+      {!isCompact && <ExampleWeek />}
     </>
   );
 }
 
+export function PaywallBenefits(): ReactNode {
+  return (
+    <Column gap={8}>
+      {BENEFITS.map(({ icon, text }) => (
+        <Row key={text} gap={12}>
+          <Icon icon={icon} color="accent" />
+          <Text fill>{text}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
-  day: { padding: 10, borderTopWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentSubtle },
+  day: {
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderTopWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSubtle,
+  },
 }));

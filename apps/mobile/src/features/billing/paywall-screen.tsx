@@ -1,39 +1,53 @@
-import { TRIAL_DAYS } from '@tracker/core';
-import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { describeRequestError } from '../../data/api-client';
-import { ErrorText } from '../../ui/banner';
-import { Button } from '../../ui/button';
+import { Banner } from '../../ui/banner';
+import { Button, TextButton } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { LegalLinks } from '../auth/legal-links';
-import { PaywallPitch } from './paywall-pitch';
-import { useEntitlement, useStartTrial } from './use-entitlement';
+import { useIsLargeText } from '../../ui/theme/typography';
+import { PaywallOffer } from './paywall-offer';
+import { PaywallBenefits, PaywallPitch } from './paywall-pitch';
+import { SubscriptionDetails } from './subscription-details';
+import { useEntitlement } from './use-entitlement';
+import { usePaywall } from './use-paywall';
+import { usePaywallNotice } from './use-paywall-notice';
 
 export function PaywallScreen(): ReactNode {
-  const { canStartTrial } = useEntitlement();
-  const trial = useStartTrial();
+  const { subscription, isEntitled } = useEntitlement();
+  const paywall = usePaywall();
+  const notice = usePaywallNotice(paywall.outcome);
+  const isLargeText = useIsLargeText();
 
-  const footer = (
-    <>
-      <ErrorText message={trial.error && describeRequestError(trial.error)} />
-      <Button
-        label={`Start ${TRIAL_DAYS}-day free trial`}
-        isDisabled={!canStartTrial}
-        isBusy={trial.isPending}
-        onPress={() => trial.mutate(undefined, { onSuccess: () => router.replace('/plan') })}
-      />
-      <Text variant="caption" color="textSecondary" align="center">
-        {canStartTrial ? 'The trial takes no payment and ends by itself.' : 'You have used your trial.'}
-        {'\n'}Logging, records and history are always free.
-      </Text>
-      <LegalLinks />
-    </>
+  const header = (
+    <ScreenHeader backIcon={X} backLabel="Close">
+      {!subscription && (
+        <TextButton
+          label={paywall.runningActionType === 'restore' ? 'Restoring…' : 'Restore'}
+          size="small"
+          color="textSecondary"
+          isDisabled={paywall.runningActionType !== null}
+          onPress={() => paywall.runAction({ type: 'restore' })}
+        />
+      )}
+    </ScreenHeader>
   );
+  const actions = (
+    <Column gap={8}>
+      {notice && <Banner {...notice} />}
+      {subscription ? (
+        <SubscriptionDetails subscription={subscription} />
+      ) : (
+        <PaywallOffer paywall={paywall} />
+      )}
+      {subscription && isEntitled && <Button label="Continue" onPress={paywall.openNextScreen} />}
+    </Column>
+  );
+  // With large text the actions are taller than the screen, so they scroll with the content.
   return (
-    <Screen header={<ScreenHeader backIcon={X} backLabel="Close" />} footer={footer}>
+    <Screen header={header} footer={!isLargeText && actions}>
       <PaywallPitch />
+      {!notice && <PaywallBenefits />}
+      {isLargeText && actions}
     </Screen>
   );
 }

@@ -1,44 +1,36 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import {
-  entitlementEndpoint,
-  isTrialActive,
-  MINUTE_MS,
-  startTrialEndpoint,
-  type Entitlement,
-} from '@tracker/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getEntitlementStatus, MINUTE_MS, type Entitlement, type EntitlementStatus } from '@tracker/core';
+import { useStore } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
-import { PERSISTED_QUERY_META } from '../../data/account/query-cache';
+import { useServices } from '../../platform/services-context';
 import { useNow } from '../../platform/use-clock';
+import { getEntitlementStore, verifyEntitlement } from './entitlement-store';
 
+/** Invalidate it to verify the entitlement again. */
 export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 
-export interface EntitlementState {
-  isEntitled: boolean;
-  canStartTrial: boolean;
-  trialEndsAt: number | null;
+export interface EntitlementState extends EntitlementStatus {
+  /** True during the first verification after start-up, when the device has no entitlement that it can use. */
+  isLoading: boolean;
+}
+
+/** Schedules verification. Its result is read from the entitlement store. */
+export function useEntitlementQuery(
+  schedule: { staleTime: number; refetchInterval?: number } = { staleTime: MINUTE_MS },
+): Pick<UseQueryResult<Entitlement>, 'refetch' | 'isFetched'> {
+  const account = useAccount();
+  const services = useServices();
+  return useQuery({
+    queryKey: ENTITLEMENT_QUERY_KEY,
+    queryFn: () => verifyEntitlement(account, services),
+    ...schedule,
+    notifyOnChangeProps: ['isFetched'],
+  });
 }
 
 export function useEntitlement(): EntitlementState {
-  const { api } = useAccount();
-  const now = useNow(MINUTE_MS);
-  const { data } = useQuery({
-    queryKey: ENTITLEMENT_QUERY_KEY,
-    queryFn: () => api.callEndpoint(entitlementEndpoint, {}),
-    staleTime: MINUTE_MS,
-    meta: PERSISTED_QUERY_META,
-  });
-  const trialEndsAt = data?.trialEndsAt ?? null;
-  return {
-    isEntitled: data?.aiEntitled === true && isTrialActive(trialEndsAt, now),
-    canStartTrial: trialEndsAt === null,
-    trialEndsAt,
-  };
-}
-
-export function useStartTrial(): UseMutationResult<Entitlement, Error, void> {
-  const { api, queryClient } = useAccount();
-  return useMutation({
-    mutationFn: () => api.callEndpoint(startTrialEndpoint, {}),
-    onSuccess: (entitlement) => queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, entitlement),
-  });
+  const { isFetched } = useEntitlementQuery();
+  const cache = useStore(getEntitlementStore(useAccount()));
+  const status = getEntitlementStatus(cache, useNow(MINUTE_MS));
+  return { ...status, isLoading: !isFetched && (cache.entitlement === null || status.isGraceExpired) };
 }
