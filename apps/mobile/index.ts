@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { AppRoot } from './src/app-root';
+import { startRecorderService } from './src/features/recorder/recorder-service';
 import { createDeviceServices } from './src/platform/device/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -12,4 +13,5 @@ const services = createDeviceServices({
   privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
 });
 
+startRecorderService(services);
 registerRootComponent(() => createElement(AppRoot, { services }));

@@ -1,10 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { AppRoot } from '../src/app-root';
+import { startRecorderService } from '../src/features/recorder/recorder-service';
 import { createDeviceServices } from '../src/platform/device/services';
 import type { Services } from '../src/platform/services';
 import { createDevConfig } from './dev-config';
 import { fakeAppleSignIn } from './fakes/apple-sign-in';
+import { createFakePurchaseGateway } from './fakes/purchase-gateway';
 
 const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
@@ -12,7 +14,10 @@ const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost
 const services: Services = {
   ...createDeviceServices(createDevConfig(metroHostname)),
   appleSignIn: fakeAppleSignIn,
+  purchaseGateway: createFakePurchaseGateway(),
 };
+
+startRecorderService(services);
 
 export default function PhoneRoot(): ReactNode {
   return <AppRoot services={services} />;

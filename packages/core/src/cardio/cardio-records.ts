@@ -129,3 +129,22 @@ export function formatCardioResult({
     ? { value: String(value), unit: 'W' }
     : { value: formatDuration(value), unit: '' };
 }
+
+const recordCounts = new WeakMap<History, Map<string, number>>();
+
+/** Returns how many all-time records each session beat on its date, by session id. */
+export function getCardioRecordCounts(history: History): ReadonlyMap<string, number> {
+  const cachedCounts = recordCounts.get(history);
+  if (cachedCounts) return cachedCounts;
+  const counts = new Map<string, number>();
+  for (const results of getResultIndex(history).values()) {
+    let best: CardioResult | null = null;
+    for (const result of results) {
+      if (best && !isBetter(result, best)) continue;
+      if (best) counts.set(result.session.id, (counts.get(result.session.id) ?? 0) + 1);
+      best = result;
+    }
+  }
+  recordCounts.set(history, counts);
+  return counts;
+}

@@ -5,7 +5,7 @@ export type AltitudeSource = 'altimeter' | 'gps';
 
 const FILTER_SETTINGS: Record<AltitudeSource, { windowMs: number; thresholdM: number }> = {
   altimeter: { windowMs: 10 * SECOND_MS, thresholdM: 1 },
-  gps: { windowMs: 60 * SECOND_MS, thresholdM: 8 },
+  gps: { windowMs: 60 * SECOND_MS, thresholdM: 5 },
 };
 
 /** Sums the climbs of one segment: it takes a moving mean, and ignores changes below a threshold. */

@@ -29,3 +29,13 @@ export type Track = readonly (readonly TrackSample[])[];
 
 /** A reading applies to the time since the previous sample, up to this limit; the rest is a sensor gap. */
 export const MAX_READING_SPAN_SEC = 10;
+
+/** One live measurement of distance, from a location fix or a sensor. */
+export interface CardioMovement {
+  t: number;
+  /** The distance and the climb since the previous movement. */
+  stepM: number;
+  gainM?: number;
+  speedMps?: number;
+  position?: Coordinate & { altM?: number };
+}

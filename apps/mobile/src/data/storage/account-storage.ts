@@ -7,6 +7,8 @@ import { createJsonValue } from './json-storage';
  */
 export interface AccountStorage {
   activeSession: KeyValueStore;
+  /** The samples of the active cardio session. */
+  recording: KeyValueStore;
   sessions: KeyValueStore;
   summaries: KeyValueStore;
   tracks: KeyValueStore;
@@ -44,6 +46,7 @@ export function openAccountStorage(openKeyValueStore: OpenKeyValueStore, userId:
   const openStore = (name: keyof AccountStorage): KeyValueStore => openKeyValueStore(`${userId}.${name}`);
   const storage: AccountStorage = {
     activeSession: openStore('activeSession'),
+    recording: openStore('recording'),
     sessions: openStore('sessions'),
     summaries: openStore('summaries'),
     tracks: openStore('tracks'),

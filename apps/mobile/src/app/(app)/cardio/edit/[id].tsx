@@ -1,0 +1,1 @@
+export { EditCardioScreen as default } from '../../../../features/cardio/cardio-edit-screen';

@@ -1,0 +1,1 @@
+export { NewCardioScreen as default } from '../../../features/cardio/cardio-edit-screen';

@@ -1,0 +1,183 @@
+import {
+  correctCardioEntry,
+  createCardioEntry,
+  createSession,
+  getCardioTitle,
+  HOUR_MS,
+  joinTrackChunks,
+  localDateSchema,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MINUTE_MS,
+  SECOND_MS,
+  toLocalDate,
+  type CardioEntry,
+  type Session,
+} from '@tracker/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../data/account/account-context';
+import { useDocumentStore, useProfile } from '../../data/hooks';
+import { getToday, type Clock } from '../../platform/clock';
+import { useServices } from '../../platform/services-context';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { attemptSave } from '../../ui/toast';
+import { useLeaveGuard } from '../../ui/use-leave-guard';
+import { getBodyweightOnDate } from '../progress/bodyweight-log';
+import { DateTimeField } from '../session-edit/date-time-field';
+import { useRouteSession } from '../session/use-route-session';
+import { SessionNotFoundScreen } from '../shell/not-found-screen';
+import { CardioFields, OptionalCardioFields } from './cardio-fields';
+import { readTrackChunks } from './track-storage';
+import { useCardioForm } from './use-cardio-form';
+
+type SessionEdits = Partial<Pick<Session, 'title' | 'notes' | 'startedAt'>>;
+
+/** The session keeps the length of its pauses, and a default title follows the activity. */
+function applyEdits(
+  session: Session,
+  edits: SessionEdits,
+  previous: CardioEntry,
+  entry: CardioEntry,
+): Session {
+  const { startedAt, title, notes } = { ...session, ...edits };
+  const elapsedMs = (session.endedAt ?? session.startedAt) - session.startedAt;
+  const pausedMs = Math.max(0, elapsedMs - previous.durationSec * SECOND_MS);
+  return {
+    ...session,
+    title: title.trim() === '' || title === getCardioTitle(previous) ? getCardioTitle(entry) : title.trim(),
+    notes,
+    startedAt,
+    endedAt: startedAt + Math.round(entry.durationSec * SECOND_MS + pausedMs),
+    localDate: toLocalDate(startedAt, session.utcOffsetMin),
+    cardio: [entry, ...session.cardio.slice(1)],
+  };
+}
+
+function CardioEditor({
+  session,
+  entry,
+  isNew,
+}: {
+  session: Session;
+  entry: CardioEntry;
+  isNew: boolean;
+}): ReactNode {
+  const { clock } = useServices();
+  const documents = useDocumentStore();
+  const form = useCardioForm(entry);
+  const [edits, setEdits] = useState<SessionEdits>({});
+  const [startError, setStartError] = useState<string>();
+  const isEdited = form.isEdited || Object.keys(edits).length > 0;
+  const { leaveScreen, leaveSheet } = useLeaveGuard(isEdited);
+
+  function changeStart(startedAt: number): void {
+    setEdits({ ...edits, startedAt });
+    setStartError(startedAt > clock.getNow() ? 'Choose a time in the past.' : undefined);
+  }
+
+  function saveSession(): void {
+    const changes = form.submitForm();
+    if (!changes || startError !== undefined) return;
+    const track = joinTrackChunks(readTrackChunks(documents, session));
+    const edited = applyEdits(
+      session,
+      edits,
+      entry,
+      correctCardioEntry(entry, changes, form.units.split, track),
+    );
+    const body = isNew
+      ? { ...edited, bodyweightKg: getBodyweightOnDate(documents, edited.localDate) }
+      : { ...edited, editedAt: clock.getNow() };
+    if (isEdited && !attemptSave(() => documents.saveBody('session', body))) return;
+    leaveScreen(isNew ? () => router.replace(`/summary/${session.id}`) : undefined);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={isNew ? 'Add cardio' : 'Edit session'} />}
+      footer={<Button label={isNew ? 'Add session' : 'Save changes'} onPress={saveSession} />}
+    >
+      <CardioFields form={form} />
+      {entry.splits.length > 0 && (
+        <Banner
+          icon={Info}
+          title="Splits come from the recording"
+          message="A different time or distance removes them, and best efforts then follow your totals. The route and charts stay."
+        />
+      )}
+      <DateTimeField
+        label="Start"
+        timestamp={edits.startedAt ?? session.startedAt}
+        utcOffsetMin={session.utcOffsetMin}
+        error={startError}
+        onChange={changeStart}
+      />
+      <OptionalCardioFields form={form} />
+      <TextField
+        label="Title"
+        placeholder={getCardioTitle(form.values)}
+        maxLength={MAX_NAME_LENGTH}
+        value={edits.title ?? (session.title === getCardioTitle(entry) ? '' : session.title)}
+        onChangeText={(title) => setEdits({ ...edits, title })}
+      />
+      <TextField
+        multiline
+        label="Note"
+        placeholder="How did it go?"
+        maxLength={MAX_NOTE_LENGTH}
+        value={edits.notes ?? session.notes}
+        onChangeText={(notes) => setEdits({ ...edits, notes })}
+      />
+      {leaveSheet}
+    </Screen>
+  );
+}
+
+/** Returns noon on a past `date`, or else one hour ago. */
+function getDefaultStart(clock: Clock, date: string | undefined): number {
+  const noonUtc = Date.parse(localDateSchema.safeParse(date).data ?? '') + 12 * HOUR_MS;
+  if (noonUtc > 0 && toLocalDate(noonUtc, 0) < getToday(clock))
+    return noonUtc - clock.getUtcOffsetMin(noonUtc) * MINUTE_MS;
+  return Math.floor(clock.getNow() / MINUTE_MS) * MINUTE_MS - HOUR_MS;
+}
+
+export function NewCardioScreen(): ReactNode {
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  const { clock, createId } = useServices();
+  const { bodyweightKg } = useProfile();
+  const { deviceId } = useAccount().store;
+  const [draft] = useState(() => {
+    const startedAt = getDefaultStart(clock, date);
+    const entry = createCardioEntry({
+      id: createId(),
+      sport: 'run',
+      indoor: false,
+      distanceM: 0,
+      durationSec: 0,
+    });
+    const session = createSession({
+      id: createId(),
+      kind: 'cardio',
+      status: 'completed',
+      title: getCardioTitle(entry),
+      startedAt,
+      utcOffsetMin: clock.getUtcOffsetMin(startedAt),
+      bodyweightKg,
+      recordingDeviceId: deviceId,
+    });
+    return { session, entry };
+  });
+  return <CardioEditor isNew {...draft} />;
+}
+
+export function EditCardioScreen(): ReactNode {
+  const session = useRouteSession();
+  const entry = session?.cardio[0];
+  if (session?.kind !== 'cardio' || !entry) return <SessionNotFoundScreen />;
+  return <CardioEditor isNew={false} session={session} entry={entry} />;
+}

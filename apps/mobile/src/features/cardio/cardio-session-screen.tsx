@@ -1,0 +1,160 @@
+import {
+  formatLocalDate,
+  formatTimeOfDay,
+  getMapRoute,
+  getYear,
+  isPoolSwim,
+  METRES_PER_UNIT,
+  rankCardioResults,
+  type CardioEntry,
+  type Session,
+} from '@tracker/core';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useDocumentStore, useHistory, useSyncState } from '../../data/hooks';
+import { useServices } from '../../platform/services-context';
+import { useToday } from '../../platform/use-clock';
+import { Button } from '../../ui/button';
+import { Column, DividedList, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { attemptSave } from '../../ui/toast';
+import { SessionScoreChange } from '../score/session-score-change';
+import { DeleteSessionSheet } from '../session/delete-session-sheet';
+import { SessionNoteRow } from '../session/session-note-row';
+import { SessionNotFoundScreen } from '../shell/not-found-screen';
+import { SyncBadge } from '../sync/sync-badge';
+import { BestEffortBadge, BestEfforts } from './best-efforts';
+import { CardioEntryRow } from './cardio-entry-row';
+import { CardioOptionsSheet } from './cardio-options-sheet';
+import { CardioTotals } from './cardio-totals';
+import { DetailSection } from './detail-section';
+import { HeartRateZones } from './heart-rate-zones';
+import { RouteScreen } from './route-screen';
+import { SplitTable } from './split-table';
+import { TrackCharts } from './track-charts';
+import { useCardioUnits } from './use-cardio-units';
+import { useSessionTrack } from './use-session-track';
+
+interface CardioSessionProps {
+  session: Session;
+  variant: 'summary' | 'detail';
+}
+
+function SessionTitle({
+  session,
+  variant,
+  children,
+}: CardioSessionProps & { children: ReactNode }): ReactNode {
+  const syncState = useSyncState(session.id);
+  const datePattern = getYear(useToday()) === getYear(session.localDate) ? 'EEE d MMM' : 'EEE d MMM yyyy';
+  return (
+    <Row gap={8} justify="space-between" wrap>
+      <Column style={{ flexShrink: 1 }}>
+        {variant === 'summary' && (
+          <Text variant="overline" color="accent">
+            Session complete
+          </Text>
+        )}
+        <Text role="heading" variant="title1">
+          {session.title}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {formatLocalDate(session.localDate, datePattern)} ·{' '}
+          {formatTimeOfDay(session.startedAt, session.utcOffsetMin)}
+        </Text>
+      </Column>
+      <Column gap={4} align="flex-end">
+        {children}
+        {variant === 'detail' && syncState !== 'synced' && <SyncBadge state={syncState} />}
+      </Column>
+    </Row>
+  );
+}
+
+function CardioSession({ session, entry, variant }: CardioSessionProps & { entry: CardioEntry }): ReactNode {
+  const { clock } = useServices();
+  const documents = useDocumentStore();
+  const units = useCardioUnits(entry);
+  const track = useSessionTrack(session);
+  const route = useMemo(() => getMapRoute(track.flat(), METRES_PER_UNIT[units.split]), [track, units.split]);
+  const results = rankCardioResults(session, useHistory());
+  const [openSheet, setOpenSheet] = useState<'options' | 'delete' | null>(null);
+  const isSummary = variant === 'summary';
+
+  const closeSheet = (): void => setOpenSheet(null);
+  const confirmDelete = (): void => setOpenSheet('delete');
+  const openEditor = (): void => router.push(`/cardio/edit/${session.id}`);
+  const saveNotes = (notes: string): boolean =>
+    attemptSave(() => documents.saveBody('session', { ...session, notes, editedAt: clock.getNow() }));
+
+  const outcome = (
+    <>
+      <BestEfforts results={results} />
+      <SessionScoreChange session={session} variant={isSummary ? 'dial' : 'card'} />
+    </>
+  );
+  // Ending the recording already stored the session, so Save only navigates.
+  const footer = isSummary && <Button label="Save session" onPress={() => router.dismissTo('/history')} />;
+  return (
+    <RouteScreen
+      title={session.title}
+      route={route}
+      footer={footer}
+      onOpenOptions={() => setOpenSheet('options')}
+    >
+      <Column gap={12}>
+        <SessionTitle session={session} variant={variant}>
+          <BestEffortBadge results={results} />
+        </SessionTitle>
+        <CardioTotals session={session} entry={entry} />
+      </Column>
+      {isSummary && outcome}
+      <TrackCharts entry={entry} track={track} />
+      {entry.splits.length > 0 && !isPoolSwim(entry) && (
+        <DetailSection title="Splits">
+          <SplitTable kind="splits" splits={entry.splits} units={units} />
+        </DetailSection>
+      )}
+      {entry.laps.length > 0 && (
+        <DetailSection title="Laps">
+          <SplitTable kind="laps" splits={entry.laps} units={units} />
+        </DetailSection>
+      )}
+      <HeartRateZones track={track} localDate={session.localDate} />
+      {!isSummary && outcome}
+      <DividedList>
+        {session.cardio.slice(1).map((otherEntry) => (
+          <CardioEntryRow key={otherEntry.id} entry={otherEntry} />
+        ))}
+        <SessionNoteRow notes={session.notes} onChange={saveNotes} />
+      </DividedList>
+      {!isSummary && (
+        <Row gap={8} wrap>
+          <Button fill variant="secondary" icon={Pencil} label="Edit" onPress={openEditor} />
+          <Button fill variant="secondary" icon={Trash} label="Delete" onPress={confirmDelete} />
+        </Row>
+      )}
+      {openSheet === 'options' && (
+        <CardioOptionsSheet
+          session={session}
+          onEdit={openEditor}
+          onDelete={confirmDelete}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'delete' && <DeleteSessionSheet session={session} onClose={closeSheet} />}
+    </RouteScreen>
+  );
+}
+
+/** The Summary and the Detail of a cardio session. */
+export function CardioSessionScreen({ session, variant }: CardioSessionProps): ReactNode {
+  const [entry] = session.cardio;
+  return entry ? (
+    <CardioSession key={session.id} session={session} entry={entry} variant={variant} />
+  ) : (
+    <SessionNotFoundScreen />
+  );
+}

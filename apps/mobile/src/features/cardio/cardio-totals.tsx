@@ -1,0 +1,75 @@
+import {
+  formatCardioDistance,
+  formatDuration,
+  formatElevation,
+  formatInteger,
+  formatPaceOrSpeed,
+  formatPoolLength,
+  getEffortSpeedMps,
+  SECOND_MS,
+  type CardioEntry,
+  type CardioUnits,
+  type Session,
+} from '@tracker/core';
+import type { ReactNode } from 'react';
+import { Column, Divider, Row } from '../../ui/layout';
+import { MetricTile } from '../../ui/metric';
+import { useIsLargeText } from '../../ui/theme/typography';
+import { getCadenceLabels } from './cadence-labels';
+import { useCardioUnits } from './use-cardio-units';
+
+/** The three main values fit one row in display type up to this many characters, units included. */
+const MAX_DISPLAY_LENGTH = 19;
+
+interface Tile {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
+function listSecondaryTiles(session: Session, entry: CardioEntry, units: CardioUnits): Tile[] {
+  const { movingSec, elevationGainM, avgHr, avgPowerW, avgCadence, poolLengthM } = entry;
+  const elapsedSec = ((session.endedAt ?? session.startedAt) - session.startedAt) / SECOND_MS;
+  const tiles: Tile[] = [];
+  if (movingSec !== null) tiles.push({ label: 'Moving time', value: formatDuration(movingSec) });
+  tiles.push({ label: 'Elapsed time', value: formatDuration(Math.max(elapsedSec, entry.durationSec)) });
+  if (poolLengthM) tiles.push({ label: 'Pool', ...formatPoolLength(poolLengthM) });
+  if (poolLengthM && entry.distanceM > 0)
+    tiles.push({ label: 'Lengths', value: formatInteger(entry.distanceM / poolLengthM) });
+  if (elevationGainM !== null) tiles.push({ label: 'Climb', ...formatElevation(elevationGainM, units) });
+  if (avgHr !== null) tiles.push({ label: 'Avg heart', value: formatInteger(avgHr), unit: 'bpm' });
+  if (avgPowerW !== null) tiles.push({ label: 'Avg power', value: formatInteger(avgPowerW), unit: 'W' });
+  if (avgCadence !== null) tiles.push({ ...getCadenceLabels(entry.sport), value: formatInteger(avgCadence) });
+  return tiles;
+}
+
+export function CardioTotals({ session, entry }: { session: Session; entry: CardioEntry }): ReactNode {
+  const units = useCardioUnits(entry);
+  const columnWidth = useIsLargeText() ? '50%' : '33.3%';
+  const mainTiles = [
+    { label: 'Distance', ...formatCardioDistance(entry.distanceM || null, units) },
+    { label: 'Time', value: formatDuration(entry.durationSec), unit: '' },
+    { label: units.pace ? 'Pace' : 'Speed', ...formatPaceOrSpeed(getEffortSpeedMps(entry), units) },
+  ];
+  const isShort = mainTiles.map(({ value, unit }) => value + unit).join('').length <= MAX_DISPLAY_LENGTH;
+  return (
+    <Column gap={12}>
+      <Row wrap style={{ rowGap: 12 }}>
+        {mainTiles.map((tile) => (
+          <Column key={tile.label} style={{ minWidth: columnWidth }}>
+            <MetricTile variant={isShort ? 'display4' : 'largeTitle'} {...tile} />
+          </Column>
+        ))}
+      </Row>
+      <Divider />
+      <Row wrap style={{ rowGap: 12 }}>
+        {listSecondaryTiles(session, entry, units).map((tile) => (
+          <Column key={tile.label} style={{ minWidth: columnWidth }}>
+            <MetricTile variant="title3" {...tile} />
+          </Column>
+        ))}
+      </Row>
+      <Divider />
+    </Column>
+  );
+}

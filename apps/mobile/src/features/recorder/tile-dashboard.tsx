@@ -1,0 +1,106 @@
+import { formatCardioReading, type CardioUnits } from '@tracker/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Divider, Row } from '../../ui/layout';
+import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import type { LiveMetrics } from './engine/live-metrics';
+import { HeartRateChart, PowerBars } from './live-charts';
+import { LiveSplits } from './live-splits';
+import { LiveTile, TileRow } from './live-tile';
+import { getLiveTiles, getPoolTiles, type Tile } from './live-tiles';
+import { PauseBadge } from './pause-badge';
+import { RecorderBanners } from './recorder-banners';
+import { RecorderHeader } from './recorder-header';
+
+interface DashboardProps {
+  metrics: LiveMetrics;
+  units: CardioUnits;
+}
+
+function PowerHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): ReactNode {
+  return (
+    <Column gap={8} justify="center" style={styles.hero}>
+      <Row gap={8} align="flex-end" justify="space-between" wrap>
+        <LiveTile variant="display1" {...tile} />
+        <Column gap={8} align="flex-end" style={styles.powerTotals}>
+          <PauseBadge phase={metrics.phase} />
+          <Row gap={20}>
+            <LiveTile
+              variant="title1"
+              align="flex-end"
+              label="Avg"
+              value={formatCardioReading(metrics.avgPowerW)}
+            />
+            <LiveTile
+              variant="title1"
+              align="flex-end"
+              label="Max"
+              value={formatCardioReading(metrics.maxPowerW)}
+            />
+          </Row>
+        </Column>
+      </Row>
+      <PowerBars metrics={metrics} />
+    </Column>
+  );
+}
+
+function TimeHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): ReactNode {
+  return (
+    <Column gap={8} align="center" justify="center" style={styles.hero}>
+      <PauseBadge phase={metrics.phase} />
+      <LiveTile variant={metrics.durationSec < 3600 ? 'display1' : 'display2'} align="center" {...tile} />
+    </Column>
+  );
+}
+
+/** The recorder without a map: indoors, in a pool, or outdoors without location. Power leads where it is measured. */
+export function TileDashboard({ metrics, units }: DashboardProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { activity, distanceM, speedMps, laps } = metrics;
+  const { time, distance, pace, averagePace, heartRate, power, cadence } = getLiveTiles(metrics, units);
+  const hasPower = metrics.maxPowerW !== null;
+  const hasDistance = distanceM > 0 || speedMps !== null || activity.poolLengthM !== null;
+
+  function selectTiles(): { main: Tile[]; secondary: Tile[] } {
+    if (activity.poolLengthM !== null)
+      return {
+        main: [distance, averagePace],
+        secondary: [...getPoolTiles(distanceM, activity.poolLengthM), heartRate],
+      };
+    if (hasPower) return { main: [time, distance], secondary: [cadence, pace, heartRate] };
+    const measuredTiles = [...(hasDistance ? [averagePace] : []), ...(metrics.hasCadence ? [cadence] : [])];
+    return { main: [distance, pace], secondary: [...measuredTiles, heartRate] };
+  }
+
+  const { main, secondary } = selectTiles();
+  const isMainShort = main.every(
+    ({ value, unit = '' }) => value.length <= 5 && value.length + unit.length <= 10,
+  );
+  return (
+    <Column gap={12} style={[styles.dashboard, { paddingTop: top }]}>
+      <RecorderHeader activity={activity} />
+      <RecorderBanners metrics={metrics} />
+      {hasPower ? <PowerHero metrics={metrics} tile={power} /> : <TimeHero metrics={metrics} tile={time} />}
+      <Column>
+        <Divider />
+        <TileRow tiles={main} variant={isMainShort ? 'display3' : 'display4'} />
+        <Divider />
+        <TileRow tiles={secondary} variant={secondary.length === 1 ? 'display4' : 'title1'} />
+        <Divider />
+      </Column>
+      <Column gap={12} style={styles.history}>
+        {!hasDistance && <HeartRateChart metrics={metrics} />}
+        {(hasDistance || laps.length > 0) && <LiveSplits metrics={metrics} units={units} />}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  dashboard: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  hero: { flexGrow: 2 },
+  powerTotals: { paddingBottom: 6 },
+  history: { flexGrow: 1, minHeight: 96 },
+});

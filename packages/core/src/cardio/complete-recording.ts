@@ -1,0 +1,56 @@
+import { roundToDecimals } from '../math';
+import type { DistanceUnit } from '../units';
+import { analyzeCardioEntry, correctCardioEntry } from './analyze-entry';
+import { isPoolSwim, type CardioEntry } from './cardio-entry';
+import type { Recording } from './recording';
+import type { TrackSample } from './track';
+import { createTrackChunks, type TrackChunk } from './track-chunk';
+
+interface CompletionOptions {
+  sessionId: string;
+  /** The entry that the recording started with. */
+  entry: CardioEntry;
+  splitUnit: DistanceUnit;
+  /** Replaces the measured distance. */
+  typedDistanceM?: number;
+}
+
+function hasMeasurement({ distanceM, heartRateBpm, powerW, cadenceRpm }: TrackSample): boolean {
+  return (distanceM ?? heartRateBpm ?? powerW ?? cadenceRpm) !== undefined;
+}
+
+/** Lengths that are added at the end belong to the last lap, and leave the counted laps' best efforts valid. */
+function addUncountedLengths(entry: CardioEntry, distanceM: number): CardioEntry {
+  const laps = entry.laps.map((lap) =>
+    lap === entry.laps.at(-1) ? { ...lap, distanceM: lap.distanceM + distanceM - entry.distanceM } : lap,
+  );
+  return { ...entry, distanceM, laps, splits: [], movingSec: null };
+}
+
+/** Returns the entry and the track documents of a finished recording. A time-only recording has no track. */
+export function completeRecording(
+  recording: Recording,
+  { sessionId, entry, splitUnit, typedDistanceM }: CompletionOptions,
+): { entry: CardioEntry; chunks: TrackChunk[] } {
+  const { totals, elevationGainM } = recording;
+  const track = recording.getTrack();
+  const chunks = track.some((segment) => segment.some(hasMeasurement))
+    ? createTrackChunks(sessionId, track)
+    : [];
+  const recordedEntry = analyzeCardioEntry(
+    {
+      ...entry,
+      distanceM: roundToDecimals(totals.distanceM, 2),
+      durationSec: Math.round(totals.durationSec),
+      elevationGainM,
+      laps: totals.getFinalLaps(),
+      trackChunkCount: chunks.length,
+    },
+    splitUnit,
+    track,
+  );
+  const distanceM = typedDistanceM ?? recordedEntry.distanceM;
+  if (isPoolSwim(entry) && recordedEntry.distanceM > 0 && distanceM > recordedEntry.distanceM)
+    return { entry: addUncountedLengths(recordedEntry, distanceM), chunks };
+  return { entry: correctCardioEntry(recordedEntry, { distanceM }, splitUnit, track), chunks };
+}
