@@ -1,11 +1,6 @@
-import type { History } from '../history';
-import { sum } from '../math';
-import { getAllSets, getMeanRpe, type DayType } from '../sessions';
-import { addDays, type LocalDate } from '../time';
+import type { DayType } from '../sessions';
 
-const LOW_READINESS = 40;
-const FATIGUE_RPE = 9.5;
-const FATIGUE_WINDOW_DAYS = 14;
+export const BACKOFF_FACTOR = 0.9;
 
 export interface DayPrescription {
   label: string;
@@ -47,26 +42,13 @@ export const DAY_PRESCRIPTIONS: Record<DayType, DayPrescription> = {
   },
 };
 
-export type BackoffCause = 'readiness' | 'effort';
-
-/** Manual and back-off sessions do not advance the rotation. */
-export function getNextDayType(history: History): DayType {
-  const lastDayType = history.sessions.findLast(
-    ({ dayType, isBackoff }) => dayType !== 'none' && !isBackoff,
-  )?.dayType;
-  return lastDayType === undefined || lastDayType === 'none' ? 'volume' : DAY_PRESCRIPTIONS[lastDayType].next;
+/** Returns the ratio of a one-rep max to the load that can be lifted `reps` times. */
+export function getEpleyFactor(reps: number): number {
+  return 1 + reps / 30;
 }
 
-export function getBackoffCause(
-  history: History,
-  readiness: number | null,
-  today: LocalDate,
-): BackoffCause | null {
-  if (readiness !== null && readiness < LOW_READINESS) return 'readiness';
-  const meanRpes = history
-    .getSessionsSince(addDays(today, -FATIGUE_WINDOW_DAYS))
-    .filter((session) => session.kind === 'strength')
-    .slice(-2)
-    .flatMap((session) => getMeanRpe(getAllSets(session)) ?? []);
-  return meanRpes.length === 2 && sum(meanRpes) / 2 >= FATIGUE_RPE ? 'effort' : null;
+/** Returns the fraction of the working e1RM at which `reps` take the effort of the day's usual sets. */
+export function getE1rmFraction(dayType: DayType, reps: number): number {
+  const day = DAY_PRESCRIPTIONS[dayType];
+  return day.e1rmFraction * (getEpleyFactor(day.reps) / getEpleyFactor(reps));
 }

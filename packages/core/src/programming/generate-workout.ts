@@ -1,81 +1,92 @@
-import { BUNDLED_CATALOG, isPlateLoaded, roundDownToLoadable } from '../exercises';
-import type { Experience, Profile } from '../profile';
-import { convertToKg } from '../units';
-import { DAY_PRESCRIPTIONS } from './day-types';
-import type { PlannedExercise, WorkoutPlan } from './plan';
+import { getPlannedKg, type PlannedExercise, type WorkoutPlan } from './plan';
+import { createPlanContext, getLiftContext, type PlanContext } from './plan-context';
+import { getPlanNotes } from './plan-notes';
+import { needsWarmups, prescribeExercise, prescribeWarmups } from './prescription';
+import { selectExercises } from './selection';
+import { isLegLift } from './templates';
+import { fitToTimeLimit } from './time-limit';
 import type { WorkoutRequest } from './workout-request';
 
-const BACKOFF_FACTOR = 0.9;
-const LEVEL_FACTORS: Record<Experience, number> = { beginner: 0.6, intermediate: 1, advanced: 1.4 };
-
-interface MainLift {
-  exerciseId: string;
-  /** An intermediate man's e1RM as a fraction of bodyweight. */
-  liftRatio: number;
+function addWarmups(
+  planned: PlannedExercise,
+  exercises: readonly PlannedExercise[],
+  context: PlanContext,
+): PlannedExercise {
+  const lift = getLiftContext(context.getExercise(planned.exerciseId), context);
+  const warmupSets = needsWarmups(planned, exercises, context)
+    ? prescribeWarmups(getPlannedKg(planned), lift)
+    : [];
+  return { ...planned, warmupSets };
 }
 
-/** For the squat, press, pull and hinge patterns, the candidates in order of preference. */
-const MAIN_LIFTS: readonly MainLift[][] = [
-  [
-    { exerciseId: 'back-squat', liftRatio: 1 },
-    { exerciseId: 'goblet-squat', liftRatio: 0.4 },
-    { exerciseId: 'bodyweight-squat', liftRatio: 0 },
-  ],
-  [
-    { exerciseId: 'bench-press', liftRatio: 0.75 },
-    { exerciseId: 'dumbbell-bench-press', liftRatio: 0.3 },
-    { exerciseId: 'push-up', liftRatio: 0 },
-  ],
-  [
-    { exerciseId: 'barbell-row', liftRatio: 0.65 },
-    { exerciseId: 'dumbbell-row', liftRatio: 0.33 },
-    { exerciseId: 'inverted-row', liftRatio: 0 },
-  ],
-  [
-    { exerciseId: 'deadlift', liftRatio: 1.2 },
-    { exerciseId: 'dumbbell-romanian-deadlift', liftRatio: 0.35 },
-    { exerciseId: 'glute-bridge', liftRatio: 0 },
-  ],
-];
-
-function estimateStartingE1rm({ bodyweightKg, experience, sex }: Profile, liftRatio: number): number {
-  return bodyweightKg * liftRatio * LEVEL_FACTORS[experience] * (sex === 'male' ? 1 : 0.6);
+/** The reasons to remove a set do not add up. */
+function removeSetForRecovery(planned: PlannedExercise, context: PlanContext): PlannedExercise {
+  const sparesLegs = context.longCardioSport !== null || context.constraints.goal === 'endurance';
+  const isReduced =
+    context.backoffCause !== null || (sparesLegs && isLegLift(context.getExercise(planned.exerciseId)));
+  return isReduced ? { ...planned, sets: planned.sets.slice(1) } : planned;
 }
 
-/** Returns null when the lifter lacks the equipment or the load is below the lightest bar. */
-function prescribeLift({ exerciseId, liftRatio }: MainLift, request: WorkoutRequest): PlannedExercise | null {
-  const { profile, settings, backoffCause } = request;
-  const exercise = BUNDLED_CATALOG.getExercise(exerciseId);
-  if (exercise.equipment !== 'bodyweight' && !profile.equipment.includes(exercise.equipment)) return null;
-
-  const day = DAY_PRESCRIPTIONS[request.dayType];
-  const context = { exercise, unit: profile.unit, inventory: settings.inventories[profile.unit] };
-  const recordE1rmKg = request.e1rmKgByExerciseId[exerciseId];
-  const exactKg = day.e1rmFraction * (recordE1rmKg ?? estimateStartingE1rm(profile, liftRatio));
-  const lightestBarKg = convertToKg(Math.min(...context.inventory.bars), profile.unit);
-  if (isPlateLoaded(exercise) && exactKg < lightestBarKg) return null;
-
-  const normalKg = roundDownToLoadable(exactKg, context);
-  const kg = backoffCause ? roundDownToLoadable(BACKOFF_FACTOR * normalKg, context) : normalKg;
-  const isCalibrating = recordE1rmKg === undefined;
-  return {
-    exerciseId,
-    sets: Array.from({ length: day.setCount - (backoffCause ? 1 : 0) }, () => ({
-      kg,
-      reps: day.reps,
-      rpe: day.targetRpe,
-    })),
-    restSec: settings.defaultRestSec,
-    isCalibrating,
-    reason: isCalibrating
-      ? 'A first estimate from your bodyweight and experience.'
-      : 'Based on your best set of the last 12 weeks.',
-  };
+function buildPlan(context: PlanContext): WorkoutPlan {
+  const { dayType, backoffCause, constraints } = context;
+  const { focus, mainLifts, accessories } = selectExercises(context);
+  const prescribed = [
+    ...mainLifts.map((exercise) => prescribeExercise(exercise, 'main', context)),
+    ...accessories.map((exercise) => prescribeExercise(exercise, 'accessory', context)),
+  ];
+  const withWarmups = prescribed.map((planned) => addWarmups(planned, prescribed, context));
+  const exercises = fitToTimeLimit(withWarmups, constraints).map((planned) =>
+    removeSetForRecovery(planned, context),
+  );
+  return { dayType, focus, backoffCause, exercises, notes: getPlanNotes(exercises, context) };
 }
 
 export function generateWorkout(request: WorkoutRequest): WorkoutPlan {
-  const exercises = MAIN_LIFTS.flatMap(
-    (candidates) => candidates.map((lift) => prescribeLift(lift, request)).find(Boolean) ?? [],
-  );
-  return { dayType: request.dayType, backoffCause: request.backoffCause, exercises };
+  return buildPlan(createPlanContext(request));
+}
+
+/**
+ * Prescribes `request`'s day on the exercises of `lastPlan`. The usual selection fills in where there is no last
+ * plan, where it trained the other half of the body, and where a constraint now rules an exercise out.
+ */
+export function generateFallbackWorkout(request: WorkoutRequest, lastPlan: WorkoutPlan | null): WorkoutPlan {
+  const pinnedIds = (lastPlan?.focus === request.focus ? lastPlan.exercises : [])
+    .filter(({ role }) => role === 'main' || request.variation === 0)
+    .map(({ exerciseId }) => exerciseId);
+  return buildPlan(createPlanContext(request, pinnedIds));
+}
+
+/** What the lifter changed about one generated exercise in the preview. */
+export interface ExerciseEdit {
+  replacementId?: string;
+  chosenKg?: number;
+}
+
+/** By the id of the generated exercise. */
+export type ExerciseEdits = Readonly<Record<string, ExerciseEdit | undefined>>;
+
+/** Keeps the order and the set counts of `plan`. `request` must include the replacements in `extraExerciseIds`. */
+export function applyExerciseEdits(
+  plan: WorkoutPlan,
+  edits: ExerciseEdits,
+  request: WorkoutRequest,
+): WorkoutPlan {
+  const context = createPlanContext(request);
+  const editedExercises = plan.exercises.map((planned) => {
+    const edit = edits[planned.exerciseId];
+    if (!edit) return planned;
+    const { replacementId, chosenKg } = edit;
+    if (replacementId === undefined) return { ...planned, chosenKg };
+    const replacement = prescribeExercise(context.getExercise(replacementId), planned.role, context);
+    const restSec = context.constraints.timeLimitMin === null ? replacement.restSec : planned.restSec;
+    return { ...replacement, chosenKg, restSec, sets: replacement.sets.slice(0, planned.sets.length) };
+  });
+  const maxWarmupCount =
+    context.constraints.timeLimitMin === null
+      ? Infinity
+      : Math.max(1, ...plan.exercises.map(({ warmupSets }) => warmupSets.length));
+  const exercises = editedExercises
+    .map((planned) => addWarmups(planned, editedExercises, context))
+    .map((planned) => ({ ...planned, warmupSets: planned.warmupSets.slice(-maxWarmupCount) }));
+  return { ...plan, exercises, notes: getPlanNotes(exercises, context) };
 }

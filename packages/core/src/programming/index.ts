@@ -1,4 +1,13 @@
-export * from './day-types';
+export * from './constraints';
+export { BACKOFF_FACTOR, DAY_PRESCRIPTIONS, type DayPrescription } from './day-types';
+export { getIncrementKg, roundToSetKg, scaleSetKg, type LiftContext } from './effective-load';
+export { TOO_EASY_RPE, TOO_HARD_RPE } from './effort';
+export { estimateStartingE1rm } from './exercise-state';
 export * from './generate-workout';
+export * from './in-session';
+export { getMainLiftTarget } from './main-lift';
 export * from './plan';
+export { getBackoffCause, getNextDayType, hasBackoffStreak, type BackoffCause } from './rotation';
+export { isPlannable, SESSION_TEMPLATES, type PlanFocus } from './templates';
+export { WorkingE1rmReplay, type LiftPerformance, type WorkingE1rm } from './working-e1rm';
 export * from './workout-request';

@@ -9,27 +9,49 @@ import {
   kgSchema,
   repsSchema,
   rpeSchema,
+  type ExerciseBlock,
   type Session,
 } from '../sessions';
 import type { CreateId } from '../workout/edit-session';
 import { DAY_PRESCRIPTIONS } from './day-types';
+import { backoffCauseSchema } from './rotation';
+import { planFocusSchema, SESSION_TEMPLATES } from './templates';
 
 const SET_DURATION_SEC = 40;
+/** Includes changing the plates. */
+const WARMUP_DURATION_SEC = 60;
+
+const plannedSetSchema = z.object({ kg: kgSchema, reps: repsSchema, rpe: rpeSchema });
+export type PlannedSet = z.infer<typeof plannedSetSchema>;
 
 const plannedExerciseSchema = z.object({
   exerciseId: exerciseIdSchema,
-  sets: z.array(z.object({ kg: kgSchema, reps: repsSchema, rpe: rpeSchema })).min(1),
+  role: z.enum(['main', 'accessory']),
+  warmupSets: z.array(plannedSetSchema.omit({ rpe: true })).max(10),
+  /** The working sets. */
+  sets: z.array(plannedSetSchema).min(1).max(20),
   restSec: restSecSchema,
   isCalibrating: z.boolean(),
+  /** True when there is no basis for a load, so the lifter has to enter one. */
+  needsLoad: z.boolean(),
+  /** The load without today's back-off; null when it is the same. */
+  usualKg: kgSchema.nullable(),
+  /** The load that the lifter chose in the preview; `sets` keep the suggestion. */
+  chosenKg: kgSchema.optional(),
   /** One sentence for the lifter on why the load is what it is. */
   reason: z.string(),
 });
 export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
+export type ExerciseRole = PlannedExercise['role'];
 
 export const workoutPlanSchema = z.object({
   dayType: dayTypeSchema,
-  backoffCause: z.enum(['readiness', 'effort']).nullable(),
-  exercises: z.array(plannedExerciseSchema).min(1),
+  focus: planFocusSchema,
+  backoffCause: backoffCauseSchema.nullable(),
+  /** Empty when the constraints rule out every exercise. */
+  exercises: z.array(plannedExerciseSchema).max(30),
+  /** Short phrases for the lifter that name what shaped the plan: `Fits 30 minutes`. */
+  notes: z.array(z.string()),
 });
 export type WorkoutPlan = z.infer<typeof workoutPlanSchema>;
 
@@ -37,8 +59,45 @@ export function getPlanTitle({ dayType, backoffCause }: WorkoutPlan): string {
   return `${DAY_PRESCRIPTIONS[dayType].label} day${backoffCause ? ', eased' : ''}`;
 }
 
-export function estimatePlanDurationSec(plan: WorkoutPlan): number {
-  return sum(plan.exercises.map(({ sets, restSec }) => sets.length * (SET_DURATION_SEC + restSec)));
+export function getSuggestedKg({ sets }: PlannedExercise): number {
+  return sets[0]?.kg ?? 0;
+}
+
+export function getPlannedKg(planned: PlannedExercise): number {
+  return planned.chosenKg ?? getSuggestedKg(planned);
+}
+
+export function estimatePlanDurationSec({ exercises }: Pick<WorkoutPlan, 'exercises'>): number {
+  return sum(
+    exercises.map(
+      ({ warmupSets, sets, restSec }) =>
+        warmupSets.length * WARMUP_DURATION_SEC + sets.length * (SET_DURATION_SEC + restSec),
+    ),
+  );
+}
+
+function convertToBlock(planned: PlannedExercise, createId: CreateId): ExerciseBlock {
+  const { exerciseId, restSec, isCalibrating, needsLoad, chosenKg } = planned;
+  const warmupSets = planned.warmupSets.map(({ kg, reps }) =>
+    createSet({ id: createId(), type: 'warmup', kg, reps, targetKg: kg, targetReps: reps }),
+  );
+  const workingSets = planned.sets.map(({ kg, reps, rpe }) =>
+    createSet({
+      id: createId(),
+      kg: chosenKg ?? kg,
+      reps,
+      targetKg: needsLoad ? (chosenKg ?? null) : kg,
+      targetReps: reps,
+      targetRpe: rpe,
+    }),
+  );
+  return createBlock({
+    id: createId(),
+    exerciseId,
+    restSec,
+    isCalibrating,
+    sets: [...warmupSets, ...workingSets],
+  });
 }
 
 /** Returns the session fields that start `plan` in the logger. */
@@ -46,16 +105,19 @@ export function convertPlanToSession(
   plan: WorkoutPlan,
   createId: CreateId,
 ): Pick<Session, 'title' | 'dayType' | 'isBackoff' | 'blocks'> {
-  const blocks = plan.exercises.map(({ exerciseId, restSec, isCalibrating, sets }) =>
-    createBlock({
-      id: createId(),
-      exerciseId,
-      restSec,
-      isCalibrating,
-      sets: sets.map(({ kg, reps, rpe }) =>
-        createSet({ id: createId(), kg, reps, targetKg: kg, targetReps: reps, targetRpe: rpe }),
-      ),
-    }),
-  );
+  const blocks = plan.exercises.map((planned) => convertToBlock(planned, createId));
   return { title: getPlanTitle(plan), dayType: plan.dayType, isBackoff: plan.backoffCause !== null, blocks };
+}
+
+/** Returns the fields of a manual session with the sets of `plan`: no targets, rotation or adaptation. */
+export function convertPlanToManualSession(
+  plan: WorkoutPlan,
+  createId: CreateId,
+): Pick<Session, 'title' | 'blocks'> {
+  const blocks = convertPlanToSession(plan, createId).blocks.map((block) => ({
+    ...block,
+    isCalibrating: false,
+    sets: block.sets.map((set) => ({ ...set, targetKg: null, targetReps: null, targetRpe: null })),
+  }));
+  return { title: SESSION_TEMPLATES[plan.focus].label, blocks };
 }

@@ -1,18 +1,56 @@
 import { z } from 'zod';
 import type { Endpoint } from '../api';
-import { BUNDLED_CATALOG, exerciseIdSchema } from '../exercises';
+import { sportSchema } from '../cardio';
+import { exerciseSchema, muscleSchema, type ExerciseCatalog, type Muscle } from '../exercises';
 import type { History } from '../history';
-import { profileSchema, settingsSchema, type Profile, type Settings } from '../profile';
-import { getBests, getRecordKind } from '../records';
-import type { LocalDate } from '../time';
-import { getBackoffCause, getNextDayType } from './day-types';
+import { exerciseSettingsSchema, profileSchema, settingsSchema } from '../profile';
+import { isWorkingSet } from '../sessions';
+import { addDays, SECOND_MS, type LocalDate } from '../time';
+import { trainingConstraintsSchema, type TrainingConstraints } from './constraints';
+import {
+  exerciseStateSchema,
+  getExerciseState,
+  getStateId,
+  groupLiftPerformances,
+  type LifterSetup,
+} from './exercise-state';
 import { workoutPlanSchema } from './plan';
+import {
+  findLongCardioSport,
+  getBackoffCause,
+  getNextDayType,
+  getNextFocus,
+  getRecentMeanRpes,
+} from './rotation';
+import { DEFAULT_ACCESSORY_IDS, SESSION_TEMPLATES } from './templates';
 
-export const workoutRequestSchema = workoutPlanSchema.pick({ dayType: true, backoffCause: true }).extend({
-  profile: profileSchema,
-  settings: settingsSchema,
-  e1rmKgByExerciseId: z.record(exerciseIdSchema, z.number().positive().max(1400)),
-});
+export const WORKOUT_MODEL_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** Each generated session pins the working e1RM to within one increment, so older ones add only cost. */
+const REPLAYED_SESSION_COUNT = 200;
+const RECENT_EXERCISE_COUNT = 50;
+const MAX_REQUEST_EXERCISE_COUNT = 1500;
+
+const DEFAULT_EXERCISE_IDS = [
+  ...Object.values(SESSION_TEMPLATES).flatMap(({ slots }) => slots.flatMap((slot) => slot.defaultIds)),
+  ...Object.values(DEFAULT_ACCESSORY_IDS).flat(),
+];
+
+export const workoutRequestSchema = workoutPlanSchema
+  .pick({ dayType: true, focus: true, backoffCause: true })
+  .extend({
+    profile: profileSchema,
+    settings: settingsSchema,
+    constraints: trainingConstraintsSchema,
+    exerciseStates: z.array(exerciseStateSchema).max(MAX_REQUEST_EXERCISE_COUNT),
+    exerciseSettings: z.array(exerciseSettingsSchema).max(MAX_REQUEST_EXERCISE_COUNT),
+    customExercises: z.array(exerciseSchema).max(MAX_REQUEST_EXERCISE_COUNT),
+    /** Working sets of the last 7 days, by primary muscle. */
+    weeklySetCounts: z.partialRecord(muscleSchema, z.int().nonnegative()),
+    longCardioSport: sportSchema.nullable(),
+    /** Each value selects other accessories; the main lifts stay. */
+    variation: z.int().nonnegative(),
+  });
 export type WorkoutRequest = z.infer<typeof workoutRequestSchema>;
 
 export const generateWorkoutEndpoint = {
@@ -23,31 +61,71 @@ export const generateWorkoutEndpoint = {
   output: workoutPlanSchema,
 } satisfies Endpoint;
 
-interface LifterState {
-  profile: Profile;
-  settings: Settings;
+export interface LifterState extends LifterSetup {
+  catalog: ExerciseCatalog;
   history: History;
+  constraints: TrainingConstraints;
   readiness: number | null;
   today: LocalDate;
+  now: number;
 }
 
-export function buildWorkoutRequest({
-  profile,
-  settings,
-  history,
-  readiness,
-  today,
-}: LifterState): WorkoutRequest {
-  const e1rmKgByExerciseId: Record<string, number> = {};
-  for (const exercise of BUNDLED_CATALOG.exercises) {
-    const { best } = getBests(history.getPerformances(exercise.id), exercise, 'current', today);
-    if (best && getRecordKind(exercise) === 'e1rm') e1rmKgByExerciseId[exercise.id] = best.value;
+interface RequestOptions {
+  variation?: number;
+  /** The lifter chose the normal session instead of a back-off. */
+  isBackoffDeclined?: boolean;
+  /** Exercises to include although the generator would not select them. */
+  extraExerciseIds?: readonly string[];
+}
+
+function countWeeklySets({ history, catalog, today }: LifterState): Partial<Record<Muscle, number>> {
+  const setCounts: Partial<Record<Muscle, number>> = {};
+  for (const { exerciseId, sets } of history
+    .getSessionsSince(addDays(today, -6))
+    .flatMap(({ blocks }) => blocks)) {
+    for (const muscle of catalog.getExercise(exerciseId).primaryMuscles)
+      setCounts[muscle] = (setCounts[muscle] ?? 0) + sets.filter(isWorkingSet).length;
   }
+  return setCounts;
+}
+
+/** Reduces the lifter's history to a request whose size does not depend on the number of sessions. */
+export function buildWorkoutRequest(
+  lifter: LifterState,
+  { variation = 0, isBackoffDeclined = false, extraExerciseIds = [] }: RequestOptions = {},
+): WorkoutRequest {
+  const { profile, settings, catalog, history, constraints, readiness, today, now } = lifter;
+  const sessions = history.sessions.filter(({ kind }) => kind === 'strength').slice(-REPLAYED_SESSION_COUNT);
+  const performancesById = groupLiftPerformances(sessions, catalog.getExercise, lifter);
+  const stateIds = new Set(
+    [
+      ...[...performancesById.keys()].slice(-RECENT_EXERCISE_COUNT),
+      ...DEFAULT_EXERCISE_IDS,
+      ...constraints.preferredExerciseIds,
+      ...constraints.swaps.map(({ toId }) => toId),
+      ...extraExerciseIds,
+    ].map(getStateId),
+  );
+  const dayType = getNextDayType(history);
+  const backoffCause =
+    getBackoffCause(readiness, getRecentMeanRpes(history, today)) ??
+    (constraints.isFatigued ? 'reportedFatigue' : null);
   return {
+    dayType,
+    focus: getNextFocus(history, constraints.daysPerWeek ?? profile.daysPerWeek, catalog.getExercise),
+    backoffCause: isBackoffDeclined ? null : backoffCause,
     profile,
     settings,
-    e1rmKgByExerciseId,
-    dayType: getNextDayType(history),
-    backoffCause: getBackoffCause(history, readiness, today),
+    constraints,
+    exerciseStates: [...performancesById]
+      .filter(([id]) => stateIds.has(id))
+      .map(([id, performances]) => getExerciseState(id, performances, lifter, { today, dayType })),
+    exerciseSettings: lifter.exerciseSettings.filter(({ exerciseId }) =>
+      stateIds.has(getStateId(exerciseId)),
+    ),
+    customExercises: catalog.exercises.filter(({ id, custom }) => custom && stateIds.has(id)),
+    weeklySetCounts: countWeeklySets(lifter),
+    longCardioSport: findLongCardioSport(history, now),
+    variation,
   };
 }

@@ -1,119 +1,129 @@
 import {
   DAY_PRESCRIPTIONS,
-  dayTypeSchema,
   estimatePlanDurationSec,
   formatMinutes,
-  formatWeight,
+  getPlannedKg,
   getPlanTitle,
-  type DayType,
+  SESSION_TEMPLATES,
+  type GetExercise,
   type PlannedExercise,
+  type WorkoutPlan,
 } from '@tracker/core';
 import { router } from 'expo-router';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { describeRequestError } from '../../data/api-client';
-import { useLoadContext } from '../../data/hooks';
-import { Banner } from '../../ui/banner';
+import { useCatalog, useLoadContext } from '../../data/hooks';
+import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
-import { Quantity } from '../../ui/metric';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
-import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
-import { RADII } from '../../ui/theme/metrics';
-import { useColors } from '../../ui/theme/theme';
-import { usePlan, useStartPlan } from './use-plan';
+import { BACKOFF_TITLES } from './backoff-banner';
+import { PlanNotes } from './plan-notes';
+import { LockedPlanState, RestDayState } from './plan-states';
+import { PlannedLoad } from './planned-load';
+import { RotationIndicator } from './rotation-indicator';
+import { usePlan } from './use-plan';
+import { useStartPlan } from './use-start-plan';
 
-function RotationIndicator({ dayType }: { dayType: DayType }): ReactNode {
-  const colors = useColors();
-  return (
-    <Row aria-hidden gap={4} align="flex-end">
-      {dayTypeSchema.options.map((option, index) => (
-        <Column key={option} gap={2} align="center">
-          <View
-            style={{
-              width: 26,
-              height: 10 + 6 * index,
-              borderRadius: 4,
-              backgroundColor: option === dayType ? colors.accent : colors.border,
-            }}
-          />
-          <Text
-            variant="label"
-            allowFontScaling={false}
-            color={option === dayType ? 'accent' : 'textTertiary'}
-          >
-            {DAY_PRESCRIPTIONS[option].label.slice(0, 3)}
-          </Text>
-        </Column>
-      ))}
-    </Row>
-  );
+/** Returns `4 × 5–6 at 77% · about 55 min`. The day's scheme is shown only where weights follow it. */
+function describePlan(plan: WorkoutPlan, getExercise: GetExercise): string {
+  const { repRange, e1rmFraction } = DAY_PRESCRIPTIONS[plan.dayType];
+  const setCounts = plan.exercises
+    .filter(({ role, exerciseId }) => role === 'main' && getExercise(exerciseId).tracking === 'weightReps')
+    .map(({ sets }) => sets.length);
+  const intensity = plan.backoffCause ? '' : ` at ${Math.round(e1rmFraction * 100)}%`;
+  const scheme =
+    setCounts.length > 0
+      ? `${Math.max(...setCounts)} × ${repRange}${intensity}`
+      : SESSION_TEMPLATES[plan.focus].label;
+  return `${scheme} · about ${formatMinutes(estimatePlanDurationSec(plan))}`;
 }
 
-function PlanCardRow({ planned }: { planned: PlannedExercise }): ReactNode {
+function PlanSummaryRow({ planned }: { planned: PlannedExercise }): ReactNode {
   const context = useLoadContext(planned.exerciseId);
-  const kg = planned.sets.at(-1)?.kg ?? 0;
   return (
     <Row gap={12} style={{ minHeight: 35 }}>
-      <LoadGlyph kg={kg} context={context} width={42} />
+      <LoadGlyph kg={getPlannedKg(planned)} context={context} width={42} />
       <Text variant="bodyMedium" fill>
         {context.exercise.name}
       </Text>
-      <Quantity value={formatWeight(kg, context.unit)} unit={context.unit} />
+      <PlannedLoad planned={planned} context={context} />
     </Row>
   );
 }
 
-export function PlanCard(): ReactNode {
-  const { data: plan, error, refetch } = usePlan();
-  const startPlan = useStartPlan();
-  if (error)
-    return (
-      <Banner
-        icon={CloudOff}
-        title="No plan yet"
-        message={describeRequestError(error)}
-        action={{ label: 'Retry', onPress: () => void refetch() }}
-      />
-    );
-  if (!plan)
-    return (
-      <Skeleton>
-        <SkeletonBlock height={280} radius={RADII.card} />
-      </Skeleton>
-    );
-
-  const day = DAY_PRESCRIPTIONS[plan.dayType];
+/** The title, main lifts and accessories of a plan, for use inside a card. */
+export function PlanSummary({ plan, isFallback }: { plan: WorkoutPlan; isFallback: boolean }): ReactNode {
+  const { getExercise } = useCatalog();
+  const mainLifts = plan.exercises.filter(({ role }) => role === 'main');
+  const listedExercises = mainLifts.length > 0 ? mainLifts : plan.exercises;
+  const otherNames = plan.exercises
+    .filter((planned) => !listedExercises.includes(planned))
+    .map(({ exerciseId }) => getExercise(exerciseId).name);
   return (
-    <Card gap={8}>
+    <Column gap={8}>
       <Row gap={8}>
         <Column fill>
           <Text role="heading" variant="title2">
             {getPlanTitle(plan)}
           </Text>
           <Text variant="footnote" color="textSecondary">
-            {day.setCount} × {day.repRange} at {Math.round(day.e1rmFraction * 100)}% · about{' '}
-            {formatMinutes(estimatePlanDurationSec(plan))}
+            {describePlan(plan, getExercise)}
           </Text>
         </Column>
         <RotationIndicator dayType={plan.dayType} />
       </Row>
+      {(plan.backoffCause !== null || isFallback) && (
+        <Row gap={6} wrap>
+          {plan.backoffCause && (
+            <Badge label={BACKOFF_TITLES[plan.backoffCause]} icon={BatteryLow} tone="warning" />
+          )}
+          {isFallback && <Badge label="Coach is offline. You can still train" icon={CloudOff} />}
+        </Row>
+      )}
+      <PlanNotes notes={plan.notes} />
       <Column>
-        {plan.exercises.map((planned) => (
-          <PlanCardRow key={planned.exerciseId} planned={planned} />
+        {listedExercises.map((planned, index) => (
+          <PlanSummaryRow key={index} planned={planned} />
         ))}
       </Column>
+      {otherNames.length > 0 && (
+        <Text variant="footnote" color="textSecondary">
+          Then {otherNames.join(' · ')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function PlanCard(): ReactNode {
+  const todayPlan = usePlan();
+  const startPlan = useStartPlan();
+  if (!todayPlan)
+    return (
+      <Card>
+        <LockedPlanState />
+      </Card>
+    );
+  const { plan, isFallback } = todayPlan;
+  if (plan.exercises.length === 0)
+    return (
+      <Card>
+        <RestDayState onAskCoach={() => router.navigate('/coach')} />
+      </Card>
+    );
+
+  function startWorkout(): void {
+    if (startPlan(plan)) router.push('/workout');
+  }
+
+  return (
+    <Card gap={12}>
+      <PlanSummary plan={plan} isFallback={isFallback} />
       <Row gap={8} wrap>
-        <Button
-          fill
-          size="medium"
-          label="Start workout"
-          onPress={() => {
-            if (startPlan(plan)) router.push('/workout');
-          }}
-        />
+        <Button fill size="medium" label="Start workout" onPress={startWorkout} />
         <Button size="medium" variant="secondary" label="Preview" onPress={() => router.push('/plan')} />
       </Row>
     </Card>

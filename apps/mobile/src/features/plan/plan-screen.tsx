@@ -1,105 +1,171 @@
 import {
   estimatePlanDurationSec,
   formatCount,
-  formatDuration,
   formatMinutes,
-  formatWeight,
   getPlanTitle,
+  hasBackoffStreak,
+  SESSION_TEMPLATES,
   sum,
-  type PlannedExercise,
+  type WorkoutPlan,
 } from '@tracker/core';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Flame from 'lucide-react-native/icons/flame';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { describeRequestError } from '../../data/api-client';
-import { useLoadContext } from '../../data/hooks';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Column, DividedList, Row } from '../../ui/layout';
-import { Quantity } from '../../ui/metric';
-import { LoadGlyph } from '../../ui/plates/plate-stack';
+import { useActiveSession, useHistory } from '../../data/hooks';
+import { Banner } from '../../ui/banner';
+import { Button, IconButton } from '../../ui/button';
+import { DividedList, Row } from '../../ui/layout';
 import { Screen, ScreenHeader, ScreenTitle } from '../../ui/screen';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
 import { useEntitlement } from '../billing/use-entitlement';
-import { usePlan, useStartPlan } from './use-plan';
+import { openActiveSession } from '../start/open-active-session';
+import { BackoffBanner } from './backoff-banner';
+import { PlanNotes } from './plan-notes';
+import { LockedPlanState, RestDayState } from './plan-states';
+import { PlannedExerciseRow } from './planned-exercise-row';
+import { usePlan, type TodayPlan } from './use-plan';
+import { usePlanChoices } from './use-plan-choices';
+import { useStartPlan } from './use-start-plan';
 
-function PlannedExerciseRow({ planned }: { planned: PlannedExercise }): ReactNode {
-  const context = useLoadContext(planned.exerciseId);
-  const set = planned.sets.at(-1);
-  if (!set) return null;
+function openCoach(): void {
+  router.dismissTo('/coach');
+}
+
+function describeTotals(plan: WorkoutPlan): string {
+  return [
+    plan.focus === 'full'
+      ? formatCount(plan.exercises.length, 'exercise')
+      : SESSION_TEMPLATES[plan.focus].label,
+    formatCount(sum(plan.exercises.map(({ sets }) => sets.length)), 'set'),
+    `about ${formatMinutes(estimatePlanDurationSec(plan))}`,
+  ].join(' · ');
+}
+
+function PlanBanners({ plan, isFallback, isFetching, retryRequest }: TodayPlan): ReactNode {
+  const { choices, updateChoices } = usePlanChoices();
+  const canDeclineBackoff = hasBackoffStreak(useHistory());
   return (
-    <Row gap={12} align="flex-start" style={{ paddingVertical: 16 }}>
-      <LoadGlyph kg={set.kg} context={context} width={50} />
-      <Column gap={8} fill>
-        <Row gap={8} align="flex-start">
-          <Column fill>
-            <Text variant="title3">{context.exercise.name}</Text>
-            <Text variant="footnote" color="textSecondary">
-              {planned.sets.length} × {set.reps} · RPE {set.rpe} · rest {formatDuration(planned.restSec)}
-            </Text>
-          </Column>
-          <Quantity variant="title1" value={formatWeight(set.kg, context.unit)} unit={context.unit} />
-        </Row>
-        <Text variant="caption" color="textSecondary">
-          <Text variant="captionStrong" color="accent">
-            Why this load{' '}
-          </Text>{' '}
-          {planned.reason}
+    <>
+      {isFallback && (
+        <Banner
+          icon={CloudOff}
+          title="Coach is offline"
+          message={isFetching ? 'Trying again…' : 'You can still train: your phone worked out today’s loads.'}
+          action={isFetching ? undefined : { label: 'Retry', onPress: retryRequest }}
+        />
+      )}
+      {plan.backoffCause && (
+        <BackoffBanner
+          cause={plan.backoffCause}
+          dayType={plan.dayType}
+          onDecline={canDeclineBackoff ? () => updateChoices({ isBackoffDeclined: true }) : null}
+        />
+      )}
+      {choices.isBackoffDeclined && (
+        <Banner
+          icon={Flame}
+          title="You chose the normal session"
+          message="Stop a set early if it feels wrong."
+          action={{ label: 'Undo', onPress: () => updateChoices({ isBackoffDeclined: false }) }}
+        />
+      )}
+    </>
+  );
+}
+
+function PlanExercises({ plan, generatedPlan }: TodayPlan): ReactNode {
+  const { choices, updateChoices } = usePlanChoices();
+  const plannedIds = plan.exercises.map(({ exerciseId }) => exerciseId);
+  return (
+    <DividedList>
+      {plan.exercises.map((planned, index) => {
+        const generatedId = (generatedPlan.exercises[index] ?? planned).exerciseId;
+        return (
+          <PlannedExerciseRow
+            key={generatedId}
+            planned={planned}
+            plannedIds={plannedIds}
+            edit={choices.exerciseEdits[generatedId]}
+            onEdit={(edit) =>
+              updateChoices({ exerciseEdits: { ...choices.exerciseEdits, [generatedId]: edit } })
+            }
+          />
+        );
+      })}
+    </DividedList>
+  );
+}
+
+function PlanActions({ plan }: { plan: WorkoutPlan }): ReactNode {
+  const startPlan = useStartPlan();
+  const activeKind = useActiveSession((state) => state.session?.kind);
+
+  function startWorkout(): void {
+    if (startPlan(plan)) router.replace('/workout');
+  }
+
+  return (
+    <>
+      {activeKind && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          Finish your current session to start this one.
         </Text>
-      </Column>
-    </Row>
+      )}
+      <Row gap={8} wrap>
+        <Button variant="secondary" icon={MessageCircle} label="Ask coach" onPress={openCoach} />
+        {activeKind ? (
+          <Button fill label="Resume session" onPress={() => openActiveSession({ kind: activeKind })} />
+        ) : (
+          <Button fill label="Start workout" onPress={startWorkout} />
+        )}
+      </Row>
+    </>
   );
 }
 
 export function PlanScreen(): ReactNode {
-  const { isEntitled } = useEntitlement();
-  const { data: plan, error, refetch } = usePlan();
-  const startPlan = useStartPlan();
-  if (!isEntitled) return <Redirect href="/paywall" />;
-
-  const header = <ScreenHeader title="Preview" />;
-  if (!plan) {
+  const todayPlan = usePlan();
+  const { choices, updateChoices } = usePlanChoices();
+  const { isLoading } = useEntitlement();
+  if (isLoading) {
     return (
-      <Screen header={header}>
-        {error ? (
-          <EmptyState
-            icon={CloudOff}
-            title="No plan yet"
-            message={describeRequestError(error)}
-            action={{ label: 'Try again', onPress: () => void refetch() }}
-          />
-        ) : (
-          <Skeleton>
-            <SkeletonRows count={5} />
-          </Skeleton>
-        )}
+      <Screen header={<ScreenHeader title="Preview" />}>
+        <Skeleton>
+          <SkeletonRows count={5} />
+        </Skeleton>
       </Screen>
     );
   }
-  const setCount = sum(plan.exercises.map(({ sets }) => sets.length));
+  if (!todayPlan || todayPlan.plan.exercises.length === 0) {
+    return (
+      <Screen header={<ScreenHeader title="Preview" />}>
+        {todayPlan ? <RestDayState onAskCoach={openCoach} /> : <LockedPlanState />}
+      </Screen>
+    );
+  }
+
+  function refreshPlan(): void {
+    updateChoices({ variation: choices.variation + 1 });
+    showToast('Plan refreshed. Your main lifts stay, so they keep progressing.');
+  }
+
+  const { plan } = todayPlan;
+  const header = (
+    <ScreenHeader title="Preview">
+      <IconButton icon={RefreshCw} label="Refresh plan" onPress={refreshPlan} />
+    </ScreenHeader>
+  );
   return (
-    <Screen
-      header={header}
-      gap={8}
-      footer={
-        <Button
-          label="Start workout"
-          onPress={() => {
-            if (startPlan(plan)) router.replace('/workout');
-          }}
-        />
-      }
-    >
-      <ScreenTitle title={getPlanTitle(plan)}>
-        {formatCount(plan.exercises.length, 'exercise')} · {formatCount(setCount, 'set')} · about{' '}
-        {formatMinutes(estimatePlanDurationSec(plan))}
-      </ScreenTitle>
-      <DividedList>
-        {plan.exercises.map((planned) => (
-          <PlannedExerciseRow key={planned.exerciseId} planned={planned} />
-        ))}
-      </DividedList>
+    <Screen header={header} gap={12} footer={<PlanActions plan={plan} />}>
+      <ScreenTitle title={getPlanTitle(plan)}>{describeTotals(plan)}</ScreenTitle>
+      <PlanNotes notes={plan.notes} />
+      <PlanBanners {...todayPlan} />
+      <PlanExercises {...todayPlan} />
     </Screen>
   );
 }

@@ -1,42 +1,94 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
+  applyExerciseEdits,
   buildWorkoutRequest,
-  convertPlanToSession,
+  generateFallbackWorkout,
+  generateWorkout,
   generateWorkoutEndpoint,
+  HOUR_MS,
+  WORKOUT_MODEL_TIMEOUT_MS,
   type WorkoutPlan,
+  type WorkoutRequest,
 } from '@tracker/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
-import { useHistory, useProfile, useSettings } from '../../data/hooks';
-import { useServices } from '../../platform/services-context';
-import { useToday } from '../../platform/use-clock';
+import { ApiError } from '../../data/api-client';
 import { attemptSave } from '../../ui/toast';
-import { useEntitlement } from '../billing/use-entitlement';
-import { useWorkout } from '../logger/use-workout';
+import { ENTITLEMENT_QUERY_KEY, useEntitlement } from '../billing/use-entitlement';
+import { usePlanStore } from './plan-store';
+import { useLifterState } from './use-lifter-state';
+import { usePlanChoices } from './use-plan-choices';
 
-/** Today's plan. It is generated again whenever its inputs change. */
-export function usePlan(): UseQueryResult<WorkoutPlan> {
-  const { api } = useAccount();
-  const { isEntitled } = useEntitlement();
-  const profile = useProfile();
-  const settings = useSettings();
-  const history = useHistory();
-  const today = useToday();
-  const request = useMemo(
-    () => buildWorkoutRequest({ profile, settings, history, readiness: null, today }),
-    [profile, settings, history, today],
-  );
-  return useQuery({
-    queryKey: ['plan', request],
-    queryFn: () => api.callEndpoint(generateWorkoutEndpoint, request),
-    staleTime: Infinity,
-    enabled: isEntitled,
-  });
+export interface TodayPlan {
+  /** With the lifter's swaps and loads. */
+  plan: WorkoutPlan;
+  /** Without them; the exercises are in the same order. */
+  generatedPlan: WorkoutPlan;
+  /** True when the server gave no plan, so the device moved the last one on. */
+  isFallback: boolean;
+  isFetching: boolean;
+  retryRequest: () => void;
 }
 
-/** The returned function starts `plan` as the active session, and returns whether it did. */
-export function useStartPlan(): (plan: WorkoutPlan) => boolean {
-  const workout = useWorkout();
-  const { createId } = useServices();
-  return (plan) => attemptSave(() => workout.startSession(convertPlanToSession(plan, createId)));
+/** The data is null when the server refuses the account's entitlement. */
+function useServerPlan(request: WorkoutRequest, isEnabled: boolean): UseQueryResult<WorkoutPlan | null> {
+  const { api, queryClient } = useAccount();
+  const planStore = usePlanStore();
+  const query = useQuery({
+    queryKey: ['plan', request],
+    async queryFn() {
+      try {
+        return await api.callEndpoint(generateWorkoutEndpoint, request, {
+          timeoutMs: WORKOUT_MODEL_TIMEOUT_MS,
+        });
+      } catch (error) {
+        if (!(error instanceof ApiError && error.status === 403)) throw error;
+        void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+        return null;
+      }
+    },
+    // A plan depends only on its request, but a purchase ends a refusal.
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
+    gcTime: HOUR_MS,
+    enabled: isEnabled,
+  });
+  const lastPlan = query.data;
+  useEffect(() => {
+    if (lastPlan) attemptSave(() => planStore.setState({ lastPlan }));
+  }, [lastPlan, planStore]);
+  return query;
+}
+
+/**
+ * Returns today's plan, or null without an entitlement. It is generated again whenever its inputs change.
+ * Until the server answers, the device runs the same rules, so there is no loading state.
+ */
+export function usePlan(): TodayPlan | null {
+  const { isEntitled } = useEntitlement();
+  const lifter = useLifterState();
+  const { variation, isBackoffDeclined, exerciseEdits } = usePlanChoices().choices;
+  const lastPlan = useStore(usePlanStore(), (state) => state.lastPlan);
+  const request = useMemo(
+    () => buildWorkoutRequest(lifter, { variation, isBackoffDeclined }),
+    [lifter, variation, isBackoffDeclined],
+  );
+  const { data: serverPlan, errorUpdateCount, isFetching, refetch } = useServerPlan(request, isEntitled);
+  // Unlike `isError`, the count stays above 0 during a retry.
+  const isFallback = !serverPlan && errorUpdateCount > 0;
+
+  const generatedPlan = useMemo(
+    () => serverPlan ?? (isFallback ? generateFallbackWorkout(request, lastPlan) : generateWorkout(request)),
+    [serverPlan, isFallback, request, lastPlan],
+  );
+  const plan = useMemo(() => {
+    if (!generatedPlan.exercises.some(({ exerciseId }) => exerciseEdits[exerciseId])) return generatedPlan;
+    const extraExerciseIds = Object.values(exerciseEdits).flatMap((edit) => edit?.replacementId ?? []);
+    const editRequest = buildWorkoutRequest(lifter, { variation, isBackoffDeclined, extraExerciseIds });
+    return applyExerciseEdits(generatedPlan, exerciseEdits, editRequest);
+  }, [generatedPlan, exerciseEdits, lifter, variation, isBackoffDeclined]);
+
+  const isRefused = serverPlan === null && !isFetching;
+  if (!isEntitled || isRefused) return null;
+  return { plan, generatedPlan, isFallback, isFetching, retryRequest: () => void refetch() };
 }

@@ -1,0 +1,36 @@
+import type { ExerciseEdits, WorkoutPlan } from '@tracker/core';
+import type { StoreApi } from 'zustand';
+import { useAccount } from '../../data/account/account-context';
+import { createPersistedStore } from '../../data/storage/persisted-store';
+import type { LocalStore } from '../../data/store/local-store';
+
+/** What the lifter changed in the preview. */
+export interface PlanChoices {
+  exerciseEdits: ExerciseEdits;
+  variation: number;
+  isBackoffDeclined: boolean;
+}
+
+interface PlanStoreState {
+  /** The last plan from the server: the basis of the fallback, and the template after a lapse. */
+  lastPlan: WorkoutPlan | null;
+  /** Identifies the upcoming session that `choices` belong to. */
+  choicesKey: string | null;
+  choices: PlanChoices;
+}
+
+export const NO_CHOICES: PlanChoices = { exerciseEdits: {}, variation: 0, isBackoffDeclined: false };
+
+const planStores = new WeakMap<LocalStore, StoreApi<PlanStoreState>>();
+
+function getPlanStore(store: LocalStore): StoreApi<PlanStoreState> {
+  const defaults: PlanStoreState = { lastPlan: null, choicesKey: null, choices: NO_CHOICES };
+  const planStore =
+    planStores.get(store) ?? createPersistedStore(store.storage.deviceState, 'plan', defaults);
+  planStores.set(store, planStore);
+  return planStore;
+}
+
+export function usePlanStore(): StoreApi<PlanStoreState> {
+  return getPlanStore(useAccount().store);
+}

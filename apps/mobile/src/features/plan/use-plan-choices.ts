@@ -1,0 +1,25 @@
+import { useStore } from 'zustand';
+import { useHistory } from '../../data/hooks';
+import { useToday } from '../../platform/use-clock';
+import { attemptSave } from '../../ui/toast';
+import { NO_CHOICES, usePlanStore, type PlanChoices } from './plan-store';
+
+interface PlanChoicesControl {
+  choices: PlanChoices;
+  updateChoices: (changes: Partial<PlanChoices>) => void;
+}
+
+/** The choices last until the day ends or a generated session is completed. */
+export function usePlanChoices(): PlanChoicesControl {
+  const planStore = usePlanStore();
+  const lastSessionId = useHistory().sessions.findLast(({ dayType }) => dayType !== 'none')?.id ?? '';
+  const choicesKey = `${useToday()}:${lastSessionId}`;
+  const choices = useStore(planStore, (state) =>
+    state.choicesKey === choicesKey ? state.choices : NO_CHOICES,
+  );
+  return {
+    choices,
+    updateChoices: (changes) =>
+      attemptSave(() => planStore.setState({ choicesKey, choices: { ...choices, ...changes } })),
+  };
+}

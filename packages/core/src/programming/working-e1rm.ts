@@ -1,0 +1,146 @@
+// The working e1RM is the value that day types take their percentage of. It is derived from history,
+// never stored, and never shown as a one-rep max.
+import { clamp } from '../math';
+import type { Experience } from '../profile';
+import { createScopeFilter, getSetE1rm } from '../records';
+import type { SessionSummary, SetValues } from '../sessions';
+import type { LocalDate } from '../time';
+import {
+  adaptRestSec,
+  getCalibration,
+  getEffortAdjustment,
+  getLoadChangeAdjustment,
+  type LoadCause,
+  type MainLiftResult,
+} from './adaptation';
+import { DAY_PRESCRIPTIONS } from './day-types';
+import { convertToEffectiveKg, getIncrementKg, type LiftContext } from './effective-load';
+import { isPrescribedSet } from './effort';
+import { countWholeWeeks, getLayoffFactor } from './layoff';
+
+/** The length of the current record scope. */
+const EXPIRY_WEEKS = 12;
+
+export interface WorkingE1rm {
+  e1rmKg: number;
+  isCalibrating: boolean;
+  restSec: number;
+  cause: LoadCause;
+}
+
+/** The working sets of one exercise in one completed session. */
+export interface LiftPerformance {
+  session: Pick<SessionSummary, 'localDate' | 'dayType' | 'isBackoff'>;
+  sets: readonly SetValues[];
+  context: LiftContext;
+}
+
+interface ReplayOptions {
+  experience: Experience;
+  defaultRestSec: number;
+  /** The estimate from bodyweight; null for an exercise without a lift ratio. */
+  estimateKg: number | null;
+}
+
+/** Returns null for a manual session and for an accessory, whose targets are not those of the day type. */
+export function getMainLiftResult({ session, sets }: LiftPerformance): MainLiftResult | null {
+  const { dayType, isBackoff } = session;
+  if (dayType === 'none') return null;
+  const day = DAY_PRESCRIPTIONS[dayType];
+  const mainSets = sets.filter(
+    (set) => isPrescribedSet(set) && set.targetRpe === day.targetRpe && (set.targetReps ?? 0) <= day.reps,
+  );
+  return mainSets.length > 0 ? { dayType, isBackoff, sets: mainSets } : null;
+}
+
+/**
+ * Limits `e1rmKg` to the range that gives the session's first suggested load. The value is outside it only when
+ * the replay's inputs changed since: without this, editing the experience level would rescale every past step.
+ */
+function reconcileWithTarget(e1rmKg: number, result: MainLiftResult, context: LiftContext): number {
+  const [set] = result.sets;
+  const { reps, e1rmFraction } = DAY_PRESCRIPTIONS[result.dayType];
+  if (result.isBackoff || set?.targetReps !== reps) return e1rmKg;
+  const targetKg = convertToEffectiveKg(set.targetKg ?? set.kg, context);
+  const minKg = Math.min(targetKg, convertToEffectiveKg(set.kg, context));
+  return clamp(e1rmKg, minKg / e1rmFraction, (targetKg + getIncrementKg(context)) / e1rmFraction);
+}
+
+/** Derives the working e1RM of one exercise from its performances, added oldest first. */
+export class WorkingE1rmReplay {
+  private latest: { value: WorkingE1rm; date: LocalDate } | null = null;
+  private lastMainLiftDate: LocalDate | null = null;
+  private readonly sessionBests: { e1rmKg: number; date: LocalDate }[] = [];
+
+  constructor(private readonly options: ReplayOptions) {}
+
+  /** Returns the value for a session on `date`, or null with neither history nor an estimate. */
+  getWorkingE1rm(date: LocalDate): WorkingE1rm | null {
+    const { estimateKg } = this.options;
+    if (!this.latest) return estimateKg === null ? null : this.createValue(estimateKg, 'estimate');
+
+    const layoffFactor = getLayoffFactor(countWholeWeeks(this.latest.date, date));
+    const value = this.expireOldPeak(this.latest.value, date);
+    if (!value)
+      return this.createValue(
+        Math.min(this.latest.value.e1rmKg * layoffFactor, estimateKg ?? Infinity),
+        'layoff',
+      );
+    return layoffFactor < 1 ? { ...value, e1rmKg: value.e1rmKg * layoffFactor, cause: 'layoff' } : value;
+  }
+
+  addPerformance(performance: LiftPerformance): void {
+    const { sets, context } = performance;
+    const date = performance.session.localDate;
+    const bestKg = Math.max(
+      0,
+      ...sets.map((set) => getSetE1rm(set, context.exercise, context.bodyweightKg) ?? 0),
+    );
+    const previous = this.getWorkingE1rm(date) ?? this.createValue(bestKg, 'estimate');
+    const result = getMainLiftResult(performance);
+    const isFirstRecord = !result && previous.isCalibrating && !this.hasRecentMainLift(date);
+    if (isFirstRecord && bestKg === 0) return;
+
+    let value = result ? this.applyResult(previous, result, context) : previous;
+    if (isFirstRecord) value = this.createValue(bestKg, 'record');
+    else if (bestKg > Math.max(previous.e1rmKg, value.e1rmKg))
+      value = { ...value, e1rmKg: bestKg, cause: 'strongSet' };
+
+    this.latest = { value, date };
+    if (result) this.lastMainLiftDate = date;
+    if (bestKg > 0) this.sessionBests.push({ e1rmKg: bestKg, date });
+  }
+
+  private createValue(e1rmKg: number, cause: LoadCause): WorkingE1rm {
+    return { e1rmKg, cause, isCalibrating: cause !== 'record', restSec: this.options.defaultRestSec };
+  }
+
+  private hasRecentMainLift(date: LocalDate): boolean {
+    return this.lastMainLiftDate !== null && countWholeWeeks(this.lastMainLiftDate, date) < EXPIRY_WEEKS;
+  }
+
+  /** Without a recent generated session, returns the current record less any later layoff, or null without one. */
+  private expireOldPeak(value: WorkingE1rm, date: LocalDate): WorkingE1rm | null {
+    if (this.hasRecentMainLift(date)) return value;
+    const isCurrent = createScopeFilter('current', date);
+    const currentKgs = this.sessionBests.filter((best) => isCurrent(best.date)).map((best) => best.e1rmKg);
+    if (currentKgs.length === 0) return null;
+    return this.createValue(Math.min(value.e1rmKg, Math.max(...currentKgs)), 'record');
+  }
+
+  private applyResult(previous: WorkingE1rm, result: MainLiftResult, context: LiftContext): WorkingE1rm {
+    const { isCalibrating } = previous;
+    const calibration = isCalibrating ? getCalibration(result, context) : null;
+    if (calibration) return { ...previous, ...calibration };
+
+    const loadChange = getLoadChangeAdjustment(result, isCalibrating, context);
+    const effort = getEffortAdjustment(result, previous, this.options.experience);
+    return {
+      e1rmKg:
+        reconcileWithTarget(previous.e1rmKg, result, context) * (loadChange?.factor ?? 1) * effort.factor,
+      cause: (loadChange ?? effort).cause,
+      isCalibrating,
+      restSec: adaptRestSec(previous.restSec, this.options.defaultRestSec, result),
+    };
+  }
+}
