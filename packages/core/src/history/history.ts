@@ -1,4 +1,4 @@
-import type { SessionSummary, SetValues } from '../sessions';
+import { getExerciseSets, unpackTopSets, type SessionSummary, type SetValues } from '../sessions';
 import type { LocalDate } from '../time';
 
 /** The sets of one exercise in one session. */
@@ -14,9 +14,7 @@ export class Performance {
 
   /** Reads `session.blocks`. */
   get sets(): readonly SetValues[] {
-    this.loadedSets ??= this.session.blocks.flatMap((block) =>
-      block.exerciseId === this.exerciseId ? block.sets : [],
-    );
+    this.loadedSets ??= getExerciseSets(this.session, this.exerciseId);
     return this.loadedSets;
   }
 }
@@ -50,7 +48,7 @@ export class History {
 function indexPerformances(sessions: readonly SessionSummary[]): Map<string, Performance[]> {
   const index = new Map<string, Performance[]>();
   for (const session of sessions) {
-    for (const { exerciseId, sets } of session.topSets) {
+    for (const { exerciseId, sets } of unpackTopSets(session.packedTopSets)) {
       const performance = new Performance(session, exerciseId, sets);
       const performances = index.get(exerciseId);
       if (performances) performances.push(performance);

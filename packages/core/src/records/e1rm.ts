@@ -17,7 +17,8 @@ export function estimateOneRepMax(set: SetValues): number | null {
 export function getEffectiveKg(kg: number, exercise: Exercise, bodyweightKg: number): number | null {
   if (exercise.tracking === 'weightReps') return kg;
   if (!exercise.liftsBodyweight) return null;
-  return exercise.tracking === 'assisted' ? bodyweightKg - kg : bodyweightKg + kg;
+  if (exercise.tracking === 'assisted') return bodyweightKg - kg;
+  return exercise.tracking === 'bodyweight' ? bodyweightKg + kg : null;
 }
 
 export function getSetE1rm(set: SetValues, exercise: Exercise, bodyweightKg: number): number | null {

@@ -1,6 +1,6 @@
 import type { Exercise } from '../exercises';
 import type { SetValues } from '../sessions';
-import { beatsRecord, getRecordKind, type Bests, type RecordEntry, type RecordKind } from './bests';
+import { beatsRecord, getRecordKind, type Bests, type RecordKind } from './bests';
 
 export interface RecordChange {
   exerciseId: string;
@@ -13,26 +13,36 @@ export interface RecordChange {
 
 type SetRecordChange = RecordChange & { set: SetValues };
 
-/**
- * Returns the records of `before` that `after` beats, at most one per kind: of several rep maxes, the heaviest,
- * at its highest rep count. A first entry beats nothing.
- */
-export function findRecordChanges(before: Bests, after: Bests, exercise: Exercise): SetRecordChange[] {
-  function compareEntries(
-    kind: RecordChange['kind'],
-    reps: number,
-    previous: RecordEntry | null | undefined,
-    next: RecordEntry | null,
-  ): SetRecordChange | null {
-    if (!previous || !next || !beatsRecord(next.value, previous)) return null;
+/** Returns the heaviest rep max that improved, at its highest rep count. */
+function findRepMaxChange(before: Bests, after: Bests, exerciseId: string): SetRecordChange | null {
+  let change: SetRecordChange | null = null;
+  for (let reps = 1; reps <= after.repMaxes.length; reps += 1) {
+    const previous = before.repMaxes[reps - 1];
+    const next = after.repMaxes[reps - 1];
+    if (!previous || !next || next === previous || !beatsRecord(next.value, previous)) continue;
+    if (change && next.value < change.value) break;
     const { value, set } = next;
-    return { exerciseId: exercise.id, kind, reps, value, previousValue: previous.value, set };
+    change = { exerciseId, kind: 'repMax', reps, value, previousValue: previous.value, set };
   }
+  return change;
+}
 
-  const best = compareEntries(getRecordKind(exercise), after.best?.set.reps ?? 0, before.best, after.best);
-  const repMaxes = after.repMaxes
-    .map((entry, index) => compareEntries('repMax', index + 1, before.repMaxes[index], entry))
-    .filter((change) => change !== null);
-  const repMax = repMaxes.filter(({ value }) => value === repMaxes[0]?.value).at(-1) ?? null;
-  return [best, repMax].filter((change) => change !== null);
+/** Returns the records of `before` that `after` beats, at most one per kind. A first entry beats nothing. */
+export function findRecordChanges(before: Bests, after: Bests, exercise: Exercise): SetRecordChange[] {
+  const changes: SetRecordChange[] = [];
+  if (before.best && after.best && beatsRecord(after.best.value, before.best)) {
+    const { value, set } = after.best;
+    const kind = getRecordKind(exercise);
+    changes.push({
+      exerciseId: exercise.id,
+      kind,
+      reps: set.reps,
+      value,
+      previousValue: before.best.value,
+      set,
+    });
+  }
+  const repMaxChange = findRepMaxChange(before, after, exercise.id);
+  if (repMaxChange) changes.push(repMaxChange);
+  return changes;
 }

@@ -1,67 +1,83 @@
-import type { GetExercise } from '../exercises';
+import type { Exercise, GetExercise } from '../exercises';
 import type { History } from '../history/history';
+import { unpackTopSets, type SessionSummary } from '../sessions';
 import type { LocalDate } from '../time';
 import { addSetsToBests, copyBests, createBests, type Bests, type RecordEntry } from './bests';
-import { getBests } from './exercise-records';
 import { findRecordChanges } from './record-changes';
-import type { RecordScope } from './scopes';
+import { createScopeFilter, type RecordScope } from './scopes';
 
-/** The all-time lifting records of a history. */
-export interface RecordIndex {
-  bestsByExerciseId: ReadonlyMap<string, Readonly<Bests>>;
-  /** How many records each session beat on its date. A session that beat none is absent. */
-  countsBySessionId: ReadonlyMap<string, number>;
+interface ExerciseReplay {
+  exercise: Exercise;
+  sessionCount: number;
+  bests: Bests;
+  /** A copy of `bests` from before the session being replayed. */
+  previousBests: Bests;
 }
 
-export interface LiftRecord {
+export interface LiftRecord extends Bests {
   exerciseId: string;
   best: RecordEntry;
 }
 
-const indexCache = new WeakMap<History, { getExercise: GetExercise; index: RecordIndex }>();
-
-function buildRecordIndex(history: History, getExercise: GetExercise): RecordIndex {
-  const bestsByExerciseId = new Map<string, Bests>();
-  const countsBySessionId = new Map<string, number>();
-  for (const exerciseId of history.getExerciseIds()) {
-    const exercise = getExercise(exerciseId);
-    const bests = createBests();
-    let previousBests = createBests();
-    for (const { session, topSets } of history.getPerformances(exerciseId)) {
-      if (!addSetsToBests(bests, topSets, exercise, session)) continue;
-      const count = findRecordChanges(previousBests, bests, exercise).length;
-      if (count > 0) countsBySessionId.set(session.id, (countsBySessionId.get(session.id) ?? 0) + count);
-      previousBests = copyBests(bests);
-    }
-    bestsByExerciseId.set(exerciseId, bests);
-  }
-  return { bestsByExerciseId, countsBySessionId };
+export interface RecordIndex {
+  /** The most often trained exercise first. */
+  liftRecords: readonly LiftRecord[];
+  /** How many records each session beat on its date. A session that beat none is absent. */
+  countsBySessionId: ReadonlyMap<string, number>;
 }
 
-/** Makes one pass over `history`, and returns the same index until `history` or `getExercise` changes. */
+const indexCache = new WeakMap<History, { getExercise: GetExercise; index: RecordIndex }>();
+
+function buildRecordIndex(sessions: readonly SessionSummary[], getExercise: GetExercise): RecordIndex {
+  const replays = new Map<string, ExerciseReplay>();
+  const countsBySessionId = new Map<string, number>();
+
+  function startReplay(exerciseId: string): ExerciseReplay {
+    const exercise = getExercise(exerciseId);
+    const replay = { exercise, sessionCount: 0, bests: createBests(), previousBests: createBests() };
+    replays.set(exerciseId, replay);
+    return replay;
+  }
+
+  for (const { id, localDate, bodyweightKg, packedTopSets } of sessions) {
+    const session = { id, localDate, bodyweightKg };
+    let recordCount = 0;
+    for (const { exerciseId, sets } of unpackTopSets(packedTopSets)) {
+      const replay = replays.get(exerciseId) ?? startReplay(exerciseId);
+      replay.sessionCount += 1;
+      if (!addSetsToBests(replay.bests, sets, replay.exercise, session)) continue;
+      recordCount += findRecordChanges(replay.previousBests, replay.bests, replay.exercise).length;
+      replay.previousBests = copyBests(replay.bests);
+    }
+    if (recordCount > 0) countsBySessionId.set(id, recordCount);
+  }
+
+  const liftRecords = [...replays.values()]
+    .sort((a, b) => b.sessionCount - a.sessionCount)
+    .flatMap(({ exercise, bests: { best, repMaxes } }) =>
+      best ? { exerciseId: exercise.id, best, repMaxes } : [],
+    );
+  return { liftRecords, countsBySessionId };
+}
+
+/** Returns the all-time records. It makes one pass, and none again until `history` or `getExercise` changes. */
 export function getRecordIndex(history: History, getExercise: GetExercise): RecordIndex {
   const cached = indexCache.get(history);
   if (cached?.getExercise === getExercise) return cached.index;
-  const index = buildRecordIndex(history, getExercise);
+  const index = buildRecordIndex(history.sessions, getExercise);
   indexCache.set(history, { getExercise, index });
   return index;
 }
 
-/** Returns the record of every exercise that has one in `scope`, the most often trained first. */
+/** Returns the records of every exercise that has one in `scope`, the most often trained first. */
 export function listLiftRecords(
   history: History,
   getExercise: GetExercise,
   scope: RecordScope,
   today: LocalDate,
-): LiftRecord[] {
-  return history
-    .getExerciseIds()
-    .sort((a, b) => history.getPerformances(b).length - history.getPerformances(a).length)
-    .flatMap((exerciseId) => {
-      const bests =
-        scope === 'alltime'
-          ? getRecordIndex(history, getExercise).bestsByExerciseId.get(exerciseId)
-          : getBests(history.getPerformances(exerciseId), getExercise(exerciseId), scope, today);
-      return bests?.best ? { exerciseId, best: bests.best } : [];
-    });
+): readonly LiftRecord[] {
+  if (scope === 'alltime') return getRecordIndex(history, getExercise).liftRecords;
+  const isInScope = createScopeFilter(scope, today);
+  const sessions = history.sessions.filter(({ localDate }) => isInScope(localDate));
+  return buildRecordIndex(sessions, getExercise).liftRecords;
 }

@@ -1,6 +1,13 @@
 import type { Exercise, GetExercise } from '../exercises';
 import type { History, Performance } from '../history/history';
-import { compareSessions, isLogged, type Session, type SessionPosition, type SetEntry } from '../sessions';
+import {
+  compareSessions,
+  getExerciseSets,
+  isLogged,
+  type Session,
+  type SessionPosition,
+  type SetEntry,
+} from '../sessions';
 import { addSetsToBests, addSetToBests, copyBests, getRecordKind, type RecordSession } from './bests';
 import { MAX_E1RM_REPS } from './e1rm';
 import { getBests, getExerciseRecords, type ExerciseRecords } from './exercise-records';
@@ -72,9 +79,7 @@ export function findSessionRecords(
 ): BrokenRecord[] {
   return listExerciseIds(session).flatMap((exerciseId) => {
     const exercise = getExercise(exerciseId);
-    const sets = session.blocks
-      .flatMap((block) => (block.exerciseId === exerciseId ? block.sets : []))
-      .filter(isLogged);
+    const sets = getExerciseSets(session, exerciseId).filter(isLogged);
     const priorRecords = getExerciseRecords(
       getPriorPerformances(history, exerciseId, session),
       exercise,

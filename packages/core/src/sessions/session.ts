@@ -94,3 +94,10 @@ export function createBlock(
 export function getAllSets<TSet>({ blocks }: { blocks: readonly { sets: readonly TSet[] }[] }): TSet[] {
   return blocks.flatMap((block) => block.sets);
 }
+
+export function getExerciseSets<TSet>(
+  { blocks }: { blocks: readonly { exerciseId: string; sets: readonly TSet[] }[] },
+  exerciseId: string,
+): TSet[] {
+  return blocks.flatMap((block) => (block.exerciseId === exerciseId ? block.sets : []));
+}

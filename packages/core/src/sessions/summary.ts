@@ -1,7 +1,7 @@
 import { summarizeCardioEntry, type CardioSummary } from '../cardio/cardio-entry';
 import type { ExerciseBlock, Session } from './session';
 import { isLogged, type SetEntry, type SetValues } from './set-entry';
-import { selectTopSets } from './top-sets';
+import { packTopSets, type PackedTopSets } from './top-sets';
 
 export interface BlockSummary {
   exerciseId: string;
@@ -25,8 +25,8 @@ export interface SessionSummary extends Pick<
   endedAt: number;
   /** A stored summary loads this on first access, so avoid reading it for all of history. */
   blocks: BlockSummary[];
-  /** The part of `blocks` that records read; see `selectTopSets`. */
-  topSets: BlockSummary[];
+  /** The part of `blocks` that records read. */
+  packedTopSets: PackedTopSets;
   cardio: CardioSummary[];
 }
 
@@ -62,7 +62,7 @@ export function summarizeSession(session: Session): SessionSummary {
     source: session.source,
     sourceIds: session.sourceIds,
     blocks,
-    topSets: selectTopSets(blocks),
+    packedTopSets: packTopSets(blocks),
     cardio: session.cardio.map(summarizeCardioEntry),
   };
 }

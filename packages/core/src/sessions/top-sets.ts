@@ -1,6 +1,14 @@
 import { MAX_E1RM_REPS } from '../records/e1rm';
+import { getExerciseSets } from './session';
 import { isWorkingSet, type SetValues } from './set-entry';
 import type { BlockSummary } from './summary';
+
+/**
+ * The sets of a session that can hold a record: each exercise id, followed by `kg, reps` of each of its sets,
+ * or by an object for a set with a time or distance. Start-up parses this for every session, and one flat array
+ * parses four times as fast as nested objects.
+ */
+export type PackedTopSets = (string | number | SetValues)[];
 
 /** Compares only equal loads, because less weight is the better result in an assisted exercise. */
 function isAtLeastAsGood(earlier: SetValues, set: SetValues): boolean {
@@ -13,25 +21,44 @@ function isAtLeastAsGood(earlier: SetValues, set: SetValues): boolean {
   );
 }
 
-function getResult({ kg, reps, durationSec, distanceM }: SetValues): SetValues {
-  const result: SetValues = { kg, reps };
-  if (durationSec !== undefined) result.durationSec = durationSec;
-  if (distanceM !== undefined) result.distanceM = distanceM;
-  return result;
+/** The selection is valid for every tracking type, so editing an exercise does not invalidate it. */
+function selectTopSets(sets: readonly SetValues[]): SetValues[] {
+  const topSets: SetValues[] = [];
+  for (const set of sets.filter(isWorkingSet)) {
+    if (!topSets.some((earlier) => isAtLeastAsGood(earlier, set))) topSets.push(set);
+  }
+  return topSets;
 }
 
-/**
- * Returns one entry per exercise, with the results of the sets that can hold a record.
- * The selection is valid for every tracking type, so editing an exercise does not invalidate it.
- */
-export function selectTopSets(blocks: readonly BlockSummary[]): BlockSummary[] {
-  const entries = new Map<string, BlockSummary>();
-  for (const { exerciseId, sets } of blocks) {
-    const entry = entries.get(exerciseId) ?? { exerciseId, sets: [] };
-    entries.set(exerciseId, entry);
-    for (const set of sets.filter(isWorkingSet)) {
-      if (!entry.sets.some((earlier) => isAtLeastAsGood(earlier, set))) entry.sets.push(getResult(set));
+function packSet(set: SetValues): PackedTopSets {
+  return set.durationSec || set.distanceM ? [set] : [set.kg, set.reps];
+}
+
+export function packTopSets(blocks: readonly BlockSummary[]): PackedTopSets {
+  const exerciseIds = new Set(blocks.map((block) => block.exerciseId));
+  return [...exerciseIds].flatMap((exerciseId) => [
+    exerciseId,
+    ...selectTopSets(getExerciseSets({ blocks }, exerciseId)).flatMap(packSet),
+  ]);
+}
+
+/** Returns one entry per exercise. */
+export function unpackTopSets(packedSets: PackedTopSets): BlockSummary[] {
+  const entries: BlockSummary[] = [];
+  let sets: SetValues[] = [];
+  let kg: number | null = null;
+  for (const item of packedSets) {
+    if (typeof item === 'string') {
+      sets = [];
+      entries.push({ exerciseId: item, sets });
+    } else if (typeof item === 'object') {
+      sets.push(item);
+    } else if (kg === null) {
+      kg = item;
+    } else {
+      sets.push({ kg, reps: item });
+      kg = null;
     }
   }
-  return [...entries.values()];
+  return entries;
 }

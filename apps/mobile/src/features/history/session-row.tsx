@@ -40,7 +40,7 @@ function describeSession(
   unit: WeightUnit,
 ): SessionDescription {
   const [cardioEntry] = session.cardio;
-  if (cardioEntry && session.topSets.length === 0) return describeCardioEntry(cardioEntry, unit);
+  if (cardioEntry && session.blocks.length === 0) return describeCardioEntry(cardioEntry, unit);
 
   const { durationSec, setCount, repCount, volumeKg } = getSessionTotals(session, getExercise);
   const detail = `${formatMinutes(durationSec)} · ${formatCount(setCount, 'set')}`;
@@ -68,7 +68,7 @@ interface SessionRowProps {
 export function SessionRow({ session, onOpen }: SessionRowProps): ReactNode {
   const today = useToday();
   const syncState = useSyncState(session.id);
-  const recordCount = useRecordCount(session);
+  const recordCount = useRecordCount(session.id);
   const { detail, quantity } = describeSession(session, useCatalog().getExercise, useProfile().unit);
 
   function openSession(): void {

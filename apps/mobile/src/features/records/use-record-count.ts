@@ -1,14 +1,9 @@
-import { findCardioSessionRecords, getRecordIndex, type SessionSummary } from '@tracker/core';
+import { getCardioRecordCounts, getRecordIndex } from '@tracker/core';
 import { useCatalog, useHistory } from '../../data/hooks';
 
-/** Returns how many all-time records `session` beat on its date. */
-export function useRecordCount(
-  session: Pick<SessionSummary, 'id' | 'startedAt' | 'localDate' | 'cardio'>,
-): number {
+/** Returns how many all-time records the session beat on its date. */
+export function useRecordCount(sessionId: string): number {
   const history = useHistory();
-  const { countsBySessionId } = getRecordIndex(history, useCatalog().getExercise);
-  return (
-    (countsBySessionId.get(session.id) ?? 0) +
-    findCardioSessionRecords(session, history).filter(({ scope }) => scope === 'alltime').length
-  );
+  const liftCounts = getRecordIndex(history, useCatalog().getExercise).countsBySessionId;
+  return (liftCounts.get(sessionId) ?? 0) + (getCardioRecordCounts(history).get(sessionId) ?? 0);
 }

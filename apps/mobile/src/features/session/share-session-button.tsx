@@ -10,7 +10,7 @@ import { useRecordCount } from '../records/use-record-count';
 
 export function ShareSessionButton({ session }: { session: Session }): ReactNode {
   const documents = useDocumentStore();
-  const recordCount = useRecordCount(session);
+  const recordCount = useRecordCount(session.id);
 
   function shareSession(): void {
     const message = formatShareText(summarizeSession(session), {

@@ -52,7 +52,7 @@ function ContentsRow({ session }: { session: Session }): ReactNode {
   const { unit } = useProfile();
   const summary = summarizeSession(session);
   const { repCount } = getSessionTotals(summary, useCatalog().getExercise);
-  const liftCount = summary.topSets.length;
+  const liftCount = new Set(summary.blocks.map(({ exerciseId }) => exerciseId)).size;
   const contents = [
     liftCount > 0 && formatCount(liftCount, 'lift'),
     repCount > 0 && formatCount(repCount, 'rep'),
