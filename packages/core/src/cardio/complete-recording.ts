@@ -41,7 +41,8 @@ export function completeRecording(
     {
       ...entry,
       distanceM: roundToDecimals(totals.distanceM, 2),
-      durationSec: Math.round(totals.durationSec),
+      // Like the recorder's clock, the stored duration counts completed seconds.
+      durationSec: Math.floor(recording.getDurationSec(recording.lastSampleAt)),
       elevationGainM,
       laps: totals.getFinalLaps(),
       trackChunkCount: chunks.length,

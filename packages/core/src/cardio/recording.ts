@@ -1,10 +1,15 @@
+import { roundToDecimals } from '../math';
 import { SECOND_MS } from '../time';
 import { MAX_RECORDING_SEC } from './cardio-entry';
 import { Speedometer } from './speedometer';
 import type { Sport } from './sports';
-import type { CardioMovement, Track, TrackPoint, TrackSample } from './track';
+import { hasCoordinate, type CardioMovement, type Coordinate, type Track, type TrackSample } from './track';
 import { TrackOverview } from './track-overview';
 import { TrackTotals } from './track-totals';
+
+/** Less than a second, so that a 1 Hz source with jitter loses no sample. */
+const MIN_SAMPLE_INTERVAL_MS = 900;
+const MOVEMENT_TIMEOUT_MS = 2 * SECOND_MS;
 
 export type RecordingPhase = 'recording' | 'paused' | 'autoPaused';
 
@@ -22,7 +27,7 @@ export interface RecordingBatch {
   elevationGainM: number | null;
 }
 
-/** The state of one live recording. It takes one sample per recorded second, each at constant cost. */
+/** The state of one live recording. It takes about one sample a second, each at constant cost. */
 export class Recording {
   phase: RecordingPhase = 'paused';
   hasAutoPause = false;
@@ -31,11 +36,12 @@ export class Recording {
   elevationGainM: number | null = null;
   lastSampleAt = 0;
   /** The last sample that has a position. */
-  lastPosition: (TrackSample & TrackPoint) | null = null;
+  lastPosition: (TrackSample & Coordinate) | null = null;
   readonly totals: TrackTotals;
   readonly overview = new TrackOverview();
   readonly speedometer: Speedometer;
   private readonly segments: TrackSample[][] = [];
+  private lastMovementAt = -Infinity;
   private unsavedSamples: RecordingBatch['samples'] = [];
   /** The distance and position that were measured since the last sample. */
   private measurement: Omit<TrackSample, 't'> = {};
@@ -49,6 +55,12 @@ export class Recording {
     return this.segments;
   }
 
+  /** Includes the time since the last sample. */
+  getDurationSec(now: number): number {
+    const unsampledMs = this.phase === 'recording' ? Math.max(0, now - this.lastSampleAt) : 0;
+    return roundToDecimals(this.totals.durationSec + unsampledMs / SECOND_MS, 3);
+  }
+
   isAtLimit(): boolean {
     return Math.round(this.totals.durationSec) >= MAX_RECORDING_SEC;
   }
@@ -56,6 +68,7 @@ export class Recording {
   resume(now: number): void {
     if (this.phase === 'recording' || this.isAtLimit()) return;
     this.phase = 'recording';
+    this.lastMovementAt = now;
     this.speedometer.resetStop();
     this.takeSample(now, { startsSegment: true });
   }
@@ -83,15 +96,13 @@ export class Recording {
     this.addDistance(movement.stepM);
     Object.assign(this.measurement, movement.position);
     if (movement.gainM !== undefined) this.elevationGainM = (this.elevationGainM ?? 0) + movement.gainM;
+    this.lastMovementAt = movement.t;
+    this.takeSampleIfDue(movement.t);
   }
 
-  /** Takes a sample if the recorded time has reached another whole second. */
+  /** While movements arrive they take the samples, so that each distance has the time of its measurement. */
   advanceTo(now: number): void {
-    const { durationSec } = this.totals;
-    const nextDurationSec = durationSec + (now - this.lastSampleAt) / SECOND_MS;
-    if (this.phase !== 'recording' || Math.floor(nextDurationSec) <= Math.floor(durationSec)) return;
-    this.takeSample(now);
-    if (this.isAtLimit()) this.phase = 'paused';
+    if (now - this.lastMovementAt >= MOVEMENT_TIMEOUT_MS) this.takeSampleIfDue(now);
   }
 
   /** If `writeBatch` throws, the next call includes the same samples. */
@@ -108,6 +119,12 @@ export class Recording {
 
   private addDistance(stepM: number): void {
     this.measurement.distanceM = (this.measurement.distanceM ?? this.totals.distanceM) + stepM;
+  }
+
+  private takeSampleIfDue(now: number): void {
+    if (this.phase !== 'recording' || now - this.lastSampleAt < MIN_SAMPLE_INTERVAL_MS) return;
+    this.takeSample(now);
+    if (this.isAtLimit()) this.phase = 'paused';
   }
 
   private takeSample(now: number, flags: SampleFlags = {}): void {
@@ -132,7 +149,6 @@ export class Recording {
     if (endsLap) this.totals.closeLap();
     this.overview.addSample(sample);
     this.lastSampleAt = sample.t;
-    const { lat, lon } = sample;
-    if (lat !== undefined && lon !== undefined) this.lastPosition = { ...sample, lat, lon };
+    if (hasCoordinate(sample)) this.lastPosition = sample;
   }
 }

@@ -1,4 +1,4 @@
-import type { Coordinate, TrackSample } from './track';
+import { hasCoordinate, type Coordinate, type TrackSample } from './track';
 
 const MAX_OVERVIEW_SAMPLES = 1200;
 const MAX_ROUTE_MARKERS = 12;
@@ -27,13 +27,11 @@ export interface MapRoute {
 }
 
 export function getMapRoute(samples: readonly TrackSample[], splitDistanceM: number): MapRoute {
-  const points = samples.flatMap(({ lat, lon, distanceM = 0 }) =>
-    lat === undefined || lon === undefined ? [] : { lat, lon, distanceM },
-  );
+  const points = samples.filter(hasCoordinate);
   const splitCount = (points.at(-1)?.distanceM ?? 0) / splitDistanceM;
   const interval = MARKER_INTERVALS.find((count) => splitCount / count <= MAX_ROUTE_MARKERS) ?? Infinity;
   const markers: MapRoute['markers'] = [];
-  for (const { lat, lon, distanceM } of points) {
+  for (const { lat, lon, distanceM = 0 } of points) {
     const splitNumber = (markers.length + 1) * interval;
     if (distanceM >= splitNumber * splitDistanceM) markers.push({ lat, lon, label: String(splitNumber) });
   }

@@ -1,8 +1,12 @@
-import { getMean } from '../math';
+import { getMean, sum } from '../math';
 import { SECOND_MS } from '../time';
+import type { CardioEffort } from './cardio-entry';
+import { getEffortSpeedMps } from './format-cardio';
 import type { Track, TrackSample } from './track';
 
-const MIN_BUCKET_SEC = 5;
+const MIN_PERIOD_SEC = 5;
+const MIN_DISTANCE_AXIS_COVERAGE = 0.8;
+const NO_PROGRESS: CardioEffort = { distanceM: 0, durationSec: 0 };
 
 export interface SeriesPoint {
   x: number;
@@ -18,54 +22,61 @@ export interface TrackSeries {
   altM: SeriesPoint[];
 }
 
-type TimedSample = TrackSample & { durationSec: number };
+interface Period {
+  samples: TrackSample[];
+  /** The duration at the period's last sample. */
+  endSec: number;
+  /** The last measured distance up to the end of the period, and the duration at which it was measured. */
+  progress: CardioEffort;
+}
 
-function listTimedSamples(track: Track): TimedSample[] {
+function listPeriods(track: Track, maxCount: number): Period[] {
+  const totalMs = sum(track.map((segment) => (segment.at(-1)?.t ?? 0) - (segment[0]?.t ?? 0)));
+  const periodSec = Math.max(MIN_PERIOD_SEC, totalMs / SECOND_MS / maxCount);
+  const periods = new Map<number, Period>();
   let durationSec = 0;
-  return track.flatMap((segment) =>
-    segment.map((sample, index) => {
-      durationSec += (sample.t - (segment[index - 1] ?? sample).t) / SECOND_MS;
-      return { ...sample, durationSec };
-    }),
-  );
+  let progress = NO_PROGRESS;
+  for (const segment of track) {
+    segment.forEach((sample, sampleIndex) => {
+      durationSec += (sample.t - (segment[sampleIndex - 1] ?? sample).t) / SECOND_MS;
+      if (sample.distanceM !== undefined) progress = { distanceM: sample.distanceM, durationSec };
+      const index = Math.min(maxCount - 1, Math.floor(durationSec / periodSec));
+      const samples = periods.get(index)?.samples ?? [];
+      samples.push(sample);
+      periods.set(index, { samples, endSec: durationSec, progress });
+    });
+  }
+  return [...periods.values()];
 }
 
 /** Averages `track` over at most `maxPointCount` equal periods. A period without a value has no point. */
 export function getTrackSeries(track: Track, maxPointCount: number): TrackSeries {
-  const samples = listTimedSamples(track);
-  const bucketSec = Math.max(MIN_BUCKET_SEC, (samples.at(-1)?.durationSec ?? 0) / maxPointCount);
-  const buckets = Array.from({ length: maxPointCount }, (): TimedSample[] => []);
-  for (const sample of samples)
-    buckets[Math.min(maxPointCount - 1, Math.floor(sample.durationSec / bucketSec))]?.push(sample);
-
-  let previous = { distanceM: 0, durationSec: 0 };
-  const periods = buckets
-    .filter((bucket) => bucket.length > 0)
-    .map((bucket) => {
-      const start = previous;
-      const { distanceM = 0, durationSec } =
-        bucket.findLast((sample) => sample.distanceM !== undefined) ?? start;
-      previous = { distanceM, durationSec };
-      const hasMoved = distanceM > start.distanceM && durationSec > start.durationSec;
-      const speedMps = hasMoved ? (distanceM - start.distanceM) / (durationSec - start.durationSec) : null;
-      return { bucket, speedMps, distance: distanceM, time: bucket.at(-1)?.durationSec ?? 0 };
+  const periods = listPeriods(track, maxPointCount);
+  const speedsMps = periods.map(({ progress: end }, index) => {
+    const start = periods[index - 1]?.progress ?? NO_PROGRESS;
+    return getEffortSpeedMps({
+      distanceM: end.distanceM - start.distanceM,
+      durationSec: end.durationSec - start.durationSec,
     });
-
+  });
   // A distance axis would collapse the periods without distance, as in a pool or after a loss of signal.
-  const axis =
-    periods.filter(({ speedMps }) => speedMps !== null).length > 0.8 * periods.length ? 'distance' : 'time';
-  const listMeans = (name: 'heartRateBpm' | 'powerW' | 'altM'): SeriesPoint[] =>
-    periods.flatMap((period) => {
-      const y = getMean(period.bucket.flatMap((sample) => sample[name] ?? []));
-      return y === null ? [] : { x: period[axis], y };
+  const movingCount = speedsMps.filter((speedMps) => speedMps !== null).length;
+  const axis = movingCount > MIN_DISTANCE_AXIS_COVERAGE * periods.length ? 'distance' : 'time';
+
+  const createPoints = (values: (number | null)[]): SeriesPoint[] =>
+    periods.flatMap(({ endSec, progress }, index) => {
+      const y = values[index] ?? null;
+      return y === null ? [] : { x: axis === 'distance' ? progress.distanceM : endSec, y };
     });
+  const listMeans = (name: 'heartRateBpm' | 'powerW' | 'altM'): (number | null)[] =>
+    periods.map(({ samples }) =>
+      getMean(samples.map((sample) => sample[name]).filter((value) => value !== undefined)),
+    );
   return {
     axis,
-    speedMps: periods.flatMap((period) =>
-      period.speedMps === null ? [] : { x: period[axis], y: period.speedMps },
-    ),
-    heartRateBpm: listMeans('heartRateBpm'),
-    powerW: listMeans('powerW'),
-    altM: listMeans('altM'),
+    speedMps: createPoints(speedsMps),
+    heartRateBpm: createPoints(listMeans('heartRateBpm')),
+    powerW: createPoints(listMeans('powerW')),
+    altM: createPoints(listMeans('altM')),
   };
 }

@@ -39,3 +39,7 @@ export interface CardioMovement {
   speedMps?: number;
   position?: Coordinate & { altM?: number };
 }
+
+export function hasCoordinate(sample: TrackSample): sample is TrackSample & Coordinate {
+  return sample.lat !== undefined && sample.lon !== undefined;
+}

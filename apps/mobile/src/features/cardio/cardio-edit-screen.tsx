@@ -3,12 +3,10 @@ import {
   createCardioEntry,
   createSession,
   getCardioTitle,
-  HOUR_MS,
+  getPastSessionStart,
   joinTrackChunks,
-  localDateSchema,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
-  MINUTE_MS,
   SECOND_MS,
   toLocalDate,
   type CardioEntry,
@@ -19,7 +17,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../data/account/account-context';
 import { useDocumentStore, useProfile } from '../../data/hooks';
-import { getToday, type Clock } from '../../platform/clock';
 import { useServices } from '../../platform/services-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -138,21 +135,14 @@ function CardioEditor({
   );
 }
 
-/** Returns noon on a past `date`, or else one hour ago. */
-function getDefaultStart(clock: Clock, date: string | undefined): number {
-  const noonUtc = Date.parse(localDateSchema.safeParse(date).data ?? '') + 12 * HOUR_MS;
-  if (noonUtc > 0 && toLocalDate(noonUtc, 0) < getToday(clock))
-    return noonUtc - clock.getUtcOffsetMin(noonUtc) * MINUTE_MS;
-  return Math.floor(clock.getNow() / MINUTE_MS) * MINUTE_MS - HOUR_MS;
-}
-
 export function NewCardioScreen(): ReactNode {
   const { date } = useLocalSearchParams<{ date?: string }>();
   const { clock, createId } = useServices();
   const { bodyweightKg } = useProfile();
   const { deviceId } = useAccount().store;
   const [draft] = useState(() => {
-    const startedAt = getDefaultStart(clock, date);
+    const now = clock.getNow();
+    const startedAt = getPastSessionStart(date, now, clock.getUtcOffsetMin(now));
     const entry = createCardioEntry({
       id: createId(),
       sport: 'run',

@@ -10,19 +10,21 @@ import {
   type Session,
 } from '@tracker/core';
 import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useDocumentStore, useHistory, useSyncState } from '../../data/hooks';
 import { useServices } from '../../platform/services-context';
 import { useToday } from '../../platform/use-clock';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Column, DividedList, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { attemptSave } from '../../ui/toast';
 import { SessionScoreChange } from '../score/session-score-change';
 import { DeleteSessionSheet } from '../session/delete-session-sheet';
 import { SessionNoteRow } from '../session/session-note-row';
+import { ShareSessionButton } from '../session/share-session-button';
 import { SessionNotFoundScreen } from '../shell/not-found-screen';
 import { SyncBadge } from '../sync/sync-badge';
 import { BestEffortBadge, BestEfforts } from './best-efforts';
@@ -95,15 +97,16 @@ function CardioSession({ session, entry, variant }: CardioSessionProps & { entry
       <SessionScoreChange session={session} variant={isSummary ? 'dial' : 'card'} />
     </>
   );
+  const actions = (
+    <>
+      <ShareSessionButton session={session} />
+      <IconButton icon={Ellipsis} label="Session options" onPress={() => setOpenSheet('options')} />
+    </>
+  );
   // Ending the recording already stored the session, so Save only navigates.
   const footer = isSummary && <Button label="Save session" onPress={() => router.dismissTo('/history')} />;
   return (
-    <RouteScreen
-      title={session.title}
-      route={route}
-      footer={footer}
-      onOpenOptions={() => setOpenSheet('options')}
-    >
+    <RouteScreen title={session.title} route={route} footer={footer} actions={actions}>
       <Column gap={12}>
         <SessionTitle session={session} variant={variant}>
           <BestEffortBadge results={results} />

@@ -31,8 +31,11 @@ function listSecondaryTiles(session: Session, entry: CardioEntry, units: CardioU
   const { movingSec, elevationGainM, avgHr, avgPowerW, avgCadence, poolLengthM } = entry;
   const elapsedSec = ((session.endedAt ?? session.startedAt) - session.startedAt) / SECOND_MS;
   const tiles: Tile[] = [];
-  if (movingSec !== null) tiles.push({ label: 'Moving time', value: formatDuration(movingSec) });
-  tiles.push({ label: 'Elapsed time', value: formatDuration(Math.max(elapsedSec, entry.durationSec)) });
+  if (movingSec !== null) tiles.push({ label: 'Moving', value: formatDuration(movingSec) });
+  tiles.push({
+    label: 'Elapsed',
+    value: formatDuration(Math.max(Math.floor(elapsedSec), entry.durationSec)),
+  });
   if (poolLengthM) tiles.push({ label: 'Pool', ...formatPoolLength(poolLengthM) });
   if (poolLengthM && entry.distanceM > 0)
     tiles.push({ label: 'Lengths', value: formatInteger(entry.distanceM / poolLengthM) });
@@ -45,7 +48,7 @@ function listSecondaryTiles(session: Session, entry: CardioEntry, units: CardioU
 
 export function CardioTotals({ session, entry }: { session: Session; entry: CardioEntry }): ReactNode {
   const units = useCardioUnits(entry);
-  const columnWidth = useIsLargeText() ? '50%' : '33.3%';
+  const columnWidth = useIsLargeText() ? '50%' : '25%';
   const mainTiles = [
     { label: 'Distance', ...formatCardioDistance(entry.distanceM || null, units) },
     { label: 'Time', value: formatDuration(entry.durationSec), unit: '' },
@@ -54,11 +57,9 @@ export function CardioTotals({ session, entry }: { session: Session; entry: Card
   const isShort = mainTiles.map(({ value, unit }) => value + unit).join('').length <= MAX_DISPLAY_LENGTH;
   return (
     <Column gap={12}>
-      <Row wrap style={{ rowGap: 12 }}>
+      <Row gap={8} justify="space-between" wrap>
         {mainTiles.map((tile) => (
-          <Column key={tile.label} style={{ minWidth: columnWidth }}>
-            <MetricTile variant={isShort ? 'display4' : 'largeTitle'} {...tile} />
-          </Column>
+          <MetricTile key={tile.label} variant={isShort ? 'display4' : 'largeTitle'} {...tile} />
         ))}
       </Row>
       <Divider />

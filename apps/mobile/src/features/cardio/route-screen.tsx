@@ -1,6 +1,5 @@
 import type { MapRoute } from '@tracker/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,11 +10,11 @@ import { Column, Row } from '../../ui/layout';
 import { MapFade } from '../../ui/route/map-fade';
 import { useBottomPadding } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 
 const HEADER_HEIGHT = 52;
-const MAP_HEIGHT = 260;
+const MAP_HEIGHT = 280;
 /** The distance from the top of the content to the bottom of its title. */
 const TITLE_HEIGHT = 36;
 
@@ -23,13 +22,14 @@ interface RouteScreenProps {
   title: string;
   /** A route without coordinates shows no map. */
   route: MapRoute;
-  onOpenOptions: () => void;
+  /** Icon buttons at the trailing edge of the header. */
+  actions: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen that starts with a full-width map. Its header turns solid when the content's title scrolls under it. */
-export function RouteScreen({ title, route, onOpenOptions, footer, children }: RouteScreenProps): ReactNode {
+export function RouteScreen({ title, route, actions, footer, children }: RouteScreenProps): ReactNode {
   const styles = useStyles();
   const { RouteMap } = useServices().maps;
   const { top } = useSafeAreaInsets();
@@ -38,7 +38,6 @@ export function RouteScreen({ title, route, onOpenOptions, footer, children }: R
   const hasMap = route.coordinates.length > 1;
   const isFloating = hasMap && !isScrolled;
   const solidHeaderOffset = hasMap ? MAP_HEIGHT - HEADER_HEIGHT : TITLE_HEIGHT;
-  const buttonBackground = isFloating ? 'background' : undefined;
   return (
     <View style={styles.screen}>
       <Row
@@ -50,22 +49,11 @@ export function RouteScreen({ title, route, onOpenOptions, footer, children }: R
           isScrolled && styles.dividedHeader,
         ]}
       >
-        <IconButton
-          icon={ChevronLeft}
-          iconSize={24}
-          label="Back"
-          background={buttonBackground}
-          onPress={goBack}
-        />
-        <Text variant="headline" align="center" numberOfLines={1} fill>
+        <IconButton icon={ChevronLeft} iconSize={24} label="Back" background="background" onPress={goBack} />
+        <Text variant="headline" numberOfLines={1} fill>
           {isScrolled && title}
         </Text>
-        <IconButton
-          icon={Ellipsis}
-          label="Session options"
-          background={buttonBackground}
-          onPress={onOpenOptions}
-        />
+        <Row style={styles.actions}>{actions}</Row>
       </Row>
       <ScrollView
         showsVerticalScrollIndicator={false}
@@ -83,7 +71,7 @@ export function RouteScreen({ title, route, onOpenOptions, footer, children }: R
             aria-label="Map of the route"
             style={[styles.map, { height: top + MAP_HEIGHT }]}
           >
-            <RouteMap route={route} insets={{ top: top + 20, right: 64, bottom: 28, left: 64 }} />
+            <RouteMap route={route} insets={{ top: top + HEADER_HEIGHT, right: 32, bottom: 24, left: 32 }} />
             <MapFade height={top + 16} />
           </View>
         )}
@@ -99,6 +87,7 @@ export function RouteScreen({ title, route, onOpenOptions, footer, children }: R
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, paddingHorizontal: 10 },
+  actions: { borderRadius: RADII.pill, backgroundColor: colors.background },
   solidHeader: { backgroundColor: colors.background },
   dividedHeader: { borderBottomWidth: 1, borderColor: colors.border },
   map: { marginBottom: 16, overflow: 'hidden' },

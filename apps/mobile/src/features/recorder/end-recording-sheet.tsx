@@ -45,7 +45,7 @@ export function EndRecordingSheet({
     ? String(Math.round(distanceM / poolLengthM) || '')
     : formatLengthInput(distanceM, units.distance);
   const formatDistance = (metres: number): string => joinQuantity(formatCardioDistance(metres, units));
-  const duration = formatDuration(durationSec);
+  const duration = formatDuration(Math.floor(durationSec));
   const totals = distanceM > 0 ? `${formatDistance(distanceM)} in ${duration}` : duration;
 
   if (isDiscarding) {

@@ -62,6 +62,6 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
   grid: { rowGap: 12 },
-  cell: { minWidth: '26%', paddingRight: 8 },
+  cell: { minWidth: '25%', paddingRight: 8 },
   lastCell: { minWidth: 0, marginLeft: 'auto', paddingRight: 0 },
 });

@@ -40,7 +40,7 @@ export class ActiveRecording {
   readonly recording: Recording;
   readonly sources: RecordingSources;
   private lastSave: { sampleAt: number; phase: RecordingPhase | null } = { sampleAt: 0, phase: null };
-  private lastPublication = { sampleAt: 0, publishedAt: 0 };
+  private lastPublication = { sampleAt: 0, second: 0 };
   private hasSaveFailed = false;
   private wasInterrupted = false;
   private releaseScreenLock: (() => void) | null = null;
@@ -117,8 +117,15 @@ export class ActiveRecording {
     const { lastSampleAt, phase } = this.recording;
     if (phase !== this.lastSave.phase || lastSampleAt - this.lastSave.sampleAt >= SAVE_INTERVAL_MS)
       this.saveBatch();
-    const { sampleAt, publishedAt } = this.lastPublication;
-    if (lastSampleAt !== sampleAt || now - publishedAt >= SECOND_MS) this.publishMetrics(now);
+    const { sampleAt, second } = this.lastPublication;
+    if (lastSampleAt !== sampleAt || this.getCurrentSecond(now) !== second) this.publishMetrics(now);
+  }
+
+  /** Returns the displayed second, or the clock's during a pause, when sensor values still change. */
+  private getCurrentSecond(now: number): number {
+    return Math.floor(
+      this.recording.phase === 'recording' ? this.recording.getDurationSec(now) : now / SECOND_MS,
+    );
   }
 
   private saveBatch(): void {
@@ -133,7 +140,7 @@ export class ActiveRecording {
   }
 
   private publishMetrics(now: number): void {
-    this.lastPublication = { sampleAt: this.recording.lastSampleAt, publishedAt: now };
+    this.lastPublication = { sampleAt: this.recording.lastSampleAt, second: this.getCurrentSecond(now) };
     this.updateScreenLock();
     this.options.onMetrics({
       ...getRecordingMetrics(this.recording, now),

@@ -13,9 +13,9 @@ import type { GpsSignal } from './location-feed';
 export interface RecordingMetrics extends SampleReadings {
   phase: RecordingPhase;
   isAtLimit: boolean;
-  /** Excludes pauses. While recording, it has grown by the time since `sampledAt`. */
+  /** Excludes pauses. While recording, it has grown by the time since `updatedAt`. */
   durationSec: number;
-  sampledAt: number;
+  updatedAt: number;
   distanceM: number;
   speedMps: number | null;
   avgPowerW: number | null;
@@ -52,8 +52,8 @@ export function getRecordingMetrics(recording: Recording, now: number): Recordin
     ...recording.readings,
     phase: recording.phase,
     isAtLimit: recording.isAtLimit(),
-    durationSec: totals.durationSec,
-    sampledAt: recording.lastSampleAt,
+    durationSec: recording.getDurationSec(now),
+    updatedAt: now,
     distanceM: totals.distanceM,
     speedMps: recording.speedometer.getSpeedMps(now),
     avgPowerW: totals.power.getMean(),

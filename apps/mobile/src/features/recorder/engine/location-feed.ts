@@ -40,7 +40,10 @@ export class LocationFeed {
       barometer.subscribe((pressureHpa) => this.odometer.addPressure(clock.getNow(), pressureHpa)),
       locationTracker.subscribe((points) => this.addPoints(points)),
       appLifecycle.subscribe((isForeground) => {
-        if (isForeground) this.scheduleCheck();
+        if (!isForeground) return;
+        // The system can stop the service without notice, so tracking without fixes is started again.
+        if (clock.getNow() - this.lastFix.receivedAt >= FIX_TIMEOUT_MS) this.mode = null;
+        this.scheduleCheck();
       }),
     ];
     this.scheduleCheck();

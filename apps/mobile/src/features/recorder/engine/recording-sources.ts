@@ -72,9 +72,7 @@ export class RecordingSources {
     this.updateReadings();
     for (const movement of movements) {
       // Satellite time can be ahead of the phone's clock.
-      const t = Math.min(movement.t, now);
-      this.recording.addMovement({ ...movement, t });
-      this.recording.advanceTo(t);
+      this.recording.addMovement({ ...movement, t: Math.min(movement.t, now) });
     }
     this.onTick();
   }
@@ -86,6 +84,7 @@ export class RecordingSources {
     // With a speed but no step, the packet came from another sensor and the distance is an old value.
     if (stepM === 0 && speedMps) return;
     this.sensorDistanceM = distanceM;
+    this.updateReadings();
     this.recording.addMovement({ t: this.services.clock.getNow(), stepM, speedMps: speedMps ?? undefined });
   }
 }
