@@ -13,10 +13,11 @@ export function getPaddedRange(values: readonly number[]): ValueRange {
   const min = values.reduce((a, b) => Math.min(a, b));
   const max = values.reduce((a, b) => Math.max(a, b));
   const span = max - min || Math.max(2, Math.abs(max) * 0.2);
+  // The larger top margin leaves room for a marker's label.
   return { min: min - 0.15 * span, max: max + 0.22 * span };
 }
 
-/** Returns at most `maxCount` round values inside `range`. */
+/** Returns round values inside `range`, at a step that divides it into at most `maxCount` parts. */
 export function getTicks({ min, max }: ValueRange, maxCount: number): number[] {
   const minStep = (max - min) / maxCount;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
@@ -28,11 +29,19 @@ export function getTicks({ min, max }: ValueRange, maxCount: number): number[] {
   );
 }
 
-/** Interpolates `count` values at even steps of x. `points` are in ascending x order. */
-export function resampleValues(points: readonly ChartPoint[], xRange: ValueRange, count: number): number[] {
+/** Returns the position of `value` in `range`, from 0 to 1; a range without extent puts it in the middle. */
+export function getRangeFraction(value: number, { min, max }: ValueRange): number {
+  return max === min ? 0.5 : (value - min) / (max - min);
+}
+
+export function getRangeValue(fraction: number, { min, max }: ValueRange): number {
+  return min + (max - min) * fraction;
+}
+
+function interpolateValues(points: readonly ChartPoint[], xRange: ValueRange, count: number): number[] {
   let index = 0;
   return Array.from({ length: count }, (_, step) => {
-    const x = xRange.min + ((xRange.max - xRange.min) * step) / (count - 1);
+    const x = getRangeValue(step / (count - 1), xRange);
     while ((points[index + 1]?.x ?? Infinity) <= x) index += 1;
     const start = points[index] ?? { x, y: 0 };
     const end = points[index + 1];
@@ -40,8 +49,50 @@ export function resampleValues(points: readonly ChartPoint[], xRange: ValueRange
   });
 }
 
-export function findNearestPoint(points: readonly ChartPoint[], x: number): ChartPoint {
+/**
+ * Returns `count` values at even steps of x; `points` are in ascending x order. Each of `pinnedPoints`
+ * replaces its nearest value, because interpolation misses a peak that lies between two steps.
+ */
+export function resampleValues(
+  points: readonly ChartPoint[],
+  xRange: ValueRange,
+  count: number,
+  pinnedPoints: readonly ChartPoint[] = [],
+): number[] {
+  const values = interpolateValues(points, xRange, count);
+  for (const { x, y } of pinnedPoints) values[Math.round(getRangeFraction(x, xRange) * (count - 1))] = y;
+  return values;
+}
+
+/** Returns the lowest and the highest of `points`. */
+export function findExtremePoints(points: readonly ChartPoint[]): ChartPoint[] {
+  return [
+    points.reduce((lowest, point) => (point.y < lowest.y ? point : lowest)),
+    points.reduce((highest, point) => (point.y > highest.y ? point : highest)),
+  ];
+}
+
+export function findNearestPoint<TPoint extends ChartPoint>(points: readonly TPoint[], x: number): TPoint {
   return points.reduce((nearest, point) =>
     Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
   );
+}
+
+/** Keeps only the whole `ticks` when `formatValue` shows no decimals, and would label 7.5 as 8. */
+export function removeRoundedTicks(
+  ticks: readonly number[],
+  formatValue: (value: number) => string,
+): number[] {
+  return ticks.filter(
+    (tick) => Number.isInteger(tick) || formatValue(tick) !== formatValue(Math.round(tick)),
+  );
+}
+
+/** Returns up to `count` evenly spaced labels: as many as `formatValue` can tell apart. */
+export function getXLabels(range: ValueRange, formatValue: (value: number) => string, count = 4): string[] {
+  if (count === 1) return [formatValue(range.min)];
+  const labels = Array.from({ length: count }, (_, index) =>
+    formatValue(getRangeValue(index / (count - 1), range)),
+  );
+  return new Set(labels).size === count ? labels : getXLabels(range, formatValue, count - 1);
 }

@@ -1,87 +1,105 @@
-import { clamp } from '@tracker/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineGraph } from 'react-native-graph';
-import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
+import { LineGraph, type GraphPoint } from 'react-native-graph';
+import Svg from 'react-native-svg';
 import { Row } from '../layout';
 import { Text } from '../text';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { TEXT_VARIANTS } from '../theme/typography';
-import { findNearestPoint, getPaddedRange, getTicks, resampleValues, type ChartPoint } from './chart-scale';
+import {
+  BandLayer,
+  CursorLayer,
+  GridLayer,
+  MarkerLayer,
+  type ChartBand,
+  type ChartMarker,
+  type Plot,
+} from './chart-layers';
+import {
+  findExtremePoints,
+  findNearestPoint,
+  getPaddedRange,
+  getRangeFraction,
+  getRangeValue,
+  getTicks,
+  getXLabels,
+  removeRoundedTicks,
+  resampleValues,
+  type ChartPoint,
+} from './chart-scale';
+import { ChartTooltip } from './chart-tooltip';
 
-/** react-native-graph spaces points by index, so the series is resampled to even steps. */
-const SAMPLE_COUNT = 100;
+export type { ChartMarker } from './chart-layers';
+
+/** react-native-graph spaces points by index and draws one every 2 points, so the series is resampled to that. */
+const SAMPLE_SPACING = 2;
 const AXIS_WIDTH = 38;
 const PLOT_PADDING = 6;
-const X_LABEL_COUNT = 4;
+const SCRUB_DELAY_MS = 120;
 
-export interface ChartMarker extends ChartPoint {
-  label?: string;
-  color: ColorName;
-}
-
-interface LineChartProps {
+interface LineChartProps<TPoint extends ChartPoint> {
   /** At least one point, in ascending x order. Memoize it: a new array restarts the animation. */
-  points: readonly ChartPoint[];
+  points: readonly TPoint[];
   /** The summary for screen readers. */
   label: string;
   formatX: (x: number) => string;
   formatY: (y: number) => string;
-  /** The text shown for a point while the user scrubs; by default its formatted y and x. */
-  formatPoint?: (point: ChartPoint) => string;
+  /** The text shown for one of `points` while the user scrubs; by default its formatted y and x. */
+  formatPoint?: (point: TPoint) => string;
   height?: number;
   color?: ColorName;
+  /** The most important first. */
   markers?: readonly ChartMarker[];
+  band?: ChartBand;
   hasXAxis?: boolean;
 }
 
-export function LineChart({
+export function LineChart<TPoint extends ChartPoint>({
   points,
   label,
   formatX,
   formatY,
-  formatPoint,
+  formatPoint = ({ x, y }): string => `${formatY(y)} · ${formatX(x)}`,
   height = 160,
   color = 'accent',
   markers = [],
+  band,
   hasXAxis = true,
-}: LineChartProps): ReactNode {
-  const colors = useColors();
+}: LineChartProps<TPoint>): ReactNode {
+  const lineColor = useColors()[color];
   const [width, setWidth] = useState(0);
-  const [selectedPoint, setSelectedPoint] = useState<ChartPoint | null>(null);
+  const [scrubbedSample, setScrubbedSample] = useState<GraphPoint | null>(null);
+  const plotWidth = Math.max(0, width - AXIS_WIDTH);
+  const lineWidth = plotWidth - 2 * PLOT_PADDING;
+  const sampleCount = Math.max(2, Math.floor(lineWidth / SAMPLE_SPACING));
+
+  // The graph restarts its animations and gesture reactions whenever a prop changes identity.
+  const endScrubbing = useCallback(() => setScrubbedSample(null), []);
+  const gradientColors = useMemo(() => [`${lineColor}4D`, `${lineColor}00`], [lineColor]);
   const { xRange, graphRange, samples } = useMemo(() => {
     const range = { min: points[0]?.x ?? 0, max: points.at(-1)?.x ?? 0 };
+    const values = resampleValues(points, range, sampleCount, findExtremePoints(points));
     return {
       xRange: range,
       graphRange: { y: getPaddedRange(points.map((point) => point.y)) },
-      samples: resampleValues(points, range, SAMPLE_COUNT).map((value, index) => ({
-        value,
-        date: new Date(index),
-      })),
+      samples: values.map((value, index) => ({ value, date: new Date(index) })),
     };
-  }, [points]);
+  }, [points, sampleCount]);
 
-  const xSpan = xRange.max - xRange.min;
-  const plotWidth = Math.max(0, width - AXIS_WIDTH);
-  const getLeft = (x: number): number =>
-    PLOT_PADDING + (plotWidth - 2 * PLOT_PADDING) * (xSpan === 0 ? 0.5 : (x - xRange.min) / xSpan);
-  const getTop = (y: number): number =>
-    (height * (graphRange.y.max - y)) / (graphRange.y.max - graphRange.y.min);
-  const xLabels = new Set(
-    Array.from({ length: X_LABEL_COUNT }, (_, index) =>
-      formatX(xRange.min + (xSpan * index) / (X_LABEL_COUNT - 1)),
-    ),
-  );
-  const visibleMarkers: readonly ChartMarker[] = selectedPoint
-    ? [
-        {
-          ...selectedPoint,
-          color: 'textPrimary',
-          label: formatPoint?.(selectedPoint) ?? `${formatY(selectedPoint.y)} · ${formatX(selectedPoint.x)}`,
-        },
-      ]
-    : markers;
+  const plot: Plot = {
+    width: plotWidth,
+    height,
+    getLeft: (x) => PLOT_PADDING + lineWidth * getRangeFraction(x, xRange),
+    getTop: (y) => height * (1 - getRangeFraction(y, graphRange.y)),
+  };
+  const hasLine = xRange.max > xRange.min;
+  const visibleMarkers =
+    hasLine || markers.length > 0 ? markers : points.map(({ x, y }) => ({ x, y, color }));
+  const ticks = removeRoundedTicks(getTicks(graphRange.y, height < 120 ? 4 : 5), formatY);
+  const xLabels = getXLabels(xRange, formatX);
+  const scrubbedPoint =
+    scrubbedSample &&
+    findNearestPoint(points, getRangeValue(scrubbedSample.date.getTime() / (sampleCount - 1), xRange));
 
   return (
     <View
@@ -91,80 +109,45 @@ export function LineChart({
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <View style={{ height }}>
-        {xSpan > 0 && plotWidth > 0 && (
+        {hasLine && lineWidth > 0 && (
           <LineGraph
             animated
             enablePanGesture
-            panGestureDelay={120}
+            panGestureDelay={SCRUB_DELAY_MS}
             SelectionDot={null}
             points={samples}
             range={graphRange}
             lineThickness={2}
             horizontalPadding={PLOT_PADDING}
             verticalPadding={0}
-            color={colors[color]}
-            gradientFillColors={[`${colors[color]}4D`, `${colors[color]}00`]}
-            onPointSelected={({ date }) =>
-              setSelectedPoint(
-                findNearestPoint(points, xRange.min + (xSpan * date.getTime()) / (SAMPLE_COUNT - 1)),
-              )
-            }
-            onGestureEnd={() => setSelectedPoint(null)}
-            style={{ width: plotWidth, height }}
+            color={lineColor}
+            gradientFillColors={gradientColors}
+            onPointSelected={setScrubbedSample}
+            onGestureEnd={endScrubbing}
+            style={styles.graph}
           />
         )}
         <View style={styles.overlay}>
           <Svg width={width} height={height}>
-            {getTicks(graphRange.y, height < 120 ? 3 : 5).map((tick) => (
-              <G key={tick}>
-                <Line
-                  x2={plotWidth}
-                  y1={getTop(tick)}
-                  y2={getTop(tick)}
-                  stroke={colors.borderStrong}
-                  strokeOpacity={0.4}
-                  strokeDasharray={[2, 4]}
-                />
-                <SvgText
-                  x={width}
-                  y={clamp(getTop(tick) + 4, 10, height)}
-                  textAnchor="end"
-                  fontSize={11}
-                  fontFamily={TEXT_VARIANTS.caption.style.fontFamily}
-                  fill={colors.textTertiary}
-                >
-                  {formatY(tick)}
-                </SvgText>
-              </G>
-            ))}
-            {visibleMarkers.map(({ x, y, label: text = '', color: markerColor }, index) => (
-              <G key={index}>
-                <Circle
-                  cx={getLeft(x)}
-                  cy={getTop(y)}
-                  r={5}
-                  fill={colors[markerColor]}
-                  stroke={colors.background}
-                  strokeWidth={2}
-                />
-                <SvgText
-                  x={clamp(getLeft(x), text.length * 4, plotWidth - text.length * 4)}
-                  y={Math.max(12, getTop(y) - 11)}
-                  textAnchor="middle"
-                  fontSize={15}
-                  fontFamily={TEXT_VARIANTS.tableValue.style.fontFamily}
-                  fill={colors[markerColor]}
-                >
-                  {text}
-                </SvgText>
-              </G>
-            ))}
+            {band && <BandLayer plot={plot} band={band} />}
+            <GridLayer plot={plot} ticks={ticks} labelRight={width} formatY={formatY} />
+            {scrubbedPoint ? (
+              <CursorLayer plot={plot} point={scrubbedPoint} />
+            ) : (
+              <MarkerLayer plot={plot} markers={visibleMarkers} />
+            )}
           </Svg>
         </View>
+        {scrubbedPoint && (
+          <ChartTooltip
+            text={formatPoint(scrubbedPoint)}
+            fraction={getRangeFraction(scrubbedPoint.x, xRange)}
+          />
+        )}
       </View>
       {hasXAxis && (
-        <Row justify={xLabels.size === 1 ? 'center' : 'space-between'} style={styles.xAxis}>
-          {[...xLabels].map((text) => (
+        <Row justify={xLabels.length === 1 ? 'center' : 'space-between'} style={styles.xAxis}>
+          {xLabels.map((text) => (
             <Text key={text} variant="label" color="textTertiary" maxFontSizeMultiplier={1.3}>
               {text}
             </Text>
@@ -176,6 +159,7 @@ export function LineChart({
 }
 
 const styles = StyleSheet.create({
+  graph: { flex: 1, marginRight: AXIS_WIDTH },
   overlay: { position: 'absolute', pointerEvents: 'none' },
   xAxis: { marginRight: AXIS_WIDTH, paddingTop: 6 },
 });

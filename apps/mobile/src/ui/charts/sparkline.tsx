@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import Svg, { Polygon, Polyline } from 'react-native-svg';
+import type { ColorName } from '../theme/colors';
+import { useColors } from '../theme/theme';
+import { getPaddedRange, getRangeFraction } from './chart-scale';
+
+const WIDTH = 50;
+const HEIGHT = 24;
+
+/** A trend without axes. Renders nothing for fewer than two `values`. */
+export function Sparkline({ values, color }: { values: readonly number[]; color: ColorName }): ReactNode {
+  const stroke = useColors()[color];
+  if (values.length < 2) return null;
+  const range = getPaddedRange(values);
+  const points = values
+    .map(
+      (value, index) =>
+        `${(WIDTH * index) / (values.length - 1)},${HEIGHT * (1 - getRangeFraction(value, range))}`,
+    )
+    .join(' ');
+  return (
+    <Svg width={WIDTH} height={HEIGHT}>
+      <Polygon points={`0,${HEIGHT} ${points} ${WIDTH},${HEIGHT}`} fill={stroke} fillOpacity={0.1} />
+      <Polyline points={points} fill="none" stroke={stroke} strokeWidth={1.5} strokeLinejoin="round" />
+    </Svg>
+  );
+}
