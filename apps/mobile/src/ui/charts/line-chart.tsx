@@ -31,8 +31,8 @@ import { ChartTooltip } from './chart-tooltip';
 
 export type { ChartMarker } from './chart-layers';
 
-/** react-native-graph spaces points by index and draws one every 2 points, so the series is resampled to that. */
-const SAMPLE_SPACING = 2;
+/** react-native-graph spaces values by index, and skips some of those that are less than 4 points apart. */
+const SAMPLE_SPACING = 4;
 const AXIS_WIDTH = 38;
 const PLOT_PADDING = 6;
 const SCRUB_DELAY_MS = 120;

@@ -6,12 +6,14 @@ import { getPaddedRange, getRangeFraction } from './chart-scale';
 
 const WIDTH = 50;
 const HEIGHT = 24;
+/** The scale spans at least this fraction of the highest value, so that small changes look small. */
+const MIN_SPAN_FRACTION = 0.1;
 
 /** A trend without axes. Renders nothing for fewer than two `values`. */
 export function Sparkline({ values, color }: { values: readonly number[]; color: ColorName }): ReactNode {
   const stroke = useColors()[color];
   if (values.length < 2) return null;
-  const range = getPaddedRange(values);
+  const range = getPaddedRange([...values, Math.max(...values) * (1 - MIN_SPAN_FRACTION)]);
   const points = values
     .map(
       (value, index) =>
