@@ -1,6 +1,8 @@
+import { MAX_NAME_LENGTH } from '../limits';
 import type { SetValues } from '../sessions/set-entry';
 import { convertToKg, getDisplayWeight, parseDecimal, type ParsedNumber, type WeightUnit } from '../units';
 import {
+  exerciseSchema,
   MAX_ALIAS_COUNT,
   MAX_SPECIAL_BAR_KG,
   trackingTypeSchema,
@@ -46,6 +48,7 @@ export function getExerciseNameError(
   exercises: readonly Exercise[],
 ): string | null {
   if (normalizeName(name) === '') return 'Enter a name.';
+  if (name.length > MAX_NAME_LENGTH) return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
   // Two offline devices can create the same name, and both exercises must stay editable.
   if (normalizeName(name) === normalizeName(savedName)) return null;
   const duplicate = findExerciseByName(exercises, name);
@@ -71,7 +74,7 @@ export function editCustomExercise(saved: Exercise, changes: Partial<Exercise>):
   const edited = { ...saved, ...changes };
   const name = edited.name.trim().replace(/\s+/g, ' ');
   const isRenamed = saved.name !== '' && normalizeName(saved.name) !== normalizeName(name);
-  return {
+  return exerciseSchema.parse({
     ...edited,
     name,
     aliases: isRenamed
@@ -81,5 +84,5 @@ export function editCustomExercise(saved: Exercise, changes: Partial<Exercise>):
     liftsBodyweight:
       edited.tracking === 'assisted' || (edited.tracking === 'bodyweight' && edited.liftsBodyweight),
     barKg: isPlateLoaded(edited) ? edited.barKg : null,
-  };
+  });
 }

@@ -76,6 +76,12 @@ export type Exercise = z.infer<typeof exerciseSchema>;
 /** Resolves a bundled or custom exercise id. */
 export type GetExercise = (exerciseId: string) => Exercise;
 
+const UNWEIGHTED_EQUIPMENT: readonly Equipment[] = ['bodyweight', 'pullUpBar', 'band'];
+
+export function getDefaultTracking(equipment: Equipment): TrackingType {
+  return UNWEIGHTED_EQUIPMENT.includes(equipment) ? 'bodyweight' : 'weightReps';
+}
+
 export function createExercise(fields: Pick<Exercise, 'id' | 'name'> & Partial<Exercise>): Exercise {
   return {
     aliases: [],

@@ -30,7 +30,7 @@ export function getLoadIncrement(equipment: Equipment, unit: WeightUnit): number
   return (EQUIPMENT_INCREMENTS[equipment] ?? DEFAULT_INCREMENT)[unit];
 }
 
-export function isPlateLoaded({ equipment, tracking }: Exercise): boolean {
+export function isPlateLoaded({ equipment, tracking }: Pick<Exercise, 'equipment' | 'tracking'>): boolean {
   return equipment === 'barbell' && tracking === 'weightReps';
 }
 

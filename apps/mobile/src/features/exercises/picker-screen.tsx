@@ -1,36 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
-import { formatCount, PATTERN_LABELS, patternSchema, searchExercises, type Pattern } from '@tracker/core';
+import { EMPTY_EXERCISE_FILTER, formatCount, type Exercise } from '@tracker/core';
 import { Redirect } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
-import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalog } from '../../data/hooks';
-import { Button } from '../../ui/button';
-import { ChipSelect } from '../../ui/chip';
-import { EmptyState } from '../../ui/empty-state';
+import { Button, TextButton } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
-import { Column, Row } from '../../ui/layout';
-import type { Option } from '../../ui/option';
+import { Row } from '../../ui/layout';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
-import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { showToast } from '../../ui/toast';
+import { openExerciseForm } from './form/form-request';
+import { ExerciseList } from './list/exercise-list';
+import { useExerciseSearch } from './list/use-exercise-search';
 import { usePickerRequest, type PickerRequest } from './picker-request';
-import { PickerRow } from './picker-row';
-
-const PATTERN_OPTIONS: Option<Pattern | 'all'>[] = [
-  { value: 'all', label: 'All' },
-  ...patternSchema.options.map((value) => ({ value, label: PATTERN_LABELS[value] })),
-];
+import { toggleValue } from './toggle-value';
 
 function Picker({ request }: { request: PickerRequest }): ReactNode {
   const catalog = useCatalog();
-  const [query, setQuery] = useState('');
-  const [pattern, setPattern] = useState<Pattern | 'all'>('all');
+  const search = useExerciseSearch();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const candidates = catalog.exercises.filter(
-    (exercise) =>
-      (pattern === 'all' || exercise.pattern === pattern) && request.isAllowed?.(exercise) !== false,
+  const exercises = useMemo(
+    () =>
+      catalog.exercises.filter((exercise) => !exercise.isArchived && request.isAllowed?.(exercise) !== false),
+    [catalog, request],
   );
 
   function submitSelection(exerciseIds: string[], isSuperset = false): void {
@@ -38,14 +30,31 @@ function Picker({ request }: { request: PickerRequest }): ReactNode {
     request.onSelect({ exerciseIds, isSuperset });
   }
 
-  function toggleExercise(id: string): void {
-    if (!request.isMultiple) submitSelection([id]);
-    else
-      setSelectedIds(
-        selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-      );
+  function toggleExercise({ id }: Exercise): void {
+    if (request.isMultiple) setSelectedIds((current) => toggleValue(current, id));
+    else submitSelection([id]);
   }
 
+  function selectCreatedExercise(exercise: Exercise): void {
+    if (request.isAllowed?.(exercise) === false) {
+      showToast(`${exercise.name} is in your exercises, but can’t be used here.`);
+    } else if (request.isMultiple) {
+      setSelectedIds((current) => [...new Set([...current, exercise.id])]);
+      search.setQuery(exercise.name);
+      search.updateFilter(EMPTY_EXERCISE_FILTER);
+    } else {
+      submitSelection([exercise.id]);
+    }
+  }
+
+  const startCreating = (): void =>
+    openExerciseForm({ fields: search.suggestedFields, onDone: selectCreatedExercise });
+
+  const header = (
+    <ScreenHeader title={request.title} backIcon={X} backLabel="Close">
+      <TextButton label="Create" onPress={startCreating} />
+    </ScreenHeader>
+  );
   const footer = selectedIds.length > 0 && (
     <Row gap={8} wrap>
       {selectedIds.length > 1 && (
@@ -64,41 +73,14 @@ function Picker({ request }: { request: PickerRequest }): ReactNode {
     </Row>
   );
   return (
-    <Screen
-      isScrollable={false}
-      header={<ScreenHeader title={request.title} backIcon={X} backLabel="Close" />}
-      footer={footer}
-    >
-      <Column gap={8} fill style={{ paddingHorizontal: SCREEN_MARGIN }}>
-        <TextField
-          label="Search exercises"
-          placeholder="Search exercises"
-          isLabelHidden
-          isCompact
-          icon={Search}
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
-        <ChipSelect label="Movement" options={PATTERN_OPTIONS} value={pattern} onChange={setPattern} />
-        <FlashList
-          data={searchExercises(candidates, query)}
-          keyExtractor={(exercise) => exercise.id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <PickerRow
-              exercise={item}
-              isSelected={selectedIds.includes(item.id)}
-              onPress={() => toggleExercise(item.id)}
-            />
-          )}
-          ListEmptyComponent={
-            <EmptyState icon={Search} title="No exercise matches" message="Try another word or movement." />
-          }
-        />
-      </Column>
+    <Screen isScrollable={false} header={header} footer={footer}>
+      <ExerciseList
+        exercises={exercises}
+        search={search}
+        selectedIds={selectedIds}
+        onPress={toggleExercise}
+        onCreate={startCreating}
+      />
     </Screen>
   );
 }

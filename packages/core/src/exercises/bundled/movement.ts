@@ -1,4 +1,4 @@
-import { createExercise, type Equipment, type Exercise } from '../exercise';
+import { createExercise, getDefaultTracking, type Equipment, type Exercise } from '../exercise';
 
 type Overrides = Partial<Pick<Exercise, 'tracking' | 'liftsBodyweight' | 'barKg'>>;
 
@@ -22,8 +22,6 @@ export const EZ_BAR: Overrides = { barKg: 10 };
 export const TRAP_BAR: Overrides = { barKg: 25 };
 export const SAFETY_BAR: Overrides = { barKg: 30 };
 
-const UNWEIGHTED_EQUIPMENT: readonly Equipment[] = ['bodyweight', 'pullUpBar', 'band'];
-
 export function createVariants({ variants, ...sharedFields }: Movement): Exercise[] {
   return Object.entries(variants).map(([id, [name, equipment, aliases = [], overrides]]) =>
     createExercise({
@@ -31,7 +29,7 @@ export function createVariants({ variants, ...sharedFields }: Movement): Exercis
       name,
       equipment,
       aliases,
-      tracking: UNWEIGHTED_EQUIPMENT.includes(equipment) ? 'bodyweight' : 'weightReps',
+      tracking: getDefaultTracking(equipment),
       ...sharedFields,
       ...overrides,
     }),

@@ -1,0 +1,1 @@
+export { ExerciseFormScreen as default } from '../../features/exercises/form/form-screen';
