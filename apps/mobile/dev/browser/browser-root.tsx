@@ -6,6 +6,7 @@ import type { OpenKeyValueStore } from '../../src/platform/key-value-store';
 import { createDevConfig } from '../dev-config';
 import { createFakeServices } from '../fakes/services';
 import { DevMenu } from '../menu/dev-menu';
+import { browserFileExchange } from './browser-file-exchange';
 import { browserNetwork } from './browser-network';
 import { persistClockGain } from './persist-clock-gain';
 
@@ -16,6 +17,7 @@ export function createBrowserRoot(openKeyValueStore: OpenKeyValueStore): Compone
     ...createFakeServices(openKeyValueStore),
     config: createDevConfig(location.hostname),
     network: browserNetwork,
+    fileExchange: browserFileExchange,
     appLifecycle: deviceAppLifecycle,
   };
   persistClockGain(services.clock);

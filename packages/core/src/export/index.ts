@@ -1,0 +1,3 @@
+export * from './account-json';
+export * from './gpx';
+export * from './workout-csv';
