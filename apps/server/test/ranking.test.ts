@@ -183,6 +183,14 @@ describe('cohort membership', () => {
     expect(await database.$count(cohortMembers)).toBe(0);
   });
 
+  it('ends when the latest snapshot has no total', async () => {
+    await sendDocuments(
+      await signInMember(),
+      buildSnapshotDocument({ date: addDays(TODAY, 1), total: null }),
+    );
+    expect(await database.$count(cohortMembers)).toBe(0);
+  });
+
   it('ends with account deletion', async () => {
     await (await signInMember()).callEndpoint(deleteAccountEndpoint);
     expect(await database.$count(cohortMembers)).toBe(0);

@@ -48,7 +48,9 @@ export function generateDemoDocuments(today: LocalDate, utcOffsetMin: number): D
     .map(({ date, bodyweightKg }) => ({ localDate: date, kg: bodyweightKg }));
   const history = new History(sessions.map(summarizeSession));
   const calculator = new ScoreCalculator({ history, profile, readinessEntries, bodyweightEntries });
-  const snapshots = days.flatMap(({ date }) => createScoreSnapshot(calculator, date) ?? []);
+  const snapshots = days
+    .map(({ date }) => createScoreSnapshot(calculator, date))
+    .filter(({ total }) => total !== null);
   return [
     ...toDemoDocuments('session', sessions),
     ...toDemoDocuments('track', cardio.trackChunks),

@@ -51,7 +51,7 @@ async function deriveMember(
   if (!(await isOptedIn(transaction, userId))) return null;
   const profile = await readBody(transaction, userId, 'profile', PROFILE_ID);
   const snapshot = await readLatestSnapshot(transaction, userId, now);
-  if (!profile || !snapshot) return null;
+  if (!profile || !snapshot || snapshot.total === null) return null;
   return {
     userId,
     sex: profile.sex,

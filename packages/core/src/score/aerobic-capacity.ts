@@ -1,4 +1,5 @@
 import type { CardioSummary } from '../cardio/cardio-entry';
+import { predictMaxHeartRate } from '../cardio/heart-rate-zones';
 import { getMedian } from '../math';
 import type { SessionSummary } from '../sessions';
 import type { LocalDate } from '../time';
@@ -56,12 +57,12 @@ export function estimateVdot(run: Run): number {
   return getOxygenCost(run) / sustainedFraction;
 }
 
-/** Equates heart-rate reserve with VO₂ reserve (Swain and Leutholtz), using Tanaka's maximum heart rate. */
+/** Equates heart-rate reserve with VO₂ reserve (Swain and Leutholtz). */
 function estimateFromHeartRate(run: CardioSummary, { age, restingHr }: HeartRateProfile): number | null {
   if (run.avgHr === null || !isEligibleRun(run) || run.durationSec / 60 < MIN_HEART_RATE_RUN_MINUTES) {
     return null;
   }
-  const reserveFraction = (run.avgHr - restingHr) / (208 - 0.7 * age - restingHr);
+  const reserveFraction = (run.avgHr - restingHr) / (predictMaxHeartRate(age) - restingHr);
   if (!isInRange(reserveFraction, HEART_RATE_RESERVE)) return null;
   return RESTING_VO2 + (getOxygenCost(run) - RESTING_VO2) / reserveFraction;
 }

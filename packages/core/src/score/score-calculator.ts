@@ -1,6 +1,6 @@
 import type { History } from '../history';
 import type { Profile } from '../profile';
-import { findBodyweightKg, getWeighIns, type BodyweightEntry } from '../progress/bodyweight';
+import { findBodyweightKg, type BodyweightEntry } from '../progress/bodyweight';
 import type { SessionSummary } from '../sessions';
 import { addDays, getYear, type LocalDate } from '../time';
 import { ACTIVITY_WINDOW_DAYS, getActiveMinutes } from './active-minutes';
@@ -123,7 +123,8 @@ export class ScoreCalculator {
   /** The profile holds the current bodyweight, which applies from the last weigh-in on. */
   private getBodyweightKg(date: LocalDate): number {
     const { bodyweightEntries, profile } = this.inputs;
-    const hasLaterWeighIn = getWeighIns(bodyweightEntries).some(({ localDate }) => localDate > date);
+    const lastWeighIn = bodyweightEntries.findLast(({ kg }) => kg !== null);
+    const hasLaterWeighIn = lastWeighIn !== undefined && lastWeighIn.localDate > date;
     return (hasLaterWeighIn ? findBodyweightKg(bodyweightEntries, date) : null) ?? profile.bodyweightKg;
   }
 

@@ -67,10 +67,8 @@ export function findLatestScoreChange(calculator: ScoreCalculator, score: Score)
   return null;
 }
 
-/** Returns null while `date` has no total. */
-export function createScoreSnapshot(calculator: ScoreCalculator, date: LocalDate): ScoreSnapshot | null {
+export function createScoreSnapshot(calculator: ScoreCalculator, date: LocalDate): ScoreSnapshot {
   const { current, drivers } = getDailyScoreChange(calculator, date);
-  if (current.total === null) return null;
   return {
     date,
     total: current.total,

@@ -14,7 +14,8 @@ const driverSchema = z.object({
 /** The last score that a device computed on `date`. The server ranks by the latest snapshot. */
 export const scoreSnapshotSchema = z.object({
   date: localDateSchema,
-  total: z.int().min(0).max(MAX_SCORE),
+  /** Null once every session is deleted. */
+  total: z.int().min(0).max(MAX_SCORE).nullable(),
   activity: componentValueSchema,
   aerobic: componentValueSchema,
   strength: componentValueSchema,

@@ -2,7 +2,7 @@ import { BUNDLED_CATALOG, type Exercise } from '../exercises';
 import { sum } from '../math';
 import type { Sex } from '../profile';
 import { estimateOneRepMax } from '../records';
-import type { SessionSummary } from '../sessions';
+import { unpackTopSets, type SessionSummary } from '../sessions';
 import type { LocalDate } from '../time';
 
 export const TOP_LIFT_PATTERNS = ['squat', 'hinge', 'press'] as const;
@@ -19,27 +19,39 @@ export interface TopLift {
 
 export type TopLifts = Record<TopLiftPattern, TopLift | null>;
 
+/** A trend reads each session once per day of its window. */
+const liftCache = new WeakMap<SessionSummary, TopLift[]>();
+
 /** Only bundled barbell exercises count, because other loads are not comparable between lifters. */
-function getTopLiftPattern({ custom, equipment, pattern }: Exercise): TopLiftPattern | undefined {
-  return custom || equipment !== 'barbell' ? undefined : TOP_LIFT_PATTERNS.find((name) => name === pattern);
+function listBarbellLifts(session: SessionSummary): TopLift[] {
+  const cachedLifts = liftCache.get(session);
+  if (cachedLifts) return cachedLifts;
+  const lifts = unpackTopSets(session.packedTopSets).flatMap(({ exerciseId, sets }) => {
+    const exercise = BUNDLED_CATALOG.getExercise(exerciseId);
+    if (exercise.custom || exercise.equipment !== 'barbell') return [];
+    const e1rmKg = Math.max(0, ...sets.map((set) => estimateOneRepMax(set) ?? 0));
+    return { exercise, e1rmKg, date: session.localDate };
+  });
+  liftCache.set(session, lifts);
+  return lifts;
+}
+
+function findTopLift(sessions: readonly SessionSummary[], pattern: TopLiftPattern): TopLift | null {
+  let best: TopLift | null = null;
+  for (const session of sessions) {
+    for (const lift of listBarbellLifts(session)) {
+      if (lift.exercise.pattern === pattern && lift.e1rmKg > (best?.e1rmKg ?? 0)) best = lift;
+    }
+  }
+  return best;
 }
 
 export function findTopLifts(sessions: readonly SessionSummary[]): TopLifts {
-  const topLifts: TopLifts = { squat: null, hinge: null, press: null };
-  for (const session of sessions) {
-    for (const block of session.blocks) {
-      const exercise = BUNDLED_CATALOG.getExercise(block.exerciseId);
-      const pattern = getTopLiftPattern(exercise);
-      if (!pattern) continue;
-      for (const set of block.sets) {
-        const e1rmKg = estimateOneRepMax(set) ?? 0;
-        if (e1rmKg > (topLifts[pattern]?.e1rmKg ?? 0)) {
-          topLifts[pattern] = { exercise, e1rmKg, date: session.localDate };
-        }
-      }
-    }
-  }
-  return topLifts;
+  return {
+    squat: findTopLift(sessions, 'squat'),
+    hinge: findTopLift(sessions, 'hinge'),
+    press: findTopLift(sessions, 'press'),
+  };
 }
 
 /** A missing pattern adds 0. Returns null when all three are missing. */

@@ -63,11 +63,13 @@ export function ComponentBar({ component, score, driver, onPress }: ComponentBar
         </Row>
         <ValueBar value={value ?? 0} gain={Math.max(0, driver?.delta ?? 0)} />
       </Column>
-      <Row gap={2}>
+      <Row gap={2} style={styles.trailing}>
         <Column align="flex-end" style={styles.points}>
-          <Text variant="tableValue" color={value === null ? 'textTertiary' : 'textSecondary'}>
-            {value === null ? '—' : points}
-          </Text>
+          {value !== null && (
+            <Text variant="tableValue" color="textSecondary">
+              {points}
+            </Text>
+          )}
           {driver && (
             <Text variant="tableValueSmall" color={getDeltaColor(driver.points)}>
               {formatPointChange(driver.points)}
@@ -81,9 +83,10 @@ export function ComponentBar({ component, score, driver, onPress }: ComponentBar
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
   labels: { columnGap: 8 },
-  points: { minWidth: 28 },
+  trailing: { alignSelf: 'stretch' },
+  points: { minWidth: 28, alignSelf: 'flex-start', paddingTop: 3 },
   track: { borderRadius: RADII.pill, backgroundColor: colors.border },
   fill: { height: 8, borderRadius: RADII.pill, overflow: 'hidden' },
   base: { backgroundColor: colors.accent },

@@ -103,7 +103,7 @@ function getWellnessCopy({ sleepHours }: ScoreMeasures): ComponentCopy {
   return {
     caption: `Sleep varies ${formatMinutes(deviationHours * 3600)}`,
     method,
-    advice: 'Sleep for about the same time every night, weekends included.',
+    advice: 'Get about the same amount of sleep every night, weekends included.',
   };
 }
 

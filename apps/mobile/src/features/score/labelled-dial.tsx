@@ -1,36 +1,44 @@
-import { COMPONENT_LABELS, MAX_SCORE, type ScoreChange } from '@tracker/core';
+import {
+  COMPONENT_LABELS,
+  MAX_SCORE,
+  SCORE_COMPONENTS,
+  type ScoreChange,
+  type ScoreComponent,
+} from '@tracker/core';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../platform/services-context';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { DIAL_ARCS, type DialArc } from './dial-geometry';
 import { describeDelta, getDeltaColor, getDeltaIcon, hasRisen } from './score-delta';
 import { DIAL_MAX_FONT_SCALE, DialCaption, ScoreDial, ScoreTotal } from './score-dial';
 
 const DIAL_SIZE = 176;
 const FRAME = { width: 320, height: 192 };
 const LABEL_SIZE = { width: 76, height: 48 };
-/** The radii of the ellipse through the centres of the labels. */
-const LABEL_RADII = { x: 138, y: 90 };
+/** The centre of each label, relative to the centre of the dial. */
+const LABEL_OFFSETS: Record<ScoreComponent, { x: number; y: number }> = {
+  activity: { x: 110, y: -66 },
+  aerobic: { x: 120, y: 48 },
+  strength: { x: -104, y: 72 },
+  recovery: { x: -126, y: -2 },
+  wellness: { x: -106, y: -72 },
+};
 
-function ArcLabel({ arc, change }: { arc: DialArc; change: ScoreChange }): ReactNode {
-  const angle = arc.startAngle + arc.sweepAngle / 2;
-  const color = hasRisen(change, arc.component) ? 'accent' : 'textSecondary';
-  // The square root moves the labels near the top and bottom sideways, clear of the ring.
-  const horizontalFraction = Math.sign(Math.sin(angle)) * Math.sqrt(Math.abs(Math.sin(angle)));
+function ArcLabel({ component, change }: { component: ScoreComponent; change: ScoreChange }): ReactNode {
+  const color = hasRisen(change, component) ? 'accent' : 'textSecondary';
   const position = {
-    left: (FRAME.width - LABEL_SIZE.width) / 2 + LABEL_RADII.x * horizontalFraction,
-    top: (FRAME.height - LABEL_SIZE.height) / 2 - LABEL_RADII.y * Math.cos(angle),
+    left: (FRAME.width - LABEL_SIZE.width) / 2 + LABEL_OFFSETS[component].x,
+    top: (FRAME.height - LABEL_SIZE.height) / 2 + LABEL_OFFSETS[component].y,
   };
   return (
     <View accessible style={[styles.label, position]}>
       <Text variant="tableValue" color={color} maxFontSizeMultiplier={DIAL_MAX_FONT_SCALE}>
-        {change.current.values[arc.component] ?? '—'}
+        {change.current.values[component] ?? '—'}
       </Text>
       <Text variant="caption" color={color} maxFontSizeMultiplier={DIAL_MAX_FONT_SCALE}>
-        {COMPONENT_LABELS[arc.component]}
+        {COMPONENT_LABELS[component]}
       </Text>
     </View>
   );
@@ -64,8 +72,8 @@ export function LabelledDial({ change }: { change: ScoreChange }): ReactNode {
           <DialCaption>{`of ${MAX_SCORE}`}</DialCaption>
         )}
       </ScoreDial>
-      {DIAL_ARCS.map((arc) => (
-        <ArcLabel key={arc.component} arc={arc} change={change} />
+      {SCORE_COMPONENTS.map((component) => (
+        <ArcLabel key={component} component={component} change={change} />
       ))}
     </View>
   );

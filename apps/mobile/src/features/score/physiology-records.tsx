@@ -72,7 +72,7 @@ export function PhysiologyRecords({ scope }: { scope: RecordScope }): ReactNode 
 
   const { vo2Max, restingHr, hrvRmssd, hrvSdnn } = bests;
   return (
-    <Column gap={4}>
+    <Column gap={4} style={{ paddingTop: 8 }}>
       <Row gap={8}>
         <Icon icon={HeartPulse} color="accent" />
         <Text role="heading" variant="title3">

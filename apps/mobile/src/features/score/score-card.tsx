@@ -97,8 +97,12 @@ function ScoreOverview(): ReactNode {
         </Row>
         <Text variant="footnote" color="textSecondary">
           {describeChange({ score, change })}
-          {basis !== null && ` ${basis}.`}
         </Text>
+        {basis !== null && (
+          <Text variant="caption" color="textTertiary">
+            {basis}
+          </Text>
+        )}
         <ComponentStrip score={score} change={change} />
       </Column>
     </Pressable>

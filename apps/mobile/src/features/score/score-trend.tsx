@@ -32,7 +32,7 @@ export function ScoreTrend({ dayCount }: { dayCount: number }): ReactNode {
   if (!first || !last || first === last) {
     return (
       <Text variant="footnote" color="textSecondary">
-        Your trend starts tomorrow, with your second day’s score.
+        Your trend line starts tomorrow.
       </Text>
     );
   }
@@ -43,7 +43,7 @@ export function ScoreTrend({ dayCount }: { dayCount: number }): ReactNode {
     <LineChart
       label={`Score trend from ${first.y} on ${formatLocalDate(getDate(first.x), 'd MMMM yyyy')} to ${last.y} today`}
       points={points}
-      height={112}
+      height={104}
       markers={[{ ...last, color: 'accent' }]}
       formatX={(x) => (getDate(x) === today ? 'Today' : formatLocalDate(getDate(x), axisPattern))}
       formatY={String}

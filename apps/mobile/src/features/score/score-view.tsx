@@ -91,7 +91,7 @@ export function ScoreView(): ReactNode {
     );
   }
   return (
-    <Column gap={16}>
+    <Column gap={12}>
       {scoreState.score.total === null ? <NoScoreCard /> : <TotalAndTrend {...scoreState} />}
       <ComponentList {...scoreState} />
       <RankingCard />

@@ -21,7 +21,7 @@ import { useScoreCalculator } from './use-score-calculator';
 
 function describeUnchangedScore({ values }: Score): string {
   return values.activity === 100
-    ? `No change. You were already past ${ACTIVE_MINUTES_GOAL} active minutes for the week.`
+    ? `Holding steady: you’re past ${ACTIVE_MINUTES_GOAL} minutes a week.`
     : 'No change. Longer sessions, heavier lifts and faster runs raise your score.';
 }
 

@@ -11,6 +11,8 @@ import { useToday } from '../../platform/use-clock';
 import { useScoreCalculator } from './use-score-calculator';
 
 function saveChangedSnapshot(documents: DocumentStore, snapshot: ScoreSnapshot): void {
+  // A snapshot without a total serves only to withdraw an earlier one from the ranking.
+  if (snapshot.total === null && documents.listIds('scoreSnapshot').length === 0) return;
   // Parsing gives the key order of the copy that the server returns.
   const body = scoreSnapshotSchema.parse(snapshot);
   const storedBody = documents.getBody('scoreSnapshot', getScoreSnapshotId(body.date));
@@ -28,8 +30,8 @@ export function useScoreSnapshots(): void {
   const calculator = useScoreCalculator(today);
   useEffect(() => {
     // During the first pull the history is partial, and its score would be wrong.
-    const snapshot = hasPulled ? createScoreSnapshot(calculator, today) : null;
-    if (!snapshot) return;
+    if (!hasPulled) return;
+    const snapshot = createScoreSnapshot(calculator, today);
     try {
       saveChangedSnapshot(documents, snapshot);
     } catch (error) {
