@@ -1,8 +1,9 @@
+import type { GetExercise } from '../exercises';
 import { clamp } from '../math';
 import { getAllSets, isLogged, type Session, type SetEntry } from '../sessions';
 import { addDays, HOUR_MS, localDateSchema, MINUTE_MS, toLocalDate } from '../time';
 import type { ParsedNumber } from '../units';
-import { completeSession } from './complete-session';
+import { completeSession, hasLoggedWork } from './complete-session';
 import { isBlankSet } from './edit-session';
 import { parseWholeCount } from './plausibility';
 
@@ -42,6 +43,18 @@ export function rescheduleSession(session: Session, startedAt: number, utcOffset
 export function parseSessionMinutes(text: string): ParsedNumber {
   const parsed = parseWholeCount(text, 'minutes', MAX_SESSION_MINUTES);
   return parsed.value === 0 ? { error: 'Enter at least 1 minute.' } : parsed;
+}
+
+/** Returns user-facing text when saving `draft` would drop a typed weight or store nothing, otherwise null. */
+export function getEditedSetsError(draft: Session, getExercise: GetExercise): string | null {
+  const block = draft.blocks.find(({ sets }) =>
+    sets.some((set) => !isLogged(set) && isBlankSet(set) && set.kg > 0),
+  );
+  if (block)
+    return `A set of ${getExercise(block.exerciseId).name} has only a weight. Complete it or delete it.`;
+  return hasLoggedWork(completeEditedSession(draft, draft.startedAt))
+    ? null
+    : 'Fill in at least one set, or add cardio.';
 }
 
 /** Returns the session to store for `draft`. Added sets are logged after all others; blank ones are dropped. */

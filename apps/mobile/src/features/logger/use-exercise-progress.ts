@@ -38,7 +38,10 @@ export function useExerciseProgress(session: Session, exerciseId: string): Exerc
     const performances = getPriorPerformances(history, exercise.id, { id, startedAt });
     return {
       previousSets: performances.at(-1)?.sets ?? [],
-      priorHeaviestKg: performances.reduce<number | null>((kg, { sets }) => getHeaviestSetKg(sets, kg), null),
+      priorHeaviestKg: performances.reduce<number | null>(
+        (kg, { topSets }) => getHeaviestSetKg(topSets, kg),
+        null,
+      ),
       priorRecords: getExerciseRecords(performances, exercise, localDate),
     };
   }, [history, exercise, id, startedAt, localDate]);

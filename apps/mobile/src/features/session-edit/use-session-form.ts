@@ -1,12 +1,13 @@
 import {
   completeEditedSession,
-  hasLoggedWork,
+  getEditedSetsError,
   MINUTE_MS,
   parseSessionMinutes,
   rescheduleSession,
   type Session,
 } from '@tracker/core';
 import { useState } from 'react';
+import { useCatalog } from '../../data/hooks';
 import { useServices } from '../../platform/services-context';
 import { useNow } from '../../platform/use-clock';
 import { useNumberField, type NumberField } from '../../ui/number-input';
@@ -24,6 +25,7 @@ interface SessionForm extends DraftSession {
 
 export function useSessionForm(createInitialSession: () => Session): SessionForm {
   const { clock } = useServices();
+  const { getExercise } = useCatalog();
   const now = useNow(MINUTE_MS);
   const { draft, editor, hasChanges } = useDraftSession('past', createInitialSession);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -37,9 +39,7 @@ export function useSessionForm(createInitialSession: () => Session): SessionForm
 
   const nameError = draft.title.trim() === '' ? 'Give your workout a name.' : null;
   const startError = draft.startedAt > now ? 'Pick a start time in the past.' : undefined;
-  const contentError = hasLoggedWork(completeEditedSession(draft, now))
-    ? null
-    : 'Fill in at least one set, or add cardio.';
+  const contentError = getEditedSetsError(draft, getExercise);
   const firstError = nameError ?? startError ?? minutesField.error ?? contentError;
 
   return {

@@ -7,6 +7,7 @@ import {
   type LoadContext,
   type SetEntry,
   type SetType,
+  type TrackingType,
 } from '@tracker/core';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -28,6 +29,14 @@ import { SetOptions, SetTypeToggle } from './set-type-controls';
 import { TimeEditor } from './time-editor';
 import { useSetDraft, type DraftValues } from './use-set-draft';
 import { WeightEditor } from './weight-editor';
+
+const INCOMPLETE_ERRORS: Record<TrackingType, string> = {
+  weightReps: 'Enter your reps.',
+  bodyweight: 'Enter your reps.',
+  assisted: 'Enter your reps.',
+  duration: 'Enter a time.',
+  distanceDuration: 'Enter a distance or a time.',
+};
 
 export interface SetFormProps {
   /** The values that the form starts with. */
@@ -70,6 +79,18 @@ export function SetForm({
     draft.error === null ? draft.values : null,
   );
 
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  // A bar logged with 0 reps is a missed attempt; any other blank set is an oversight unless it is marked as a failure.
+  const isIncomplete =
+    mode !== 'routine' && !usesBar && draft.values.type !== 'failure' && isBlankSet(draft.values);
+  const incompleteError = hasSubmitted && isIncomplete ? INCOMPLETE_ERRORS[context.exercise.tracking] : null;
+
+  function submitValues(): void {
+    if (isIncomplete) setHasSubmitted(true);
+    else if (isLoggable) onLog(draft.values);
+    else onSave(draft.values);
+  }
+
   function changeType(type: SetType): void {
     draft.changeValues({ type });
     setAreOptionsOpen(false);
@@ -94,7 +115,7 @@ export function SetForm({
   return (
     <Column gap={8}>
       {renderEditor()}
-      <ErrorText message={draft.error} />
+      <ErrorText message={draft.error ?? incompleteError} />
       {areOptionsOpen && <SetOptions type={draft.values.type} onChange={changeType} onDelete={onDelete} />}
       <Row gap={8} style={areOptionsOpen && styles.hidden}>
         {hasReps && <RepsStepper draft={draft} autoFocus={!usesBar && initialField === 'reps'} />}
@@ -117,9 +138,8 @@ export function SetForm({
           fill
           icon={Check}
           label={isLoggable ? 'Log set' : 'Save set'}
-          // A set of 0 reps is a failed attempt, but a set without time or distance records nothing.
-          isDisabled={draft.error !== null || (!hasReps && isBlankSet(draft.values))}
-          onPress={() => (isLoggable ? onLog(draft.values) : onSave(draft.values))}
+          isDisabled={draft.error !== null}
+          onPress={submitValues}
         />
       </Row>
     </Column>
