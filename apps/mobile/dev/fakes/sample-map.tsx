@@ -10,7 +10,7 @@ import { GRID_ROTATION_DEG, SAMPLE_ORIGIN } from './sample-route';
 
 const TOWN_RADIUS_M = 6000;
 /** On a long route the town is drawn larger than life, so that its streets stay apart. */
-const MIN_POINTS_PER_METRE = 0.11;
+const MIN_POINTS_PER_METRE = 0.07;
 
 const DARK_PALETTE = {
   street: '#1F2427',

@@ -66,7 +66,8 @@ export function getTrackSeries(track: Track, maxPointCount: number): TrackSeries
   const createPoints = (values: (number | null)[]): SeriesPoint[] =>
     periods.flatMap(({ endSec, progress }, index) => {
       const y = values[index] ?? null;
-      return y === null ? [] : { x: axis === 'distance' ? progress.distanceM : endSec, y };
+      const endX = axis === 'distance' ? progress.distanceM : endSec;
+      return y === null ? [] : { x: index === 0 ? 0 : endX, y };
     });
   const listMeans = (name: 'heartRateBpm' | 'powerW' | 'altM'): (number | null)[] =>
     periods.map(({ samples }) =>

@@ -12,14 +12,15 @@ import {
   type Session,
 } from '@tracker/core';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, Divider, Row } from '../../ui/layout';
 import { MetricTile } from '../../ui/metric';
 import { useIsLargeText } from '../../ui/theme/typography';
 import { getCadenceLabels } from './cadence-labels';
 import { useCardioUnits } from './use-cardio-units';
 
-/** The three main values fit one row in display type up to this many characters, units included. */
-const MAX_DISPLAY_LENGTH = 19;
+/** The screen width that the main values need in display type, per character of value and unit. */
+const DISPLAY_WIDTH_PER_CHARACTER = 21;
 
 interface Tile {
   label: string;
@@ -54,7 +55,8 @@ export function CardioTotals({ session, entry }: { session: Session; entry: Card
     { label: 'Time', value: formatDuration(entry.durationSec), unit: '' },
     { label: units.pace ? 'Pace' : 'Speed', ...formatPaceOrSpeed(getEffortSpeedMps(entry), units) },
   ];
-  const isShort = mainTiles.map(({ value, unit }) => value + unit).join('').length <= MAX_DISPLAY_LENGTH;
+  const characterCount = mainTiles.map(({ value, unit }) => value + unit).join('').length;
+  const isShort = characterCount * DISPLAY_WIDTH_PER_CHARACTER <= useWindowDimensions().width;
   return (
     <Column gap={12}>
       <Row gap={8} justify="space-between" wrap>

@@ -78,8 +78,8 @@ export function SplitTable(props: SplitTableProps): ReactNode {
   const maxSpeedMps = Math.max(...splits.map(getSpeedMps));
   const bestSpeedMps = Math.max(...splits.filter(isComplete).map(getSpeedMps));
   const fastestSplit = splits.find((split) => bestSpeedMps > 0 && getSpeedMps(split) === bestSpeedMps);
-  const compactTitle =
-    kind === 'splits' ? `Splits, ${splitUnit}` : `Laps, ${paceLabel ? `pace ${paceLabel}` : 'time'}`;
+  const valueTitle = paceLabel ? `Pace ${paceLabel}` : 'Time';
+  const compactTitle = kind === 'splits' ? `Splits, ${splitUnit}` : `Laps, ${valueTitle}`;
 
   return (
     <Column>
@@ -90,7 +90,7 @@ export function SplitTable(props: SplitTableProps): ReactNode {
           </Text>
         )}
         <Text variant="overline" color="textTertiary" fill>
-          {recentCount ? compactTitle : paceLabel ? `Pace ${paceLabel}` : 'Time'}
+          {recentCount ? compactTitle : valueTitle}
         </Text>
         {columns.map(({ title, width }) => (
           <Text key={title} variant="overline" color="textTertiary" align="right" style={{ minWidth: width }}>

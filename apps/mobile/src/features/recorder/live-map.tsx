@@ -33,7 +33,7 @@ export function LiveMap({ metrics, units }: { metrics: LiveMetrics; units: Cardi
   const { overview, position } = metrics;
   const signal = SIGNALS[metrics.gpsSignal];
   return (
-    <View style={[styles.map, { paddingTop: top, minHeight: top + 200 }]}>
+    <View style={[styles.map, { paddingTop: top, minHeight: top + 260 }]}>
       {position ? (
         <View role="img" aria-label="Map of the route so far" style={StyleSheet.absoluteFill}>
           <RouteMap

@@ -12,6 +12,7 @@ import { RecorderBanners } from './recorder-banners';
 
 /** Distance and time fit one row in the larger display type up to this many characters. */
 const MAX_LARGE_DISPLAY_LENGTH = 9;
+const MAX_TILES_IN_ROW = 4;
 
 /** The recorder of an outdoor session with location. */
 export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: CardioUnits }): ReactNode {
@@ -35,6 +36,7 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
   if (sport !== 'row' && sport !== 'swim') tiles.push(climb);
   if (metrics.maxPowerW !== null) tiles.push(power);
   if (metrics.hasCadence) tiles.push(cadence);
+  const isOneRow = tiles.length <= MAX_TILES_IN_ROW;
   return (
     <>
       <LiveMap metrics={metrics} units={units} />
@@ -45,9 +47,9 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
           <LiveTile variant={variant} align="flex-end" {...time} />
         </Row>
         <Divider />
-        <Row wrap style={styles.grid}>
+        <Row wrap justify={isOneRow ? 'space-between' : 'flex-start'} style={styles.grid}>
           {tiles.map((tile) => (
-            <Column key={tile.label} style={[styles.cell, tile === climb && styles.lastCell]}>
+            <Column key={tile.label} style={!isOneRow && styles.gridCell}>
               <LiveTile variant="largeTitle" {...tile} />
             </Column>
           ))}
@@ -61,7 +63,6 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
-  grid: { rowGap: 12 },
-  cell: { minWidth: '25%', paddingRight: 8 },
-  lastCell: { minWidth: 0, marginLeft: 'auto', paddingRight: 0 },
+  grid: { rowGap: 12, columnGap: 8 },
+  gridCell: { minWidth: '31%' },
 });

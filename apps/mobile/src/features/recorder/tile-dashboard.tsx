@@ -1,6 +1,6 @@
 import { formatCardioReading, type CardioUnits } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Divider, Row } from '../../ui/layout';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
@@ -13,12 +13,16 @@ import { PauseBadge } from './pause-badge';
 import { RecorderBanners } from './recorder-banners';
 import { RecorderHeader } from './recorder-header';
 
+/** On a shorter screen, the bars would push live values out of view. */
+const MIN_POWER_BARS_SCREEN_HEIGHT = 720;
+
 interface DashboardProps {
   metrics: LiveMetrics;
   units: CardioUnits;
 }
 
 function PowerHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <Column gap={8} justify="center" style={styles.hero}>
       <Row gap={8} align="flex-end" justify="space-between" wrap>
@@ -41,7 +45,7 @@ function PowerHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): Rea
           </Row>
         </Column>
       </Row>
-      <PowerBars metrics={metrics} />
+      {height >= MIN_POWER_BARS_SCREEN_HEIGHT && <PowerBars metrics={metrics} />}
     </Column>
   );
 }
