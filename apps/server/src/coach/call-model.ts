@@ -33,7 +33,7 @@ async function requestValidOutput<TOutput>(
 /** Returns the model's JSON output as `schema`. Invalid output gets one retry; the timeout covers both attempts. */
 export async function callModel<TOutput>(call: ModelCall, schema: z.ZodType<TOutput>): Promise<TOutput> {
   const controller = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => {
       reject(

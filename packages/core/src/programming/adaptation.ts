@@ -30,6 +30,7 @@ export const loadCauseSchema = z.enum([
   'estimate',
   'record',
   'layoff',
+  'unchanged',
   'calibrated',
   'strongSet',
   'choseHeavier',

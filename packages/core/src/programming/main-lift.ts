@@ -21,15 +21,16 @@ export function getMainLiftTarget(e1rmKg: number, dayType: DayType, context: Lif
   return { kg, reps };
 }
 
-const STARTING_REASONS = {
+const FIXED_REASONS = {
   estimate: 'A first estimate from your bodyweight and experience.',
   record: 'Based on your best set of the last 12 weeks.',
+  unchanged: 'Carries on from your last planned session of this lift.',
   layoff: 'Eased, because it’s been a while since you last went heavy on it.',
 };
 
 /** `direction` is the sign of the change that the cause usually makes. */
 const CAUSE_CLAUSES: Record<
-  Exclude<LoadCause, keyof typeof STARTING_REASONS>,
+  Exclude<LoadCause, keyof typeof FIXED_REASONS>,
   { clause: string; direction: number }
 > = {
   calibrated: { clause: 'your last session showed what you can lift', direction: 0 },
@@ -56,13 +57,18 @@ export function explainMainLoad(
   { cause, kg, dayType, lastDayTypeKg }: LoadComparison,
   { exercise, unit }: LiftContext,
 ): string {
-  if (cause === 'estimate' || cause === 'record' || cause === 'layoff') return STARTING_REASONS[cause];
+  if (cause === 'estimate' || cause === 'record' || cause === 'layoff' || cause === 'unchanged')
+    return FIXED_REASONS[cause];
   const { clause, direction } = CAUSE_CLAUSES[cause];
   if (lastDayTypeKg === null || exercise.tracking !== 'weightReps')
     return `Set for today’s reps, given that ${clause}.`;
 
   const change = Math.sign(getDisplayWeight(kg - lastDayTypeKg, unit));
-  if (change === 0) return `Same as your last ${dayType} day; ${clause}.`;
+  if (change === 0) {
+    const outlook =
+      cause === 'feltEasy' || cause === 'completedReps' ? ', which counts toward a step up' : '';
+    return `Same as your last ${dayType} day; ${clause}${outlook}.`;
+  }
   const amount = `${change > 0 ? 'Up' : 'Down'} ${formatWeight(Math.abs(kg - lastDayTypeKg), unit)} ${unit}`;
   return `${amount} from your last ${dayType} day${change === -direction ? ', although' : ':'} ${clause}.`;
 }

@@ -73,6 +73,14 @@ describe('main lifts', () => {
     expect(findPlanned(upperPlan, 'overhead-press').warmupSets).toEqual([]);
   });
 
+  it('does not describe a planned session as the last one after a manual session', () => {
+    const { sessions } = followPlans(1, {}, { rpe: 6 });
+    const manualSession = buildLiftSession('back-squat', [{ kg: 40 }], { localDate: TODAY });
+    expect(planSquat({ sessions: [...sessions, manualSession] }).reason).toBe(
+      'Carries on from your last planned session of this lift.',
+    );
+  });
+
   it('explains the change since the last session of the same day type', () => {
     const { sessions } = followPlans(3, { sessions: [buildRecordSession('back-squat', 100)] }, { rpe: 6 });
     expect(planSquat({ sessions }).reason).toBe('Up 5 kg from your last volume day: last time felt easy.');

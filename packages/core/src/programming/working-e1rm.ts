@@ -101,7 +101,9 @@ export class WorkingE1rmReplay {
     const isFirstRecord = !result && previous.isCalibrating && !this.hasRecentMainLift(date);
     if (isFirstRecord && bestKg === 0) return;
 
-    let value = result ? this.applyResult(previous, result, context) : previous;
+    let value: WorkingE1rm = result
+      ? this.applyResult(previous, result, context)
+      : { ...previous, cause: 'unchanged' };
     if (isFirstRecord) value = this.createValue(bestKg, 'record');
     else if (bestKg > Math.max(previous.e1rmKg, value.e1rmKg))
       value = { ...value, e1rmKg: bestKg, cause: 'strongSet' };
