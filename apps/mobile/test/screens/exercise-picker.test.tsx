@@ -2,6 +2,7 @@ import { buildLiftSession } from '@tracker/core/test';
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '../test-app';
 import { fillField, tapControl } from '../user-actions';
+import { selectExerciseOption, startWorkout } from '../workout-actions';
 
 async function openPicker(options?: Parameters<typeof launchApp>[0]) {
   const app = await launchApp(options);
@@ -54,4 +55,16 @@ it('creates and selects an exercise from a query without results', async () => {
   await tapControl('Add 1 exercise');
   const [{ exerciseId }] = app.activeSession.blocks;
   expect(app.documents.getBody('exercise', exerciseId)).toMatchObject({ name: 'Zottman curl', custom: true });
+});
+
+it('swaps to an exercise created in the picker', async () => {
+  const app = await launchApp();
+  await startWorkout('Back squat');
+  await selectExerciseOption('Back squat', 'Swap exercise');
+  await tapControl('Create');
+  await fillField('Exercise name', 'Hatfield squat');
+  await tapControl('Save exercise');
+  const [created] = app.documents.listBodies('exercise');
+  expect(app.activeSession.blocks).toMatchObject([{ exerciseId: created.id }]);
+  expect(screen).toHavePathname('/workout');
 });

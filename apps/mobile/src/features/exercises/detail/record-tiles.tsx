@@ -9,7 +9,7 @@ import {
 } from '@tracker/core';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { Quantity } from '../../../ui/metric';
 import { Pressable } from '../../../ui/pressable';
@@ -18,9 +18,14 @@ import { useIsLargeText } from '../../../ui/theme/typography';
 import { getScopeHeading, SCOPE_COLORS } from './scope-styles';
 import type { ExerciseDetail } from './use-exercise-detail';
 
+/** The window width, at 100% text size, that fits three values such as `117.0 kg` in `largeTitle`. */
+const MIN_WIDTH_FOR_LARGE_VALUES = 375;
+
 function RecordTile({ detail, scope }: { detail: ExerciseDetail; scope: RecordScope }): ReactNode {
   const { exercise, unit, today, records } = detail;
   const { best } = records[scope];
+  const { width, fontScale } = useWindowDimensions();
+  const valueVariant = width / fontScale >= MIN_WIDTH_FOR_LARGE_VALUES ? 'largeTitle' : 'title1';
   const heading = (
     <Text variant="overline" color={SCOPE_COLORS[scope]} style={styles.heading}>
       {getScopeHeading(scope, today)}
@@ -30,7 +35,7 @@ function RecordTile({ detail, scope }: { detail: ExerciseDetail; scope: RecordSc
     return (
       <Column accessible aria-label={`${RECORD_SCOPE_LABELS[scope]}: none`}>
         {heading}
-        <Quantity value="—" variant="largeTitle" color="textTertiary" />
+        <Quantity value="—" variant={valueVariant} color="textTertiary" />
       </Column>
     );
   }
@@ -45,7 +50,7 @@ function RecordTile({ detail, scope }: { detail: ExerciseDetail; scope: RecordSc
       onPress={() => router.push(`/session/${best.sessionId}`)}
     >
       {heading}
-      <Quantity {...quantity} variant="largeTitle" />
+      <Quantity {...quantity} variant={valueVariant} />
       {setText !== valueText && <Text variant="footnote">{setText}</Text>}
       <Text variant="caption" color="textTertiary">
         {dateText}

@@ -8,6 +8,7 @@ import {
 } from '@tracker/core';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useDocumentStore } from '../../../data/hooks';
 import { ErrorText } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -37,6 +38,7 @@ function Form({ request }: { request: ExerciseFormRequest }): ReactNode {
   }
 
   function saveExercise(): void {
+    Keyboard.dismiss();
     const exercise = form.validateExercise();
     if (exercise && attemptSave(() => documents.saveBody('exercise', exercise))) closeForm(exercise);
   }
