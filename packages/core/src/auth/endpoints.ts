@@ -64,3 +64,11 @@ export const deleteAccountEndpoint = {
   input: emptySchema,
   output: emptySchema,
 } satisfies Endpoint;
+
+export const exportAccountEndpoint = {
+  method: 'GET',
+  path: '/v1/account/export',
+  summary: 'Read what the server stores about the user, beside the synced documents',
+  input: emptySchema,
+  output: z.record(z.string(), z.unknown()),
+} satisfies Endpoint;
