@@ -58,7 +58,10 @@ export default defineConfig(
       ].map((name) => [`import/${name}`, 'off']),
     ),
   },
-  { files: ['apps/mobile/test/setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['apps/mobile/test/setup.js'],
+    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptConfigs.strictTypeChecked],

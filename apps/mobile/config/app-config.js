@@ -1,4 +1,5 @@
 const { PERMISSION_TEXTS } = require('./permission-texts');
+const { withSingleLocationPermission } = require('./with-single-location-permission');
 
 const APP_ID = process.env.APP_ID ?? 'app.strengthtracker';
 const ACCENT_COLOR = '#3FE8CB';
@@ -62,6 +63,7 @@ function createAppConfig(appDirectory) {
       ],
       ['expo-sensors', { motionPermission: PERMISSION_TEXTS.motion }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+      withSingleLocationPermission,
       [
         'react-native-ble-plx',
         { modes: ['central'], neverForLocation: true, bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth },

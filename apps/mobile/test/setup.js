@@ -9,3 +9,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
   LayoutAnimationConfig: ({ children }) => children,
 }));
+
+// React Native's mock reports 200% text, which would select the large-text layouts.
+beforeEach(() => {
+  const size = { width: 393, height: 852, scale: 3, fontScale: 1 };
+  require('react-native').Dimensions.set({ window: size, screen: size });
+});

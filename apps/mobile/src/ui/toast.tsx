@@ -20,7 +20,7 @@ export function showToast(message: string, action?: Action): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToast.setState(null, true);
 }
 

@@ -12,6 +12,11 @@ import {
 } from '../profile';
 import { sessionSchema } from '../sessions';
 import { defineDocument, type DocumentDefinition } from './document-definition';
+import { routineDocument } from '../routines/routine';
+import { trackDocument } from '../cardio/track-chunk';
+import { readinessDocument } from '../score/readiness-document';
+import { scoreSnapshotDocument } from '../score/score-snapshot';
+import { bodyweightDocument } from '../progress/bodyweight';
 
 const definitions = {
   session: defineDocument(sessionSchema, ({ id }) => id),
@@ -22,6 +27,11 @@ const definitions = {
   profile: defineDocument(profileSchema, () => PROFILE_ID),
   rankingConsent: defineDocument(rankingConsentSchema, () => RANKING_CONSENT_ID),
   settings: defineDocument(settingsSchema, () => SETTINGS_ID),
+  bodyweight: bodyweightDocument,
+  scoreSnapshot: scoreSnapshotDocument,
+  readiness: readinessDocument,
+  track: trackDocument,
+  routine: routineDocument,
 };
 
 export type DocumentType = keyof typeof definitions;

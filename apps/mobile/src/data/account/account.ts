@@ -43,7 +43,7 @@ export function openAccount(
   function refreshFromServer(isActive: boolean): void {
     // Leaving the foreground or the network also syncs, to send the last writes or to detect the outage.
     sync.syncNow();
-    if (isActive) void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    if (isActive) void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
   }
 
   const subscriptions = [

@@ -12,6 +12,10 @@ import { SyncBanner } from '../sync/sync-banner';
 import { RecentSessions } from './recent-sessions';
 import { TodaySection } from './today-section';
 import { WeekStrip } from './week-strip';
+import { ReadinessChip } from '../readiness/readiness-chip';
+import { DividedList } from '../../ui/layout';
+import { ImportRow } from '../import/import-row';
+import { HealthImportRow } from '../integrations/health-import-row';
 
 export function HomeScreen(): ReactNode {
   const today = useToday();
@@ -21,6 +25,7 @@ export function HomeScreen(): ReactNode {
 
   const header = (
     <TabHeader title="Today" detail={formatLocalDate(today, 'd MMM')}>
+      <ReadinessChip />
       <IconButton
         icon={Settings}
         label="Settings"
@@ -35,6 +40,12 @@ export function HomeScreen(): ReactNode {
       <WeekStrip />
       <ScoreCard />
       <TodaySection isNewUser={isNewUser} />
+      {isNewUser && (
+        <DividedList>
+          <ImportRow />
+          <HealthImportRow />
+        </DividedList>
+      )}
       {hasSessions && <RecentSessions />}
       {!hasPulled && !hasSessions && (
         <Skeleton>

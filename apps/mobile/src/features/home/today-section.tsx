@@ -7,27 +7,37 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Card, Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { useEntitlement } from '../billing/use-entitlement';
 import { PlanCard } from '../plan/plan-card';
 import { useStartSheet } from '../start/use-start-sheet';
 import { EmptyBarIllustration } from './empty-bar-illustration';
 
+const EMPTY_TITLE = 'No sessions yet — start your first';
+
 /** The ways to train today: the subscriber's plan, or a manual start beside the offer to generate one. */
 export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
-  const { isEntitled, canStartTrial } = useEntitlement();
+  const { isEntitled, canStartTrial, isLoading } = useEntitlement();
   const { openStartSheet, startSheet } = useStartSheet();
   const hasActiveSession = useActiveSession((state) => state.session !== null);
   if (hasActiveSession) return <Button label="Resume workout" onPress={openStartSheet} />;
 
   const startAction = { label: 'Start workout', onPress: openStartSheet };
-  if (isEntitled) return <PlanCard />;
+  if (isEntitled) {
+    return (
+      <Column gap={8}>
+        {isNewUser && <Text variant="headline">{EMPTY_TITLE}</Text>}
+        <PlanCard />
+      </Column>
+    );
+  }
   return (
     <Column gap={8}>
       {isNewUser ? (
         <Card>
           <EmptyState
             illustration={<EmptyBarIllustration />}
-            title="No sessions yet — start your first"
+            title={EMPTY_TITLE}
             message="Lift, run, ride, row or swim. Logging, records and history are always free."
             action={startAction}
           />
@@ -35,13 +45,15 @@ export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
       ) : (
         <Button {...startAction} />
       )}
-      <Button
-        label="Generate workout"
-        variant="secondary"
-        icon={Lock}
-        accessory={canStartTrial && <Badge label={`${TRIAL_DAYS} days free`} tone="accent" />}
-        onPress={() => router.push('/paywall')}
-      />
+      {!isLoading && (
+        <Button
+          label="Generate workout"
+          variant="secondary"
+          icon={Lock}
+          accessory={canStartTrial && <Badge label={`${TRIAL_DAYS} days free`} tone="accent" />}
+          onPress={() => router.push('/paywall')}
+        />
+      )}
       {startSheet}
     </Column>
   );

@@ -4,6 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { ListCard, ListRow, Section } from '../../ui/list';
 import { DeleteAccountSheet, SignOutSheet } from './account-sheets';
 import { AppearanceRow } from './appearance-row';
+import { CoachPlanRow } from '../billing/coach-plan-row';
+import { RankingPrivacyRow } from '../ranking/ranking-privacy-row';
 
 export function AccountSection(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
@@ -11,7 +13,9 @@ export function AccountSection(): ReactNode {
   return (
     <Section title="Account">
       <ListCard>
+        <CoachPlanRow />
         <AppearanceRow />
+        <RankingPrivacyRow />
         <ListRow icon={LogOut} title="Sign out" onPress={() => setOpenSheet('signOut')} />
         <ListRow icon={Trash} title="Delete account" isDestructive onPress={() => setOpenSheet('delete')} />
       </ListCard>

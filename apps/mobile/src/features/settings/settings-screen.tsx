@@ -4,13 +4,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../data/account/account-context';
 import { useProfile } from '../../data/hooks';
-import { ListRow } from '../../ui/list';
+import { ListCard, ListRow, Section } from '../../ui/list';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADII } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 import { AccountSection } from './account-section';
 import { TrainingSection } from './training-section';
+import { SensorsRow } from '../sensors/sensors-row';
+import { IntegrationsRow } from '../integrations/integrations-row';
+import { DataSection } from '../export/data-section';
 
 function ProfileRow(): ReactNode {
   const styles = useStyles();
@@ -38,6 +41,13 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<ScreenHeader title="Settings" />} gap={20}>
       <ProfileRow />
       <TrainingSection />
+      <Section title="Connections">
+        <ListCard>
+          <IntegrationsRow />
+          <SensorsRow />
+        </ListCard>
+      </Section>
+      <DataSection />
       <AccountSection />
     </Screen>
   );

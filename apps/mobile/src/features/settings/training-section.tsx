@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { formatRest, RestSheet } from '../../ui/sheets/rest-sheet';
 import { attemptSave } from '../../ui/toast';
 import { UNIT_OPTIONS } from '../profile/body-fields';
+import List from 'lucide-react-native/icons/list';
 
 export function TrainingSection(): ReactNode {
   const documents = useDocumentStore();
@@ -48,6 +49,7 @@ export function TrainingSection(): ReactNode {
           hasChevron
           onPress={() => setIsRestOpen(true)}
         />
+        <ListRow icon={List} title="Exercises" hasChevron onPress={() => router.push('/exercises')} />
       </ListCard>
       {isRestOpen && (
         <RestSheet

@@ -10,6 +10,7 @@ import { createStyles } from '../../ui/theme/theme';
 import { getSessionIcon } from '../history/session-icon';
 import { WorkoutStatus } from '../logger/workout-status';
 import { openActiveSession } from './open-active-session';
+import { RecordingStatus } from '../recorder/recording-status';
 
 /** The minimized session, shown above the tabs. */
 export function ActiveSessionBar(): ReactNode {
@@ -27,7 +28,7 @@ export function ActiveSessionBar(): ReactNode {
         <Text variant="bodyStrong" numberOfLines={1}>
           {session.title}
         </Text>
-        <WorkoutStatus session={session} />
+        {session.kind === 'cardio' ? <RecordingStatus /> : <WorkoutStatus session={session} />}
       </Column>
       <Icon icon={ChevronUp} color="accent" />
     </Pressable>

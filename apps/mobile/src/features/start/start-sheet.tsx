@@ -9,6 +9,7 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/theme';
 import { StrengthStartOptions } from './strength-start-options';
+import { CardioStartOptions } from '../recorder/cardio-start-options';
 
 const KINDS = [
   { kind: 'strength', icon: Dumbbell, title: 'Strength', description: 'Sets and reps' },
@@ -46,6 +47,7 @@ export function StartSheet({ onClose }: { onClose: () => void }): ReactNode {
         })}
       </Row>
       {selectedKind === 'strength' && <StrengthStartOptions onClose={onClose} />}
+      {selectedKind === 'cardio' && <CardioStartOptions onClose={onClose} />}
     </Sheet>
   );
 }
