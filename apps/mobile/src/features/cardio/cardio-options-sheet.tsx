@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { MenuSheet, type MenuItem } from '../../ui/sheets/menu-sheet';
+import { useGpxMenuItem } from '../export/use-gpx-menu-item';
 
 interface CardioOptionsSheetProps {
   session: Session;
@@ -17,8 +18,10 @@ export function CardioOptionsSheet({
   onDelete,
   onClose,
 }: CardioOptionsSheetProps): ReactNode {
+  const gpxItem = useGpxMenuItem(session);
   const items: MenuItem[] = [
     { icon: Pencil, title: 'Edit session', onPress: onEdit },
+    ...(gpxItem ? [gpxItem] : []),
     { icon: Trash, title: 'Delete session', isDestructive: true, onPress: onDelete },
   ];
   return <MenuSheet title={session.title} items={items} onClose={onClose} />;
