@@ -9,6 +9,7 @@ import {
   type Tombstone,
 } from '@tracker/core';
 import { createEmitter } from '../../platform/emitter';
+import type { KeyValueStore } from '../../platform/key-value-store';
 import type { AccountStorage } from '../storage/account-storage';
 import { createJsonMap, type JsonMap } from '../storage/json-storage';
 import { SummaryIndex } from './summary-index';
@@ -28,6 +29,7 @@ export interface LocalChange extends Pick<SyncDocument, 'id' | 'type' | 'isDelet
 /** Synced documents. A local write goes to the queue, then the document, then the summary. */
 export class DocumentStore {
   private readonly summaries: SummaryIndex;
+  private readonly documentMaps = new Map<string, JsonMap<SyncDocument>>();
   private readonly bodyCache = new Map<string, unknown>();
   private readonly listCache = new Map<string, readonly unknown[]>();
   private readonly changes = createEmitter();
@@ -155,7 +157,13 @@ export class DocumentStore {
   }
 
   private getDocuments(type: string): JsonMap<SyncDocument> {
-    if (type === 'session') return createJsonMap(this.storage.sessions, type);
-    return createJsonMap(type === 'track' ? this.storage.tracks : this.storage.documents, type);
+    const documents = this.documentMaps.get(type) ?? createJsonMap(this.selectStore(type), type);
+    this.documentMaps.set(type, documents);
+    return documents;
+  }
+
+  private selectStore(type: string): KeyValueStore {
+    if (type === 'session') return this.storage.sessions;
+    return type === 'track' ? this.storage.tracks : this.storage.documents;
   }
 }

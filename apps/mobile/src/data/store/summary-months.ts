@@ -5,6 +5,21 @@ import { createJsonMap, type JsonMap } from '../storage/json-storage';
 type SummaryHeader = Omit<SessionSummary, 'blocks'>;
 type BlocksBySessionId = Record<string, BlockSummary[]>;
 
+const blockLoaders = new WeakMap<SummaryHeader, () => BlocksBySessionId>();
+
+// With one shared getter all summaries keep one hidden class; a closure each would slow every pass over them.
+const LAZY_BLOCKS_PROPERTY: PropertyDescriptor = {
+  enumerable: true,
+  get(this: SummaryHeader): BlockSummary[] {
+    return blockLoaders.get(this)?.()[this.id] ?? [];
+  },
+};
+
+function attachLazyBlocks(header: SummaryHeader, loadBlocks: () => BlocksBySessionId): SessionSummary {
+  blockLoaders.set(header, loadBlocks);
+  return Object.defineProperty(header, 'blocks', LAZY_BLOCKS_PROPERTY) as SessionSummary;
+}
+
 /** Stores the summaries of a month under two keys, so that start-up does not parse their sets. */
 export class SummaryMonths {
   private readonly headers: JsonMap<SummaryHeader[]>;
@@ -29,13 +44,7 @@ export class SummaryMonths {
     let blocksBySessionId: BlocksBySessionId | null = null;
     const loadBlocks = (): BlocksBySessionId => (blocksBySessionId ??= this.blocks.get(month) ?? {});
     const headers = this.headers.get(month) ?? [];
-    return headers.map(
-      (header) =>
-        Object.defineProperty(header, 'blocks', {
-          enumerable: true,
-          get: () => loadBlocks()[header.id] ?? [],
-        }) as SessionSummary,
-    );
+    return headers.map((header) => attachLazyBlocks(header, loadBlocks));
   }
 
   writeMonth(month: string, summaries: readonly SessionSummary[]): void {

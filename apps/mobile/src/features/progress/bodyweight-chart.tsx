@@ -2,12 +2,10 @@ import {
   addDays,
   countDaysBetween,
   formatLocalDate,
-  formatRelativeDate,
   formatWeight,
   getDisplayWeight,
   roundToDecimals,
   toLocalDate,
-  type LocalDate,
   type WeighIn,
   type WeightUnit,
 } from '@tracker/core';
@@ -19,13 +17,13 @@ import { Column } from '../../ui/layout';
 import { Quantity } from '../../ui/metric';
 import { Text } from '../../ui/text';
 
-function describeChange(weighIns: readonly WeighIn[], unit: WeightUnit, today: LocalDate): string {
+function describeChange(weighIns: readonly WeighIn[], unit: WeightUnit): string {
   const [first] = weighIns;
   const last = weighIns.at(-1);
   if (!first || !last || first === last) return 'Log your weight on two days to see a trend.';
   const change = roundToDecimals(getDisplayWeight(last.kg - first.kg, unit), 1);
   const amount = change === 0 ? 'No change' : `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} ${unit}`;
-  return `${amount} since ${formatRelativeDate(first.localDate, today)}`;
+  return `${amount} since ${formatLocalDate(first.localDate, 'd MMM yyyy')}`;
 }
 
 interface BodyweightChartProps {
@@ -50,7 +48,7 @@ export function BodyweightChart({ weighIns, dayCount }: BodyweightChartProps): R
       })),
     [periodWeighIns, unit],
   );
-  const change = describeChange(periodWeighIns, unit, today);
+  const change = describeChange(periodWeighIns, unit);
   const axisPattern =
     countDaysBetween(periodWeighIns[0]?.localDate ?? today, today) > 365 ? 'MMM yyyy' : 'd MMM';
 

@@ -33,7 +33,7 @@ function openHistory(): void {
 
 function SummaryHeader({ session }: { session: Session }): ReactNode {
   return (
-    <Row align="flex-start" style={{ paddingHorizontal: 6, paddingVertical: 4 }}>
+    <Row align="flex-start" style={{ paddingHorizontal: 6, paddingTop: 4, paddingBottom: 8 }}>
       <IconButton icon={ChevronLeft} iconSize={24} label="Back" onPress={goBack} />
       <Column gap={2} align="center" fill style={{ paddingTop: 6 }}>
         <Text variant="overline" color="accent">
