@@ -23,9 +23,15 @@ function describeActivity({ measures }: Score): string {
   return `${minutes} in ${ACTIVITY_WINDOW_DAYS} days, goal ${ACTIVE_MINUTES_GOAL}`;
 }
 
-function describeAerobic({ measures: { aerobicEstimate } }: Score): string {
+function describeAerobic({ measures: { aerobicEstimate } }: Score, previous: Score): string {
   if (!aerobicEstimate) return 'Your last estimate is over 12 weeks old';
   const { vo2Max, method } = aerobicEstimate;
+  const previousEstimate = previous.measures.aerobicEstimate;
+  if (vo2Max === previousEstimate?.vo2Max) return 'You moved into a new age group';
+  if (method === 'heartRate' && previousEstimate?.method === 'heartRate') {
+    const comparison = vo2Max > previousEstimate.vo2Max ? 'Faster' : 'Slower';
+    return `${comparison} at the same heart rate: VO₂ max ${vo2Max.toFixed(1)}`;
+  }
   return `VO₂ max ${vo2Max.toFixed(1)}, from ${AEROBIC_METHOD_LABELS[method]}`;
 }
 

@@ -69,6 +69,22 @@ describe('getDailyScoreChange', () => {
     ]);
   });
 
+  it('explains a run that lowers the aerobic estimate', () => {
+    const run = { distanceM: 8000, durationSec: 2880 };
+    const earlierRun = buildEnduranceSession({ ...run, avgHr: 150 });
+    const laterRun = buildEnduranceSession({ ...run, avgHr: 160 }, { localDate: TODAY });
+    expect(listReasons([earlierRun, laterRun], { profile: { birthYear: 1996 } })).toContain(
+      'Slower at the same heart rate: VO₂ max 37.2',
+    );
+  });
+
+  it('explains a change of age group', () => {
+    const calculator = buildCalculator([buildEnduranceSession()], { profile: { birthYear: 1987 } });
+    expect(getDailyScoreChange(calculator, '2027-01-01').drivers).toMatchObject([
+      { reason: 'You moved into a new age group' },
+    ]);
+  });
+
   it('names a change of bodyweight', () => {
     const bodyweightEntries = [
       { localDate: getDateDaysAgo(30), kg: 90 },
