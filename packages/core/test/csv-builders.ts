@@ -51,7 +51,7 @@ export function buildHevyCsv(rows: HevyRow[]) {
   );
 }
 
-export const GENERATED_SETS_PER_WORKOUT = 20;
+const GENERATED_SETS_PER_WORKOUT = 20;
 const SETS_PER_EXERCISE = 4;
 const LAST_START = Date.UTC(2026, 0, 10, 18);
 const WORKOUT_INTERVAL_MS = (47 * 60 + 53) * 60_000;

@@ -7,6 +7,11 @@ import { memoizeByText } from './memoize';
 import { createNumberParser } from './number-parser';
 import { FORMULA_PATTERN, rowDetailsSchema, type RowDetails } from './row-details';
 
+const UNIT_SOURCES = {
+  weight: { suffixPattern: /\s?(kg|lb)s?$/i, unitField: 'weightUnit' },
+  distance: { suffixPattern: /\s?(km|mi|m)$/i, unitField: 'distanceUnit' },
+} as const;
+
 /** Reads the cells of one table by field. A missing column reads as empty; a bad cell throws `CsvRowError`. */
 export class CellReader {
   readonly header: CsvHeader;
@@ -31,6 +36,20 @@ export class CellReader {
 
   readNumber(row: CsvRow, field: CsvField, label: string): number {
     return this.parseNumber(this.readCell(row, field), label);
+  }
+
+  /** The unit comes from the cell, else the heading, else the row's unit column; it can be empty. */
+  readMeasurement(row: CsvRow, field: 'weight' | 'distance'): { value: number; unitName: string } {
+    const { suffixPattern, unitField } = UNIT_SOURCES[field];
+    const text = this.readCell(row, field);
+    const suffix = suffixPattern.exec(text);
+    if (suffix)
+      return {
+        value: this.parseNumber(text.slice(0, suffix.index), field),
+        unitName: normalizeLabel(suffix[0]),
+      };
+    const unitName = this.header.columns.get(field)?.unitName || this.readLabel(row, unitField);
+    return { value: this.parseNumber(text, field), unitName };
   }
 
   /** Returns null when the cell is not a date. */

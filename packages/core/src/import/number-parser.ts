@@ -33,7 +33,7 @@ export function createNumberParser(listNumberCells: () => string[]): (text: stri
     throw new CsvRowError(`The ${label} “${text}” could mean ${integer} or ${decimal}.`);
   }
 
-  return (text, label) => {
+  function parseNumber(text: string, label: string): number {
     if (text === '') return 0;
     if (AMBIGUOUS_PATTERN.test(text)) return parseAmbiguousNumber(text, label);
     if (DECIMAL_PATTERN.test(text)) return Number(text.replace(',', '.'));
@@ -42,5 +42,14 @@ export function createNumberParser(listNumberCells: () => string[]): (text: stri
     throw new CsvRowError(
       `The ${label} “${text}” ${/^[-−]\d/.test(text) ? 'is negative' : 'isn’t a number'}.`,
     );
+  }
+
+  const valuesByText = new Map<string, number>();
+  return (text, label) => {
+    const cached = valuesByText.get(text);
+    if (cached !== undefined) return cached;
+    const value = parseNumber(text.normalize('NFKC'), label);
+    valuesByText.set(text, value);
+    return value;
   };
 }

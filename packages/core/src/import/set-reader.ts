@@ -94,24 +94,18 @@ export class SetReader {
     return SET_TYPES_BY_LABEL.get(cells.readLabel(row, field)) ?? 'normal';
   }
 
-  private readUnitName(row: CsvRow, field: 'weight' | 'distance'): string {
-    const headingUnitName = this.cells.header.columns.get(field)?.unitName ?? '';
-    return headingUnitName || this.cells.readLabel(row, field === 'weight' ? 'weightUnit' : 'distanceUnit');
-  }
-
   private readKg(row: CsvRow, exerciseName: string): number {
-    const value = this.cells.readNumber(row, 'weight', 'weight');
+    const { value, unitName } = this.cells.readMeasurement(row, 'weight');
     if (value === 0) return 0;
-    const statedUnit = WEIGHT_UNITS_BY_NAME.get(this.readUnitName(row, 'weight'));
+    const statedUnit = WEIGHT_UNITS_BY_NAME.get(unitName);
     if (!statedUnit) this.unitlessSamples.weight ??= { exerciseName, value };
     const tolerance = CONVERSION_TOLERANCES[this.cells.header.format === 'tracker' ? 'tracker' : 'otherApp'];
     return convertWeightToKg(value, statedUnit ?? this.units.weightUnit, tolerance);
   }
 
   private readDistanceM(row: CsvRow, exerciseName: string, durationSec: number): number {
-    const value = this.cells.readNumber(row, 'distance', 'distance');
+    const { value, unitName } = this.cells.readMeasurement(row, 'distance');
     if (value === 0) return 0;
-    const unitName = this.readUnitName(row, 'distance');
     const isMislabelled =
       this.cells.header.format === 'fitnotes' &&
       unitName === 'm' &&

@@ -3,6 +3,7 @@ import { parseDuration, SECOND_MS } from '../time';
 import { formatInteger } from '../units';
 import { CellReader } from './cell-reader';
 import type { CsvRow, CsvTable } from './csv-table';
+import { normalizeLabel } from './header';
 import {
   CsvRowError,
   type CsvTime,
@@ -117,7 +118,11 @@ export class WorkoutCollector {
     const id = this.cells.readText(row, 'workoutId', 'workout ID', MAX_NAME_LENGTH);
     const title = this.cells.readText(row, 'title', 'workout name', MAX_NAME_LENGTH);
     const workouts = this.workoutsByStart.get(start.wallClockMs) ?? [];
-    const existing = workouts.find((workout) => workout.id === id && workout.title === title);
+    const existing = workouts.find(
+      (workout) =>
+        workout.id === id &&
+        (workout.title === title || normalizeLabel(workout.title) === normalizeLabel(title)),
+    );
     if (existing) return existing;
     const workout = { id, title, notes: '', start, durationSec: this.readDurationSec(row, start), sets: [] };
     this.workoutsByStart.set(start.wallClockMs, [...workouts, workout]);

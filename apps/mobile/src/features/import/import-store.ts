@@ -9,6 +9,7 @@ import {
   type ImportPlan,
   type ParsedWorkoutCsv,
   type PastImport,
+  type Session,
   type Tombstone,
   type WorkoutDraft,
 } from '@tracker/core';
@@ -59,6 +60,19 @@ function* generateBatches(drafts: readonly WorkoutDraft[]): Generator<WorkoutDra
   if (batch.length > 0) yield batch;
 }
 
+function getUsedExerciseIds(workouts: readonly { blocks: readonly { exerciseId: string }[] }[]): Set<string> {
+  return new Set(workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId)));
+}
+
+/** Saves a custom exercise with its first session, so that a stopped import leaves no unused ones. */
+function saveNewExercises(documents: DocumentStore, plan: ImportPlan, sessions: readonly Session[]): void {
+  const usedIds = getUsedExerciseIds(sessions);
+  const exercises = plan.unmatchedExercises
+    .map(({ customExercise }) => customExercise)
+    .filter(({ id }) => usedIds.has(id) && !documents.getBody('exercise', id));
+  if (exercises.length > 0) documents.saveBodies('exercise', exercises);
+}
+
 interface SaveOptions extends Pick<Services, 'createId'> {
   importedAt: number;
   /** Awaited before each batch. A rejection stops the import, and the saved sessions stay. */
@@ -71,11 +85,6 @@ export async function saveImportPlan(
   plan: ImportPlan,
   { importedAt, createId, onProgress }: SaveOptions,
 ): Promise<void> {
-  const newExercises = plan.unmatchedExercises.filter(({ mappedExercise }) => mappedExercise === null);
-  documents.saveBodies(
-    'exercise',
-    newExercises.map(({ customExercise }) => customExercise),
-  );
   const context: DraftSessionContext = {
     importedAt,
     createId,
@@ -85,10 +94,9 @@ export async function saveImportPlan(
   let savedCount = 0;
   for (const batch of generateBatches(plan.drafts)) {
     await onProgress(savedCount);
-    documents.saveBodies(
-      'session',
-      batch.map((draft) => createSessionFromDraft(draft, plan, context)),
-    );
+    const sessions = batch.map((draft) => createSessionFromDraft(draft, plan, context));
+    saveNewExercises(documents, plan, sessions);
+    documents.saveBodies('session', sessions);
     savedCount += batch.length;
   }
 }
@@ -103,13 +111,10 @@ export function undoImport(
     'session',
     [...sessionIds, ...deletedIds].map((id) => ({ id })),
   );
-  const otherBlocks = [
-    ...documents.listBodies('routine').flatMap((routine) => routine.blocks),
-    ...(activeSession.getSession()?.blocks ?? []),
-  ];
-  const usedIds = new Set([
-    ...documents.getHistory().getExerciseIds(),
-    ...otherBlocks.map((block) => block.exerciseId),
+  const usedIds = getUsedExerciseIds([
+    ...documents.getHistory().sessions,
+    ...documents.listBodies('routine'),
+    activeSession.getSession() ?? { blocks: [] },
   ]);
   const unusedExercises = documents
     .listBodies('exercise')
