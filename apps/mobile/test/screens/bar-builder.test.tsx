@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { launchApp, type TestApp } from '../test-app';
 import { fillField, tapControl } from '../user-actions';
 import { openSet, startWorkout } from '../workout-actions';
@@ -27,6 +28,15 @@ describe('bar builder', () => {
     for (let tapCount = 0; tapCount < 3; tapCount += 1) await tapControl('Add 15 kg plate');
     expect(screen.getByText('You have no 15 kg plates left')).toBeVisible();
     expect(screen.getByLabelText('Weight in kg')).toHaveDisplayValue('80');
+  });
+
+  it('hides the plates while the keyboard is open', async () => {
+    await jest.mocked(useKeyboardState).withImplementation(
+      (select) => select({ isVisible: true }),
+      () => fillField('Reps', '5'),
+    );
+    expect(screen.queryByRole('button', { name: 'Add 25 kg plate' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Log set' })).toBeVisible();
   });
 
   it('refuses a weight above 600 kg', async () => {

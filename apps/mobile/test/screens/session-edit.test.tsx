@@ -61,7 +61,7 @@ describe('editing a past session', () => {
   it('keeps the sets of a swapped exercise', async () => {
     await selectExerciseOption('Back squat', 'Swap exercise');
     await fillField('Search exercises', 'Front squat');
-    await tapControl('Front squat');
+    await tapControl('Front squat', 'checkbox');
     expect((await saveSession()).blocks).toMatchObject([
       { exerciseId: 'front-squat', sets: [{ kg: 100 }, { kg: 110 }] },
     ]);
@@ -99,7 +99,7 @@ describe('editing a past session', () => {
 });
 
 describe('correcting 375 kg to 37.5 kg after a best of 40 × 5', () => {
-  const bestSession = buildLiftSession('bench-press', [{ kg: 40, reps: 5 }], { localDate: '2026-10-01' });
+  const bestSession = buildLiftSession('bench-press', [{ kg: 40, reps: 5 }], { localDate: '2026-10-12' });
   const mistypedSession = buildLiftSession('bench-press', [{ kg: 375, reps: 5 }]);
 
   beforeEach(async () => {
@@ -119,7 +119,7 @@ describe('correcting 375 kg to 37.5 kg after a best of 40 × 5', () => {
       BUNDLED_CATALOG.getExercise('bench-press'),
       '2026-10-22',
     );
-    expect(records[scope].best).toMatchObject({ value: expect.closeTo(46.7, 1), localDate: '2026-10-01' });
+    expect(records[scope].best).toMatchObject({ value: expect.closeTo(46.7, 1), localDate: '2026-10-12' });
   });
 
   it('restores the top lifts of the score', () => {

@@ -73,7 +73,7 @@ describe('exercises', () => {
     await logPrefilledSet('Back squat set 1');
     await selectExerciseOption('Back squat', 'Swap exercise');
     await fillField('Search exercises', 'Leg press');
-    await tapControl('Leg press');
+    await tapControl('Leg press', 'checkbox');
     expect(getBlocks()).toMatchObject([
       { exerciseId: 'back-squat', sets: [{ kg: 100 }] },
       { exerciseId: 'leg-press', sets: [{ kg: 180 }, { kg: 180 }] },

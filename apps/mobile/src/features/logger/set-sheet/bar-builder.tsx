@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Badge } from '../../../ui/badge';
 import { TextButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
@@ -12,6 +13,7 @@ import { sortHeaviestFirst } from '../../../ui/plates/plate-styles';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/typography';
 import { PlateButton } from './plate-button';
 import { LargeInput } from './set-input';
 import { useBarBuilder } from './use-bar-builder';
@@ -33,10 +35,13 @@ export function BarBuilder({ draft, context, hint }: WeightEditorProps): ReactNo
     draft,
     context,
   );
+  // The bar and the plates are hidden while typing, so that the reps and the log button fit above the keyboard.
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+  const maxDrawingHeight = useIsLargeText() ? MIN_DRAWING_HEIGHT : VIEW_HEIGHT;
   const drawingHeight = clamp(
     useWindowDimensions().height - CONTROLS_HEIGHT,
     MIN_DRAWING_HEIGHT,
-    VIEW_HEIGHT,
+    maxDrawingHeight,
   );
   const bars = sortHeaviestFirst([...new Set([...inventory.bars, loadedBar.bar])]);
 
@@ -61,44 +66,50 @@ export function BarBuilder({ draft, context, hint }: WeightEditorProps): ReactNo
       <Text variant="footnote" color="textSecondary" align="center">
         {describeLoading(loadedBar)}
       </Text>
-      <Barbell
-        plates={loadedBar.plates}
-        unit={unit}
-        style={{ height: drawingHeight, marginHorizontal: -SCREEN_MARGIN }}
-      />
+      {!isKeyboardOpen && (
+        <Barbell
+          plates={loadedBar.plates}
+          unit={unit}
+          style={{ height: drawingHeight, marginHorizontal: -SCREEN_MARGIN }}
+        />
+      )}
       <Column aria-live="polite" align="center" style={{ minHeight: 36 }}>
         {warning === null ? hint : <Badge icon={CircleAlert} tone="warning" label={warning} />}
       </Column>
-      <SegmentedControl
-        label="Bar"
-        options={bars.map((bar) => ({ value: bar, label: `${bar} ${unit} bar` }))}
-        value={loadedBar.bar}
-        onChange={startFromBar}
-      />
-      <Row gap={12}>
-        <Text variant="footnote" color="textSecondary" fill>
-          Tap to add one to each side
-        </Text>
-        <TextButton label="Undo" icon={Undo2} size="small" color="textPrimary" onPress={undoChange} />
-        <TextButton
-          label="Clear"
-          size="small"
-          color="textPrimary"
-          onPress={() => startFromBar(loadedBar.bar)}
-        />
-      </Row>
-      <Row justify="center" wrap>
-        {inventory.plates.map(({ weight, pairCount }) => (
-          <PlateButton
-            key={weight}
-            weight={weight}
-            unit={unit}
-            isInInventory={pairCount > 0}
-            loadedCount={loadedBar.plates.filter((plate) => plate === weight).length}
-            onAdd={() => tryAddPlate(weight)}
+      {!isKeyboardOpen && (
+        <>
+          <SegmentedControl
+            label="Bar"
+            options={bars.map((bar) => ({ value: bar, label: `${bar} ${unit} bar` }))}
+            value={loadedBar.bar}
+            onChange={startFromBar}
           />
-        ))}
-      </Row>
+          <Row gap={12}>
+            <Text variant="footnote" color="textSecondary" fill>
+              Tap to add one to each side
+            </Text>
+            <TextButton label="Undo" icon={Undo2} size="small" color="textPrimary" onPress={undoChange} />
+            <TextButton
+              label="Clear"
+              size="small"
+              color="textPrimary"
+              onPress={() => startFromBar(loadedBar.bar)}
+            />
+          </Row>
+          <Row justify="center" wrap>
+            {inventory.plates.map(({ weight, pairCount }) => (
+              <PlateButton
+                key={weight}
+                weight={weight}
+                unit={unit}
+                isInInventory={pairCount > 0}
+                loadedCount={loadedBar.plates.filter((plate) => plate === weight).length}
+                onAdd={() => tryAddPlate(weight)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import { SelectionMark } from '../../../ui/selectable';
 import { Text } from '../../../ui/text';
 import { BUTTON_HEIGHT, RADII } from '../../../ui/theme/metrics';
 import { createStyles } from '../../../ui/theme/theme';
+import { useIsLargeText } from '../../../ui/theme/typography';
 import { SET_TYPE_MARKS } from '../set-labels';
 
 interface SetTypeProps {
@@ -19,6 +20,7 @@ interface SetTypeProps {
 /** Marks a normal set as a warm-up. For any other set it shows the type, and clears it. */
 export function SetTypeToggle({ type, onChange }: SetTypeProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isChecked = type !== 'normal';
   const { label } = SET_TYPE_MARKS[type] ?? SET_TYPE_MARKS.warmup;
   return (
@@ -27,7 +29,7 @@ export function SetTypeToggle({ type, onChange }: SetTypeProps): ReactNode {
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onChange(isChecked ? 'normal' : 'warmup')}
-      style={styles.toggle}
+      style={[styles.toggle, isLargeText && { flexGrow: 1 }]}
     >
       <SelectionMark isSelected={isChecked} isSquare />
       <Text variant="bodyStrong">{label}</Text>
