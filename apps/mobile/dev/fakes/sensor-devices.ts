@@ -29,7 +29,7 @@ const RUN: Effort = { ...RIDE, cadencePerMin: 172, speedMps: 3.3 };
 const ROW: Effort = { ...RIDE, powerW: 180, speedMps: 4, strokeRateSpm: 26 };
 
 /** Returns little-endian bytes; a `value` that does not fit rolls over. */
-function encodeInteger(value: number, byteCount: number): number[] {
+export function encodeInteger(value: number, byteCount: number): number[] {
   return Array.from({ length: byteCount }, (_, index) => Math.floor(Math.round(value) / 256 ** index) % 256);
 }
 

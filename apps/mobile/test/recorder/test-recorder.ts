@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { CardioActivity } from '@tracker/core';
+import type { CardioActivity, TrackPoint } from '@tracker/core';
 import { buildProfile } from '@tracker/core/test';
 import { vi } from 'vitest';
 import { createFakeBarometer } from '../../dev/fakes/barometer';
@@ -56,6 +56,13 @@ export class TestRecorder {
 
   pairSensor(id: FakeSensorId) {
     this.sensorHub.pairedSensors.addSensor(buildPairedSensor(id));
+  }
+
+  /** Applies `mapFix` to every location fix of the next recording. */
+  mapFixes(mapFix: (point: TrackPoint) => TrackPoint) {
+    const { locationTracker } = this.services;
+    const { subscribe } = locationTracker;
+    locationTracker.subscribe = (listener) => subscribe((points) => listener(points.map(mapFix)));
   }
 
   async recordFor(durationSec: number, activity: Partial<CardioActivity> = {}) {

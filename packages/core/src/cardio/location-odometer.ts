@@ -38,7 +38,13 @@ export class LocationOdometer {
     if (stepM === null) return null;
     const { t, lat, lon, speedMps } = point;
     const gainM = this.addAltitude(point);
-    return { t, stepM, speedMps, gainM, position: { lat, lon, altM: this.altM } };
+    return {
+      t,
+      stepM: stepM > 0 ? stepM : undefined,
+      speedMps,
+      gainM,
+      position: { lat, lon, altM: this.altM },
+    };
   }
 
   /** The source can change at any time: Android stops the barometer while the app is in the background. */

@@ -3,13 +3,22 @@ import { SECOND_MS } from '../time';
 import { MAX_RECORDING_SEC } from './cardio-entry';
 import { Speedometer } from './speedometer';
 import type { Sport } from './sports';
-import { hasCoordinate, type CardioMovement, type Coordinate, type Track, type TrackSample } from './track';
+import {
+  hasCoordinate,
+  MAX_READING_SPAN_SEC,
+  type CardioMovement,
+  type Coordinate,
+  type Track,
+  type TrackSample,
+} from './track';
 import { TrackOverview } from './track-overview';
 import { TrackTotals } from './track-totals';
 
 /** Less than a second, so that a 1 Hz source with jitter loses no sample. */
 const MIN_SAMPLE_INTERVAL_MS = 900;
 const MOVEMENT_TIMEOUT_MS = 2 * SECOND_MS;
+/** A shorter lap is a double tap. */
+const MIN_LAP_SEC = 1;
 
 export type RecordingPhase = 'recording' | 'paused' | 'autoPaused';
 
@@ -41,7 +50,9 @@ export class Recording {
   readonly overview = new TrackOverview();
   readonly speedometer: Speedometer;
   private readonly segments: TrackSample[][] = [];
-  private lastMovementAt = -Infinity;
+  private lastMeasurementAt = -Infinity;
+  /** The clock time and the recorded duration at the last movement, also one during a pause. */
+  private previousMovement: { t: number; durationSec: number } | null = null;
   private unsavedSamples: RecordingBatch['samples'] = [];
   /** The distance and position that were measured since the last sample. */
   private measurement: Omit<TrackSample, 't'> = {};
@@ -68,7 +79,7 @@ export class Recording {
   resume(now: number): void {
     if (this.phase === 'recording' || this.isAtLimit()) return;
     this.phase = 'recording';
-    this.lastMovementAt = now;
+    this.lastMeasurementAt = now;
     this.speedometer.resetStop();
     this.takeSample(now, { startsSegment: true });
   }
@@ -81,28 +92,33 @@ export class Recording {
   /** `countedDistanceM` is distance that the user counted instead of a sensor: the lengths of a pool. */
   endLap(now: number, countedDistanceM?: number): void {
     if (this.phase !== 'recording') return;
+    const unsampledSec = (now - this.lastSampleAt) / SECOND_MS;
+    if (this.totals.getOpenLap().durationSec + unsampledSec < MIN_LAP_SEC) return;
     if (countedDistanceM !== undefined) this.addDistance(countedDistanceM);
     this.takeSample(now, { endsLap: true });
   }
 
   /** Movement during a pause is not counted. */
   addMovement(movement: CardioMovement): void {
+    const { t, stepM, gainM, position } = movement;
     this.speedometer.addMovement(movement);
     const shouldAutoPause = this.hasAutoPause && this.speedometer.isStopped;
-    if (this.phase === 'recording' && shouldAutoPause) this.pause(movement.t, 'autoPaused');
-    if (this.phase === 'autoPaused' && !shouldAutoPause) this.resume(movement.t);
-    if (this.phase !== 'recording') return;
+    if (this.phase === 'recording' && shouldAutoPause) this.pause(t, 'autoPaused');
+    if (this.phase === 'autoPaused' && !shouldAutoPause) this.resume(t);
+    const recordedFraction = this.getRecordedFraction(t);
+    this.previousMovement = { t, durationSec: this.getDurationSec(t) };
+    if (this.phase !== 'recording' || (stepM === undefined && !position)) return;
 
-    this.addDistance(movement.stepM);
-    Object.assign(this.measurement, movement.position);
-    if (movement.gainM !== undefined) this.elevationGainM = (this.elevationGainM ?? 0) + movement.gainM;
-    this.lastMovementAt = movement.t;
-    this.takeSampleIfDue(movement.t);
+    if (stepM !== undefined) this.addDistance(stepM * recordedFraction);
+    Object.assign(this.measurement, position);
+    if (gainM !== undefined) this.elevationGainM = (this.elevationGainM ?? 0) + gainM * recordedFraction;
+    this.lastMeasurementAt = t;
+    this.takeSampleIfDue(t);
   }
 
   /** While movements arrive they take the samples, so that each distance has the time of its measurement. */
   advanceTo(now: number): void {
-    if (now - this.lastMovementAt >= MOVEMENT_TIMEOUT_MS) this.takeSampleIfDue(now);
+    if (now - this.lastMeasurementAt >= MOVEMENT_TIMEOUT_MS) this.takeSampleIfDue(now);
   }
 
   /** If `writeBatch` throws, the next call includes the same samples. */
@@ -115,6 +131,14 @@ export class Recording {
     for (const sample of samples) this.applySample(sample);
     this.phase = phase;
     this.elevationGainM = elevationGainM;
+  }
+
+  /** A movement that ends a gap in the signal covers the whole gap. Returns the fraction of it outside pauses. */
+  private getRecordedFraction(t: number): number {
+    if (!this.previousMovement) return 1;
+    const gapSec = (t - this.previousMovement.t) / SECOND_MS;
+    const recordedSec = this.getDurationSec(t) - this.previousMovement.durationSec;
+    return gapSec > MAX_READING_SPAN_SEC ? Math.min(1, recordedSec / gapSec) : 1;
   }
 
   private addDistance(stepM: number): void {

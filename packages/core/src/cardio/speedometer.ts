@@ -16,7 +16,7 @@ export class Speedometer {
 
   constructor(private readonly sport: Sport) {}
 
-  addMovement({ t, stepM, speedMps }: CardioMovement): void {
+  addMovement({ t, stepM = 0, speedMps }: CardioMovement): void {
     if (stepM > 0 || (speedMps ?? 0) >= SPORT_RULES[this.sport].minSpeedMps) this.movedAt = t;
     this.movedAt ??= t;
     this.isStopped =

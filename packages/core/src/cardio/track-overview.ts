@@ -28,7 +28,8 @@ export interface MapRoute {
 
 export function getMapRoute(samples: readonly TrackSample[], splitDistanceM: number): MapRoute {
   const points = samples.filter(hasCoordinate);
-  const splitCount = (points.at(-1)?.distanceM ?? 0) / splitDistanceM;
+  const totalDistanceM = points.findLast(({ distanceM }) => distanceM !== undefined)?.distanceM ?? 0;
+  const splitCount = totalDistanceM / splitDistanceM;
   const interval = MARKER_INTERVALS.find((count) => splitCount / count <= MAX_ROUTE_MARKERS) ?? Infinity;
   const markers: MapRoute['markers'] = [];
   for (const { lat, lon, distanceM = 0 } of points) {

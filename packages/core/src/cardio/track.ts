@@ -33,8 +33,9 @@ export const MAX_READING_SPAN_SEC = 10;
 /** One live measurement of distance, from a location fix or a sensor. */
 export interface CardioMovement {
   t: number;
-  /** The distance and the climb since the previous movement. */
-  stepM: number;
+  /** The distance since the previous step. Absent between the steps of a source that counts in coarse ones. */
+  stepM?: number;
+  /** The climb since the previous movement. */
   gainM?: number;
   speedMps?: number;
   position?: Coordinate & { altM?: number };

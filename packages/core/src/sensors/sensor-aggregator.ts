@@ -1,3 +1,4 @@
+import type { CardioMovement } from '../cardio/track';
 import type { SensorPacket } from './decode-packet';
 import { DEFAULT_WHEEL_CIRCUMFERENCE_MM, type PairedSensor } from './paired-sensor';
 import type { SensorMetric, SensorReadings } from './sensor-readings';
@@ -68,10 +69,18 @@ export class SensorAggregator {
   private readonly entries: SourceEntry[] = [];
   private distanceM = 0;
 
-  addNotification({ sensor, type, packet }: SensorNotification, now: number): void {
+  /** Returns null unless the packet is from the current source of distance. */
+  addNotification({ sensor, type, packet }: SensorNotification, now: number): CardioMovement | null {
     const entry = this.getOrCreateEntry(sensor.id, type);
     entry.source.addPacket(packet, sensor.wheelCircumferenceMm ?? DEFAULT_WHEEL_CIRCUMFERENCE_MM, now);
-    if (entry === selectEntry(this.entries, 'distanceM', now)) this.advanceDistance(entry, now);
+    if (entry !== selectEntry(this.entries, 'distanceM', now)) return null;
+
+    const previousDistanceM = this.distanceM;
+    this.advanceDistance(entry, now);
+    const stepM = this.distanceM - previousDistanceM;
+    const speedMps = entry.source.getValue('speedMps', now) ?? undefined;
+    const isBetweenSteps = stepM === 0 && Boolean(speedMps);
+    return { t: now, stepM: isBetweenSteps ? undefined : stepM, speedMps };
   }
 
   getReadings(now: number): SensorReadings {

@@ -138,6 +138,10 @@ describe('machine distance', () => {
     expect(readMetric('distanceM', Array(4).fill({ speedKmh: 36 }))).toBe(30);
   });
 
+  it('integrates the speed of a machine whose total stays 0', () => {
+    expect(readMetric('distanceM', Array(4).fill({ speedKmh: 36, totalDistanceM: 0 }))).toBe(30);
+  });
+
   it('does not integrate speed across a gap', () => {
     expect(readMetric('distanceM', { 0: { speedKmh: 36 }, 60: { speedKmh: 36 } })).toBe(0);
   });

@@ -42,6 +42,8 @@ export class SensorSource {
   private readonly crank = new RevolutionCounter(2 ** 16, MAX_CRANK_REVOLUTIONS_PER_SEC);
   private readonly wheel = new RevolutionCounter(2 ** 32, MAX_WHEEL_REVOLUTIONS_PER_SEC);
   private odometer: { totalDistanceM: number; receivedAt: number } | null = null;
+  /** The first increase of a coarse total includes distance from before the first packet, so speed replaces it. */
+  private hasOdometerAdvanced = false;
 
   getValue(metric: SensorMetric, now: number): number | null {
     const sample = this.samples.get(metric);
@@ -58,8 +60,8 @@ export class SensorSource {
     if (cadencePerMin !== undefined)
       this.setValue('cadencePerMin', getStepsPerMin(cadencePerMin, speedMps ?? 0), now);
     if (strokeRateSpm !== undefined) this.setValue('strokeRateSpm', strokeRateSpm, now);
-    if (totalDistanceM !== undefined) this.updateOdometer(totalDistanceM, now);
     if (speedMps !== undefined) this.updateSpeed(speedMps, now);
+    if (totalDistanceM !== undefined) this.updateOdometer(totalDistanceM, now);
     this.updateCrank(packet, now);
     this.updateWheel(packet, wheelCircumferenceMm / 1000, now);
   }
@@ -79,15 +81,19 @@ export class SensorSource {
     this.odometer = current;
     const deltaM = totalDistanceM - previous.totalDistanceM;
     const maxDeltaM = MAX_ODOMETER_STEP_M + (MAX_VALUES.speedMps * (now - previous.receivedAt)) / SECOND_MS;
-    this.addDistance(deltaM > 0 && deltaM <= maxDeltaM ? deltaM : 0, now);
+    const isIncrease = deltaM > 0 && deltaM <= maxDeltaM;
+    const isIntegrated = !this.hasOdometerAdvanced && (this.getValue('distanceM', now) ?? 0) > 0;
+    this.addDistance(isIncrease && !isIntegrated ? deltaM : 0, now);
+    this.hasOdometerAdvanced ||= isIncrease;
   }
 
-  /** Also integrates the distance of a device that sends no total. */
+  /** Also integrates the distance, until the device's total increases. */
   private updateSpeed(speedMps: number, now: number): void {
     if (speedMps > MAX_VALUES.speedMps) return;
     const elapsedMs = now - (this.samples.get('speedMps')?.receivedAt ?? now);
     const isContinuous = elapsedMs >= 0 && elapsedMs <= SENSOR_TIMEOUT_MS;
-    if (!this.odometer) this.addDistance(isContinuous ? (speedMps * elapsedMs) / SECOND_MS : 0, now);
+    if (!this.hasOdometerAdvanced)
+      this.addDistance(isContinuous ? (speedMps * elapsedMs) / SECOND_MS : 0, now);
     this.setValue('speedMps', speedMps, now);
   }
 

@@ -2,6 +2,7 @@ import {
   listApplicableSensorTypes,
   SENSOR_TIMEOUT_MS,
   SensorAggregator,
+  type CardioMovement,
   type PairedSensor,
   type SensorActivity,
   type SensorPacket,
@@ -26,7 +27,7 @@ export interface SensorStatus {
 export class SensorFeed {
   private readonly aggregator = new SensorAggregator();
   private readonly lastPacketTimes = new Map<string, number>();
-  private readonly packets = createEmitter();
+  private readonly packets = createEmitter<CardioMovement | null>();
   private readonly openedAt: number;
 
   constructor(
@@ -54,8 +55,8 @@ export class SensorFeed {
       }));
   }
 
-  /** Calls `listener` after each packet, also while the phone is locked. */
-  subscribe(listener: () => void): Unsubscribe {
+  /** Calls `listener` after each packet, also while the phone is locked, with the movement that it measured. */
+  subscribe(listener: (movement: CardioMovement | null) => void): Unsubscribe {
     return this.packets.subscribe(listener);
   }
 
@@ -67,8 +68,7 @@ export class SensorFeed {
     if (this.activity && !listApplicableSensorTypes(sensor.types, this.activity).includes(type)) return;
     const now = this.clock.getNow();
     this.lastPacketTimes.set(sensor.id, now);
-    this.aggregator.addNotification({ sensor, type, packet }, now);
-    this.packets.emit();
+    this.packets.emit(this.aggregator.addNotification({ sensor, type, packet }, now));
   }
 
   private getSensorState({ id, lastSeenAt }: PairedSensor, now: number): SensorState {

@@ -13,7 +13,6 @@ const TICK_INTERVAL_MS = 500;
  */
 export class RecordingSources {
   readonly location: LocationFeed | null;
-  private sensorDistanceM = 0;
   private externalHeartRate = { bpm: 0, receivedAt: -Infinity };
   private readonly timer: ReturnType<typeof setInterval>;
   private readonly unsubscribeFromSensors: Unsubscribe;
@@ -28,10 +27,9 @@ export class RecordingSources {
     this.location = indoor
       ? null
       : new LocationFeed(sport, services, (movements) => this.addMovements(movements));
-    this.unsubscribeFromSensors = sensorFeed.subscribe(() => {
-      if (indoor) this.addSensorDistance();
-      onTick();
-    });
+    this.unsubscribeFromSensors = sensorFeed.subscribe((movement) =>
+      this.addMovements(indoor && movement ? [movement] : []),
+    );
     this.timer = setInterval(onTick, TICK_INTERVAL_MS);
   }
 
@@ -75,16 +73,5 @@ export class RecordingSources {
       this.recording.addMovement({ ...movement, t: Math.min(movement.t, now) });
     }
     this.onTick();
-  }
-
-  private addSensorDistance(): void {
-    const { distanceM, speedMps } = this.sensorFeed.getReadings();
-    if (distanceM === null) return;
-    const stepM = distanceM - this.sensorDistanceM;
-    // With a speed but no step, the packet came from another sensor and the distance is an old value.
-    if (stepM === 0 && speedMps) return;
-    this.sensorDistanceM = distanceM;
-    this.updateReadings();
-    this.recording.addMovement({ t: this.services.clock.getNow(), stepM, speedMps: speedMps ?? undefined });
   }
 }
