@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { cardioEntrySchema } from '../cardio/cardio-entry';
 import { exerciseIdSchema } from '../exercises';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SETS_PER_SESSION } from '../limits';
+import {
+  MAX_CARDIO_ENTRIES_PER_SESSION,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_SETS_PER_SESSION,
+} from '../limits';
 import { bodyweightKgSchema, restSecSchema } from '../profile';
 import { localDateSchema, timestampSchema, toLocalDate } from '../time';
 import { setEntrySchema } from './set-entry';
@@ -37,6 +42,8 @@ export const sessionSchema = z.object({
   notes: noteSchema,
   dayType: z.enum([...dayTypeSchema.options, 'none']),
   isBackoff: z.boolean(),
+  /** The routine that the session was started from. It can have been deleted since. */
+  routineId: z.uuid().nullable(),
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
   /** Fixed at the start of the session; travel does not change it. */
@@ -57,7 +64,7 @@ export const sessionSchema = z.object({
     .refine((blocks) => getAllSets({ blocks }).length <= MAX_SETS_PER_SESSION, {
       error: `A session holds at most ${MAX_SETS_PER_SESSION} sets`,
     }),
-  cardio: z.array(cardioEntrySchema).max(100),
+  cardio: z.array(cardioEntrySchema).max(MAX_CARDIO_ENTRIES_PER_SESSION),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -72,6 +79,7 @@ export function createSession(fields: RequiredSessionFields & Partial<Session>):
     notes: '',
     dayType: 'none',
     isBackoff: false,
+    routineId: null,
     endedAt: null,
     localDate: toLocalDate(fields.startedAt, fields.utcOffsetMin),
     source: 'app',

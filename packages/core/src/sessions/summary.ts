@@ -16,6 +16,7 @@ export interface SessionSummary extends Pick<
   | 'title'
   | 'dayType'
   | 'isBackoff'
+  | 'routineId'
   | 'startedAt'
   | 'localDate'
   | 'bodyweightKg'
@@ -55,6 +56,7 @@ export function summarizeSession(session: Session): SessionSummary {
     title: session.title,
     dayType: session.dayType,
     isBackoff: session.isBackoff,
+    routineId: session.routineId,
     startedAt: session.startedAt,
     endedAt: session.endedAt ?? session.startedAt,
     localDate: session.localDate,
