@@ -1,4 +1,10 @@
-import { DAY_PRESCRIPTIONS, formatMinutes, type BackoffCause, type DayType } from '@tracker/core';
+import {
+  BACKOFF_STREAK_EXPLANATIONS,
+  DAY_PRESCRIPTIONS,
+  formatMinutes,
+  type BackoffCause,
+  type DayType,
+} from '@tracker/core';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
@@ -13,12 +19,6 @@ export const BACKOFF_TITLES: Record<BackoffCause, string> = {
   readiness: 'Readiness is low today',
   effort: 'Your last two sessions were very hard',
   reportedFatigue: 'You said you’re tired',
-};
-
-const STREAK_EXPLANATIONS: Record<BackoffCause, string> = {
-  readiness: 'Sessions stay eased while your readiness is below 40.',
-  effort: 'Sessions stay eased while your last two average RPE 9.5 or more.',
-  reportedFatigue: 'Sessions are eased on the days you say you’re tired.',
 };
 
 function ReadinessRing(): ReactNode {
@@ -77,8 +77,8 @@ export function BackoffBanner({ cause, dayType, onDecline }: BackoffBannerProps)
       {onDecline && (
         <>
           <Text variant="footnote" color="textSecondary">
-            Your last three sessions were eased too. {STREAK_EXPLANATIONS[cause]} If you feel fine, it’s your
-            call.
+            Your last three sessions were eased too. {BACKOFF_STREAK_EXPLANATIONS[cause]} If you feel fine,
+            it’s your call.
           </Text>
           <Button size="small" variant="secondary" label="Train the normal session" onPress={onDecline} />
         </>
