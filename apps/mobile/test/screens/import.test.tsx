@@ -137,6 +137,7 @@ describe('an interrupted import', () => {
     await tapControl('Import 400 workouts');
     await tapControl('Stop');
     expect(screen.getByText('Import stopped')).toBeOnTheScreen();
+    expect(screen.getByText(/workouts already added/)).toBeOnTheScreen();
 
     await app.restartApp({ initialUrl: '/import' });
     await importFile(app, text);

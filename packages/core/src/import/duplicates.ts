@@ -1,11 +1,10 @@
+import { isSameWorkout, type WorkoutIdentity } from '../integrations';
 import type { SessionSummary } from '../sessions';
 import { DAY_MS, SECOND_MS } from '../time';
 import type { CsvFormat } from './imported-workout';
 import { findKnownWorkouts } from './known-workouts';
 import { hashSets, parseCsvSourceIds, type WorkoutKey } from './source-ids';
 import type { WorkoutDraft } from './workout-draft';
-
-const MIN_OVERLAP_FRACTION = 0.8;
 
 export interface StoredSessions {
   sessions: readonly SessionSummary[];
@@ -17,14 +16,7 @@ function formatKey({ startMinute, fingerprint }: WorkoutKey): string {
   return `${startMinute}:${fingerprint}`;
 }
 
-function isSameActivity(draft: WorkoutDraft, session: SessionSummary): boolean {
-  const overlapMs = Math.min(draft.endedAt, session.endedAt) - Math.max(draft.startedAt, session.startedAt);
-  const longerMs = Math.max(draft.endedAt - draft.startedAt, session.endedAt - session.startedAt);
-  const draftSport = draft.sets.length === 0 ? draft.cardioRows[0]?.activity.sport : undefined;
-  return draftSport === session.cardio[0]?.sport && overlapMs >= MIN_OVERLAP_FRACTION * longerMs;
-}
-
-/** Fitbod copies runs and rides from the health store, which the history may have too. */
+/** Fitbod copies runs and rides from the health store, so cardio workouts are matched as health store copies are. */
 function removeRecordedCardio(
   drafts: readonly WorkoutDraft[],
   sessions: readonly SessionSummary[],
@@ -34,10 +26,20 @@ function removeRecordedCardio(
     const day = Math.floor(session.startedAt / DAY_MS);
     sessionsByDay.set(day, [...(sessionsByDay.get(day) ?? []), session]);
   }
-  return drafts.filter((draft) => {
-    const day = Math.floor(draft.startedAt / DAY_MS);
+  return drafts.filter(({ startedAt, endedAt, sets, cardioRows }) => {
+    if (sets.length > 0) return true;
+    const cardio = cardioRows.map(({ activity }) => activity);
+    const copy: WorkoutIdentity = {
+      kind: 'cardio',
+      source: 'health',
+      sourceIds: [],
+      startedAt,
+      endedAt,
+      cardio,
+    };
+    const day = Math.floor(startedAt / DAY_MS);
     return ![day - 1, day, day + 1].some((nearbyDay) =>
-      sessionsByDay.get(nearbyDay)?.some((session) => isSameActivity(draft, session)),
+      sessionsByDay.get(nearbyDay)?.some((session) => isSameWorkout(copy, session)),
     );
   });
 }
