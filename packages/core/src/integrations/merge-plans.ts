@@ -1,0 +1,61 @@
+import { getTrackChunkIds } from '../cardio';
+import type { Session } from '../sessions';
+import {
+  compareWorkoutPrecedence,
+  hasCommonSourceId,
+  isSameWorkout,
+  mergeWorkoutCopies,
+} from './same-workout';
+
+export interface WorkoutImportPlan {
+  addedSessions: Session[];
+  /** Stored sessions that gained a source id, and the values of that source if it takes precedence. */
+  updatedSessions: Session[];
+}
+
+/** `storedSessions` must include every session that can match one of `importedSessions`. */
+export function planWorkoutImport(
+  importedSessions: readonly Session[],
+  storedSessions: readonly Session[],
+  deletedSourceIds: ReadonlySet<string>,
+): WorkoutImportPlan {
+  const sessions = [...storedSessions];
+  for (const imported of importedSessions) {
+    if (imported.sourceIds.some((sourceId) => deletedSourceIds.has(sourceId))) continue;
+    if (sessions.some((session) => hasCommonSourceId(session, imported))) continue;
+    const match = sessions.find((session) => isSameWorkout(session, imported));
+    if (match) sessions[sessions.indexOf(match)] = mergeWorkoutCopies(match, imported);
+    else sessions.push(imported);
+  }
+  return {
+    addedSessions: sessions.slice(storedSessions.length),
+    updatedSessions: sessions
+      .slice(0, storedSessions.length)
+      .filter((session, index) => session !== storedSessions[index]),
+  };
+}
+
+export interface DuplicateMergePlan {
+  updatedSessions: Session[];
+  removedIds: string[];
+}
+
+/**
+ * Merges stored copies of one workout, which writers that cannot see each other create. In a tie the earlier
+ * element stays. Only the server applies this plan: two devices could each remove the copy that the other keeps.
+ */
+export function planDuplicateMerge(sessions: readonly Session[]): DuplicateMergePlan {
+  const keptSessions: Session[] = [];
+  const removedIds: string[] = [];
+  for (const session of [...sessions].sort(compareWorkoutPrecedence)) {
+    const match = keptSessions.find((kept) => isSameWorkout(kept, session));
+    // No other copy holds a recorded track, so its session is never removed.
+    if (match && getTrackChunkIds(session).length === 0) {
+      keptSessions[keptSessions.indexOf(match)] = mergeWorkoutCopies(match, session);
+      removedIds.push(session.id);
+    } else {
+      keptSessions.push(session);
+    }
+  }
+  return { updatedSessions: keptSessions.filter((session) => !sessions.includes(session)), removedIds };
+}
