@@ -26,4 +26,4 @@ app.get<{ Params: { email: string } }>('/dev/sign-in-codes/:email', (request) =>
   code: request.socket.remoteAddress === '127.0.0.1' ? mailer.getLatestCode(request.params.email) : undefined,
 }));
 
-await serveApp(app, services.database, { host: '0.0.0.0', port: Number(process.env.DEV_API_PORT ?? 3000) });
+await serveApp(app, services, { host: '0.0.0.0', port: Number(process.env.DEV_API_PORT ?? 3000) });

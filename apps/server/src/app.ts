@@ -10,6 +10,7 @@ import { addHealthRoutes } from './health/routes';
 import { ApiError, handleError } from './http/api-error';
 import { LOG_SERIALIZERS } from './http/log-serializers';
 import { createRouter } from './http/router';
+import { addProviderCallback, addProviderRoutes } from './providers/routes';
 import { addRankingRoutes } from './ranking/routes';
 import type { Services } from './services';
 import { addSyncRoutes } from './sync/routes';
@@ -42,5 +43,7 @@ export function buildApp(services: Services, { logger, trustedProxies }: AppOpti
   addRankingRoutes(router, services);
   addBillingRoutes(router, services);
   addCoachRoutes(router, services);
+  addProviderRoutes(router, services);
+  addProviderCallback(app, services);
   return app;
 }

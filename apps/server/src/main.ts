@@ -8,13 +8,16 @@ import { rulesWorkoutModel } from './coach/workout-model';
 import { ConfigError, parseConfig, serverConfigSchema } from './config';
 import { connectDatabase } from './database/database';
 import { createKeyring } from './keyring';
+import { createConfiguredProviders } from './providers/adapters/configured-providers';
+import { createLinkJobs } from './providers/link-jobs';
 import { serveApp } from './serve';
 import type { Services } from './services';
 
 async function runServer(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
+  const database = connectDatabase(config.DATABASE_URL);
   const services: Services = {
-    database: connectDatabase(config.DATABASE_URL),
+    database,
     getNow: Date.now,
     keyring: createKeyring(config.SECRET_KEY),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
@@ -30,12 +33,14 @@ async function runServer(): Promise<void> {
         : null,
     },
     workoutModel: rulesWorkoutModel,
+    providers: createConfiguredProviders(process.env),
+    linkJobs: createLinkJobs(database),
   };
   const app = buildApp(services, {
     logger: { level: config.LOG_LEVEL },
     trustedProxies: config.TRUSTED_PROXIES,
   });
-  await serveApp(app, services.database, { host: config.HOST, port: config.PORT });
+  await serveApp(app, services, { host: config.HOST, port: config.PORT });
 }
 
 try {

@@ -4,6 +4,8 @@ import type { ReceiptVerifiers } from './billing/receipt-verifier';
 import type { WorkoutModel } from './coach/workout-model';
 import type { Database } from './database/database';
 import type { Keyring } from './keyring';
+import type { FitnessProviders } from './providers/fitness-provider';
+import type { LinkJobs } from './providers/link-jobs';
 
 /** Everything that the server takes from outside. Each entry point builds one. */
 export interface Services {
@@ -16,4 +18,6 @@ export interface Services {
   identityVerifier: IdentityVerifier | null;
   receiptVerifiers: ReceiptVerifiers;
   workoutModel: WorkoutModel;
+  providers: FitnessProviders;
+  linkJobs: LinkJobs;
 }

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { sessionTokens, users } from '../auth/tables';
 import { getEntitlement } from '../billing/entitlements';
+import { listLinks } from '../providers/links';
 import type { Services } from '../services';
 
 /** Returns what the server stores about the user beside the synced documents, without secrets. */
@@ -22,5 +23,6 @@ export async function exportAccount(services: Services, userId: string): Promise
       .from(sessionTokens)
       .where(eq(sessionTokens.userId, userId)),
     entitlement: await getEntitlement(services, userId),
+    providerLinks: await listLinks(services, userId),
   };
 }

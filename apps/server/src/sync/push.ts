@@ -9,6 +9,8 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { createInvalidTokenError } from '../auth/session-tokens';
 import { users } from '../auth/tables';
 import type { Transaction } from '../database/database';
+import { queueUploads } from '../providers/upload-queue';
+import { mergePushedWorkouts } from '../providers/workout-identities';
 import { affectsCohortMembership, updateCohortMembership } from '../ranking/cohort-membership';
 import type { Services } from '../services';
 import { documentColumns, documents, versionColumns } from './tables';
@@ -64,10 +66,11 @@ async function upsertDocuments(
 
 /** Stores each document that is valid and newer than the stored version. Results are in no particular order. */
 export function pushDocuments(
-  { database, getNow }: Services,
+  services: Services,
   userId: string,
   pushed: SyncDocument[],
 ): Promise<PushResult[]> {
+  const { database, getNow } = services;
   return database.transaction(async (transaction) => {
     const firstSequence = await reserveSequences(transaction, userId, pushed.length);
     const versions = await transaction
@@ -101,6 +104,15 @@ export function pushDocuments(
     }
 
     if (changed.length > 0) await upsertDocuments(transaction, userId, changed, firstSequence);
+    const merged = await mergePushedWorkouts(transaction, userId, changed, getNow());
+    if (merged.length > 0)
+      await upsertDocuments(
+        transaction,
+        userId,
+        merged,
+        await reserveSequences(transaction, userId, merged.length),
+      );
+    await queueUploads(services, transaction, userId, changed);
     if (changed.some(affectsCohortMembership)) await updateCohortMembership(transaction, userId, getNow());
     if (supersededIds.length > 0) {
       const winners = await transaction
