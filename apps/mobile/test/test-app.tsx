@@ -13,6 +13,7 @@ import { addFakeAuth } from './fake-server/auth';
 import { addFakeBilling } from './fake-server/billing';
 import { addFakeCoach } from './fake-server/coach';
 import { FakeServer } from './fake-server/fake-server';
+import { addFakeProviders } from './fake-server/providers';
 import { addFakeRanking } from './fake-server/ranking';
 import { addFakeSync } from './fake-server/sync';
 import { advanceTime } from './user-actions';
@@ -32,6 +33,7 @@ export class TestApp {
   readonly sync = addFakeSync(this.server, this.auth.getUserId);
   readonly billing = addFakeBilling(this.server);
   readonly ranking = addFakeRanking(this.server, this.sync);
+  readonly providers = addFakeProviders(this.server);
   readonly storageContents: StorageContents = new Map();
   isStorageFull = false;
   readonly fakes = createFakeServices(

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../ui/list';
+import { useHealthLink } from './use-health-link';
+
+export function HealthImportRow(): ReactNode {
+  const { healthSync, name } = useHealthLink();
+
+  function startImport(): void {
+    router.push('/settings/integrations');
+    void healthSync.importPastWorkouts();
+  }
+
+  return (
+    <ListRow
+      icon={Download}
+      title="Import past cardio"
+      subtitle={`From ${name}, in one tap`}
+      hasChevron
+      onPress={startImport}
+    />
+  );
+}
