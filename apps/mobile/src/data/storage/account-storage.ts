@@ -1,4 +1,5 @@
 import type { KeyValueStore, OpenKeyValueStore } from '../../platform/key-value-store';
+import { openReplicatedStore } from './replicated-store';
 import { createJsonValue } from './json-storage';
 
 /**
@@ -45,13 +46,13 @@ export function migrateStorage(storage: AccountStorage, migrations: readonly Mig
 export function openAccountStorage(openKeyValueStore: OpenKeyValueStore, userId: string): AccountStorage {
   const openStore = (name: keyof AccountStorage): KeyValueStore => openKeyValueStore(`${userId}.${name}`);
   const storage: AccountStorage = {
-    activeSession: openStore('activeSession'),
+    activeSession: openReplicatedStore(openKeyValueStore, `${userId}.activeSession`),
     recording: openStore('recording'),
     sessions: openStore('sessions'),
     summaries: openStore('summaries'),
     tracks: openStore('tracks'),
     documents: openStore('documents'),
-    sync: openStore('sync'),
+    sync: openReplicatedStore(openKeyValueStore, `${userId}.sync`),
     queryCache: openStore('queryCache'),
     deviceState: openStore('deviceState'),
   };
