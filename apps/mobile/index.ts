@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { AppRoot } from './src/app-root';
 import { startRecorderService } from './src/features/recorder/recorder-service';
+import { retainCompanionService } from './src/features/shell/companion-service';
 import { createDeviceServices } from './src/platform/device/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -14,4 +15,5 @@ const services = createDeviceServices({
 });
 
 startRecorderService(services);
+retainCompanionService(services);
 registerRootComponent(() => createElement(AppRoot, { services }));

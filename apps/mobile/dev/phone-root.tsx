@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { AppRoot } from '../src/app-root';
 import { startRecorderService } from '../src/features/recorder/recorder-service';
+import { retainCompanionService } from '../src/features/shell/companion-service';
 import { createDeviceServices } from '../src/platform/device/services';
 import type { Services } from '../src/platform/services';
 import { createDevConfig } from './dev-config';
@@ -18,6 +19,7 @@ const services: Services = {
 };
 
 startRecorderService(services);
+retainCompanionService(services);
 
 export default function PhoneRoot(): ReactNode {
   return <AppRoot services={services} />;

@@ -19,6 +19,8 @@ import {
 export interface FakeBluetooth extends Bluetooth {
   getState(): BluetoothState;
   setState: (state: BluetoothState) => void;
+  canScan(): boolean;
+  setCanScan: (canScan: boolean) => void;
   isSensorOn(id: FakeSensorId): boolean;
   setSensorOn(id: FakeSensorId, isOn: boolean): void;
   /** Fixes these values for every sensor. */
@@ -30,6 +32,7 @@ export function createFakeBluetooth(clock: DevClock): FakeBluetooth {
   const stateChanges = createEmitter<BluetoothState>();
   const poweredIds = new Set(FAKE_SENSOR_IDS);
   let state: BluetoothState = 'on';
+  let canScan = true;
   let fixedEffort: Partial<Effort> = {};
 
   const isReachable = (id: FakeSensorId): boolean => state === 'on' && poweredIds.has(id);
@@ -77,12 +80,16 @@ export function createFakeBluetooth(clock: DevClock): FakeBluetooth {
       return stateChanges.subscribe(listener);
     },
     scanForDevices: (services, listener) =>
-      clock.subscribeToSeconds(() => emitAdvertisements(services, listener)),
+      clock.subscribeToSeconds(() => (canScan ? emitAdvertisements(services, listener) : listener.onError())),
     subscribeToDevice: (deviceId, _addresses, listener) => connectSensor(deviceId as FakeSensorId, listener),
     // Acts as a user who resolves the problem in the system settings.
     openSettings: () => setState('on'),
     getState: () => state,
     setState,
+    canScan: () => canScan,
+    setCanScan(value) {
+      canScan = value;
+    },
     isSensorOn: (id) => poweredIds.has(id),
     setSensorOn(id, isOn) {
       if (isOn) poweredIds.add(id);

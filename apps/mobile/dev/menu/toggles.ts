@@ -30,15 +30,29 @@ function createStoreToggle<TState, TKey extends keyof TState>(
 }
 
 /** Returns the dev menu's toggles in their current state. */
-export function listDevToggles({ clock, locationTracker, bluetooth }: FakeServices): DevToggle[] {
+export function listDevToggles({
+  clock,
+  locationTracker,
+  notifications,
+  speechRecognizer,
+  bluetooth,
+}: FakeServices): DevToggle[] {
   return [
     createToggle('Run time 10× faster', clock.getSpeed(), clock.setSpeed, { on: 10, off: 1 }),
     createStoreToggle('Deny location', locationTracker.controls, 'permission', 'denied'),
     createStoreToggle('Approximate location', locationTracker.controls, 'permission', 'approximate'),
     createStoreToggle('Drop GPS signal', locationTracker.controls, 'hasSignal', false),
     createStoreToggle('Stand still outdoors', locationTracker.controls, 'speedMps', 0),
+    createStoreToggle('Deny notifications', notifications.controls, 'permission', 'denied'),
+    createStoreToggle('Deny microphone', speechRecognizer.controls, 'outcome', 'denied'),
+    createStoreToggle('Fail speech recognition', speechRecognizer.controls, 'outcome', 'failed'),
     createToggle('Deny Bluetooth', bluetooth.getState(), bluetooth.setState, { on: 'denied', off: 'on' }),
     createToggle('Turn Bluetooth off', bluetooth.getState(), bluetooth.setState, { on: 'off', off: 'on' }),
+    createToggle('No Bluetooth hardware', bluetooth.getState(), bluetooth.setState, {
+      on: 'unsupported',
+      off: 'on',
+    }),
+    createToggle('Fail Bluetooth scans', bluetooth.canScan(), bluetooth.setCanScan, { on: false, off: true }),
     ...FAKE_SENSOR_IDS.map((id) => ({
       label: `Drop ${FAKE_SENSORS[id].name}`,
       isOn: !bluetooth.isSensorOn(id),

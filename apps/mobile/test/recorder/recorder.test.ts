@@ -135,6 +135,32 @@ describe('recording', () => {
     });
   });
 
+  it('adds no lengths at the end to a lap that is too short for them', async () => {
+    await phone.recordFor(400, { sport: 'swim', indoor: true, poolLengthM: 25 });
+    phone.recorder.endLap(200);
+    await advanceSeconds(5);
+    expect(phone.finishRecording(300).entry).toMatchObject({
+      distanceM: 300,
+      laps: [{ distanceM: 200 }, { distanceM: 0 }],
+    });
+  });
+
+  it('drops what it recorded after a past end time', async () => {
+    await phone.recordFor(100);
+    expect(phone.finishRecordingAt(NOW + 42_000).entry).toMatchObject({
+      durationSec: 42,
+      distanceM: expect.closeTo(168, 0),
+    });
+  });
+
+  it('adds no time for a past end time within a pause', async () => {
+    await phone.recordFor(30);
+    phone.recorder.pauseRecording();
+    await advanceSeconds(30);
+    phone.recorder.resumeRecording();
+    expect(phone.finishRecordingAt(NOW + 42_000).entry.durationSec).toBe(30);
+  });
+
   it('stops at 48 hours', async () => {
     await phone.recordFor(1, { indoor: true });
     vi.setSystemTime(NOW + 50 * 3600_000);

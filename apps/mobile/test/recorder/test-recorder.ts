@@ -71,10 +71,13 @@ export class TestRecorder {
   }
 
   finishRecording(typedDistanceM?: number) {
-    const { id } = this.store.activeSession.getSession()!;
     this.recorder.finishRecording(typedDistanceM);
-    const session = this.store.documents.getBody('session', id)!;
-    return { session, entry: session.cardio[0]! };
+    return this.getSavedSession();
+  }
+
+  finishRecordingAt(endedAt: number) {
+    this.recorder.finishRecordingAt(endedAt);
+    return this.getSavedSession();
   }
 
   /** Kills the process, which can then write nothing, and starts another `downtimeSec` later. */
@@ -85,6 +88,11 @@ export class TestRecorder {
     await advanceSeconds(downtimeSec);
     this.startProcess();
     await advanceSeconds(0);
+  }
+
+  private getSavedSession() {
+    const session = this.store.documents.listBodies('session')[0]!;
+    return { session, entry: session.cardio[0]! };
   }
 
   private startProcess() {

@@ -34,6 +34,16 @@ it.each([
   expect(screen.getByLabelText('Distance: — km')).toBeOnTheScreen();
 });
 
+it('shows the pace, stroke rate and power of a rower', async () => {
+  const app = await launchApp({ prepareApp: (testApp) => pairSensor(testApp, 'rower') });
+  app.fakes.bluetooth.setEffort({ speedMps: 4, strokeRateSpm: 26, powerW: 180 });
+  await startRecording('Row', 'Indoor');
+  await advanceTime(5000);
+
+  for (const label of ['Pace: 2:05 /500 m', 'Stroke rate: 26 spm', 'Power: 180 W'])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
 it('counts pool lengths with each lap', async () => {
   const app = await launchApp({ profile: { unit: 'lb' } });
   await startRecording('Swim', 'Pool');

@@ -90,6 +90,12 @@ describe('unavailable sensors', () => {
     expect(screen.getByText('Last seen yesterday')).toBeOnTheScreen();
   });
 
+  it('offers to continue on a phone without Bluetooth', async () => {
+    await openSensors(({ fakes }) => fakes.bluetooth.setState('unsupported'));
+    expect(screen.getByText('Bluetooth isn’t available')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue without sensors' })).toBeOnTheScreen();
+  });
+
   it('hides nearby sensors when Bluetooth is turned off', async () => {
     const { fakes } = await openSensors();
     act(() => fakes.bluetooth.setState('off'));

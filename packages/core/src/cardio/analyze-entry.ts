@@ -56,6 +56,14 @@ export function analyzeCardioEntry(entry: CardioEntry, unit: DistanceUnit, track
   };
 }
 
+/** Adds the best efforts that the totals of `entry` give, for distances that have none. */
+export function addEffortsInTotals(entry: CardioEntry): CardioEntry {
+  const addedEfforts = findEffortsInTotals(entry, entry.sport).filter(
+    ({ distanceM }) => !entry.bestEfforts.some((effort) => effort.distanceM === distanceM),
+  );
+  return { ...entry, bestEfforts: [...entry.bestEfforts, ...addedEfforts] };
+}
+
 /**
  * Applies a correction by hand. New totals that contradict the recording replace its splits and best efforts,
  * because the wrong part of the recording is unknown. Restoring the recorded totals restores both from `track`.
@@ -80,8 +88,5 @@ export function correctCardioEntry(
     matchesTrack ? track : [],
   );
   // A track of 4.98 km that is corrected to 5 km has no 5 km window, but its totals are a 5 km effort.
-  const addedEfforts = findEffortsInTotals(corrected, corrected.sport).filter(
-    ({ distanceM }) => !analyzedEntry.bestEfforts.some((effort) => effort.distanceM === distanceM),
-  );
-  return { ...analyzedEntry, bestEfforts: [...analyzedEntry.bestEfforts, ...addedEfforts] };
+  return addEffortsInTotals(analyzedEntry);
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findCardioSessionRecords, getCardioRecordCounts, getCardioRecords } from '..';
+import { getCardioRecordCounts, getCardioRecords, rankCardioResults } from '..';
 import { buildHistory, TODAY } from '../../test/builders';
 import { buildCardioSession } from '../../test/cardio-builders';
 
@@ -42,7 +42,7 @@ describe('cardio records', () => {
   it('reports the widest scope that a session beat', () => {
     const session = build5Km(1450, '2026-10-20');
     const history = buildHistory([build5Km(1400, '2025-05-01'), build5Km(1500, '2026-10-01'), session]);
-    expect(findCardioSessionRecords(session, history)).toMatchObject([
+    expect(rankCardioResults(session, history)).toMatchObject([
       { scope: 'year', previousValue: 1500, allTimeValue: 1400 },
     ]);
   });

@@ -108,11 +108,6 @@ export function rankCardioResults(session: ResultSession, history: History): Ran
   });
 }
 
-/** Returns the records that `session` beat on its date. */
-export function findCardioSessionRecords(session: ResultSession, history: History): RankedCardioResult[] {
-  return rankCardioResults(session, history).filter(({ scope }) => scope !== null);
-}
-
 /** Returns `400 m`, `5 km`, `Half marathon` or `20-minute power`. */
 export function getCardioResultLabel({ distanceM }: Pick<CardioResult, 'distanceM'>): string {
   if (distanceM === null) return '20-minute power';

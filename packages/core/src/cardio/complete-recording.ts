@@ -1,8 +1,9 @@
 import { roundToDecimals } from '../math';
 import type { DistanceUnit } from '../units';
-import { analyzeCardioEntry, correctCardioEntry } from './analyze-entry';
+import { addEffortsInTotals, analyzeCardioEntry, correctCardioEntry } from './analyze-entry';
 import { isPoolSwim, type CardioEntry } from './cardio-entry';
 import type { Recording } from './recording';
+import { isPossibleSpeed } from './sports';
 import type { TrackSample } from './track';
 import { createTrackChunks, type TrackChunk } from './track-chunk';
 
@@ -19,12 +20,17 @@ function hasMeasurement({ distanceM, heartRateBpm, powerW, cadenceRpm }: TrackSa
   return (distanceM ?? heartRateBpm ?? powerW ?? cadenceRpm) !== undefined;
 }
 
-/** Lengths that are added at the end belong to the last lap, and leave the counted laps' best efforts valid. */
+/**
+ * Lengths that are added at the end leave the counted laps' best efforts valid. They belong to the last lap,
+ * unless it is too short for them.
+ */
 function addUncountedLengths(entry: CardioEntry, distanceM: number): CardioEntry {
-  const laps = entry.laps.map((lap) =>
-    lap === entry.laps.at(-1) ? { ...lap, distanceM: lap.distanceM + distanceM - entry.distanceM } : lap,
-  );
-  return { ...entry, distanceM, laps, splits: [], movingSec: null };
+  const laps = entry.laps.map((lap) => {
+    const lapDistanceM = lap.distanceM + distanceM - entry.distanceM;
+    const hasLengths = lap === entry.laps.at(-1) && isPossibleSpeed('swim', lapDistanceM, lap.durationSec);
+    return hasLengths ? { ...lap, distanceM: lapDistanceM } : lap;
+  });
+  return addEffortsInTotals({ ...entry, distanceM, laps, splits: [], movingSec: null });
 }
 
 /** Returns the entry and the track documents of a finished recording. A time-only recording has no track. */

@@ -10,6 +10,7 @@ export * from './elevation-filter';
 export * from './format-cardio';
 export * from './heart-rate-zones';
 export * from './location-odometer';
+export * from './recording-batch';
 export * from './recording';
 export * from './speedometer';
 export * from './spoken-split';

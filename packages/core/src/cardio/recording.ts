@@ -1,6 +1,7 @@
 import { roundToDecimals } from '../math';
 import { SECOND_MS } from '../time';
 import { MAX_RECORDING_SEC } from './cardio-entry';
+import type { RecordingBatch, RecordingPhase, SampleFlags } from './recording-batch';
 import { Speedometer } from './speedometer';
 import type { Sport } from './sports';
 import {
@@ -20,21 +21,7 @@ const MOVEMENT_TIMEOUT_MS = 2 * SECOND_MS;
 /** A shorter lap is a double tap. */
 const MIN_LAP_SEC = 1;
 
-export type RecordingPhase = 'recording' | 'paused' | 'autoPaused';
-
 export type SampleReadings = Pick<TrackSample, 'heartRateBpm' | 'powerW' | 'cadenceRpm'>;
-
-interface SampleFlags {
-  startsSegment?: boolean;
-  endsLap?: boolean;
-}
-
-/** What changed since the previous batch. Replaying all batches restores a recording. */
-export interface RecordingBatch {
-  samples: (TrackSample & SampleFlags)[];
-  phase: RecordingPhase;
-  elevationGainM: number | null;
-}
 
 /** The state of one live recording. It takes about one sample a second, each at constant cost. */
 export class Recording {
@@ -92,8 +79,8 @@ export class Recording {
   /** `countedDistanceM` is distance that the user counted instead of a sensor: the lengths of a pool. */
   endLap(now: number, countedDistanceM?: number): void {
     if (this.phase !== 'recording') return;
-    const unsampledSec = (now - this.lastSampleAt) / SECOND_MS;
-    if (this.totals.getOpenLap().durationSec + unsampledSec < MIN_LAP_SEC) return;
+    const lapSec = this.totals.getOpenLap().durationSec + (now - this.lastSampleAt) / SECOND_MS;
+    if (lapSec < MIN_LAP_SEC && !countedDistanceM) return;
     if (countedDistanceM !== undefined) this.addDistance(countedDistanceM);
     this.takeSample(now, { endsLap: true });
   }

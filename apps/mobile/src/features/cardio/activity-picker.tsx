@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { useSelectionFeedback } from '../../ui/selection-feedback';
 import { SPORT_ICONS } from '../../ui/sport-icons';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 
 type Activity = Pick<CardioActivity, 'sport' | 'indoor'>;
 
@@ -19,6 +20,7 @@ interface ActivityPickerProps extends Activity {
 }
 
 export function ActivityPicker({ sport, indoor, onChange }: ActivityPickerProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const playFeedback = useSelectionFeedback();
 
   function selectSport(nextSport: Sport): void {
@@ -39,7 +41,7 @@ export function ActivityPicker({ sport, indoor, onChange }: ActivityPickerProps)
                 aria-label={SPORT_LABELS[option]}
                 aria-checked={isSelected}
                 onPress={() => selectSport(option)}
-                style={styles.sport}
+                style={[styles.sport, isLargeText && styles.largeSport]}
               >
                 <IconCircle
                   icon={SPORT_ICONS[option]}
@@ -71,4 +73,7 @@ export function ActivityPicker({ sport, indoor, onChange }: ActivityPickerProps)
   );
 }
 
-const styles = StyleSheet.create({ sport: { alignItems: 'center', gap: 4 } });
+const styles = StyleSheet.create({
+  sport: { alignItems: 'center', gap: 4 },
+  largeSport: { width: '33%', paddingBottom: 8 },
+});

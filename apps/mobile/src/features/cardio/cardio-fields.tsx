@@ -1,6 +1,6 @@
 import { isPoolSwim } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ErrorText } from '../../ui/banner';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/list';
@@ -9,6 +9,7 @@ import { MeasurementField } from './measurement-field';
 import { PoolLengthField } from './pool-length-field';
 import type { CardioFormState } from './use-cardio-form';
 
+const MIN_DURATION_FIELD_WIDTH = 80;
 const DURATION_PARTS = [
   { name: 'hours', label: 'Hours', unit: 'h' },
   { name: 'minutes', label: 'Minutes', unit: 'min' },
@@ -18,6 +19,7 @@ const DURATION_PARTS = [
 /** Activity, time and distance. */
 export function CardioFields({ form }: { form: CardioFormState }): ReactNode {
   const { values, units, errors, editFields } = form;
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap={16}>
       <ActivityPicker sport={values.sport} indoor={values.indoor} onChange={editFields} />
@@ -25,9 +27,9 @@ export function CardioFields({ form }: { form: CardioFormState }): ReactNode {
         <PoolLengthField pool={values} error={errors.poolLength} onChange={editFields} />
       )}
       <Section title="Time">
-        <Row gap={8}>
+        <Row gap={8} wrap>
           {DURATION_PARTS.map(({ name, label, unit }) => (
-            <Column key={name} fill>
+            <Column key={name} fill style={{ minWidth: MIN_DURATION_FIELD_WIDTH * fontScale }}>
               <MeasurementField
                 isLabelHidden
                 label={label}

@@ -12,7 +12,7 @@ import {
   type Session,
 } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type DimensionValue } from 'react-native';
 import { Column, Divider, Row } from '../../ui/layout';
 import { MetricTile } from '../../ui/metric';
 import { useIsLargeText } from '../../ui/theme/typography';
@@ -47,9 +47,15 @@ function listSecondaryTiles(session: Session, entry: CardioEntry, units: CardioU
   return tiles;
 }
 
+function getColumnWidth(tileCount: number, isLargeText: boolean): DimensionValue {
+  if (isLargeText) return '50%';
+  return tileCount === 4 ? '25%' : '33%';
+}
+
 export function CardioTotals({ session, entry }: { session: Session; entry: CardioEntry }): ReactNode {
   const units = useCardioUnits(entry);
-  const columnWidth = useIsLargeText() ? '50%' : '25%';
+  const secondaryTiles = listSecondaryTiles(session, entry, units);
+  const columnWidth = getColumnWidth(secondaryTiles.length, useIsLargeText());
   const mainTiles = [
     { label: 'Distance', ...formatCardioDistance(entry.distanceM || null, units) },
     { label: 'Time', value: formatDuration(entry.durationSec), unit: '' },
@@ -66,7 +72,7 @@ export function CardioTotals({ session, entry }: { session: Session; entry: Card
       </Row>
       <Divider />
       <Row wrap style={{ rowGap: 12 }}>
-        {listSecondaryTiles(session, entry, units).map((tile) => (
+        {secondaryTiles.map((tile) => (
           <Column key={tile.label} style={{ minWidth: columnWidth }}>
             <MetricTile variant="title3" {...tile} />
           </Column>

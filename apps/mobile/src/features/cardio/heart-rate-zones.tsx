@@ -8,11 +8,12 @@ import {
   type Track,
 } from '@tracker/core';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useProfile } from '../../data/hooks';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { DetailSection } from './detail-section';
 
 const ZONE_NAMES = ['Very easy', 'Easy', 'Moderate', 'Hard', 'Maximum'];
@@ -22,8 +23,18 @@ function formatRange(minBpm: number, nextMinBpm: number | undefined): string {
   return minBpm === 0 ? `Under ${nextMinBpm} bpm` : `${minBpm}–${nextMinBpm - 1} bpm`;
 }
 
-export function HeartRateZones({ track, localDate }: { track: Track; localDate: LocalDate }): ReactNode {
+function ZoneBar({ index, percent }: { index: number; percent: number }): ReactNode {
   const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.bar, { width: `${percent}%`, opacity: 0.48 + 0.13 * index }]} />
+    </View>
+  );
+}
+
+export function HeartRateZones({ track, localDate }: { track: Track; localDate: LocalDate }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const maxBpm = predictMaxHeartRate(Number(getYear(localDate)) - useProfile().birthYear);
   const zones = useMemo(() => getHeartRateZones(track, maxBpm), [track, maxBpm]);
   const totalSec = sum(zones.map(({ durationSec }) => durationSec));
@@ -33,26 +44,36 @@ export function HeartRateZones({ track, localDate }: { track: Track; localDate: 
       {zones.map(({ minBpm, durationSec }, index) => {
         const percent = Math.round((100 * durationSec) / totalSec);
         return (
-          <Row key={minBpm} accessible gap={8}>
-            <Text variant="tableValueSmall" color="textSecondary" style={styles.number}>
-              Z{index + 1}
-            </Text>
-            <Column style={styles.name}>
-              <Text variant="footnoteStrong">{ZONE_NAMES[index]}</Text>
-              <Text variant="label" color="textTertiary">
-                {formatRange(minBpm, zones[index + 1]?.minBpm)}
+          <Column key={minBpm} accessible gap={4}>
+            <Row gap={8}>
+              <Text variant="tableValueSmall" color="textSecondary" style={{ minWidth: 32 }}>
+                Z{index + 1}
               </Text>
-            </Column>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width: `${percent}%`, opacity: 0.48 + 0.13 * index }]} />
-            </View>
-            <Text variant="tableValue" align="right" style={styles.time}>
-              {formatDuration(durationSec)}
-            </Text>
-            <Text variant="tableValueSmall" color="textSecondary" align="right" style={styles.percent}>
-              {percent}%
-            </Text>
-          </Row>
+              <Column fill={isLargeText} style={{ minWidth: isLargeText ? 0 : 86 * fontScale }}>
+                <Text variant="footnoteStrong">{ZONE_NAMES[index]}</Text>
+                <Text variant="label" color="textTertiary">
+                  {formatRange(minBpm, zones[index + 1]?.minBpm)}
+                </Text>
+              </Column>
+              {!isLargeText && (
+                <Column fill>
+                  <ZoneBar index={index} percent={percent} />
+                </Column>
+              )}
+              <Text variant="tableValue" align="right" style={{ minWidth: 48 * fontScale }}>
+                {formatDuration(durationSec)}
+              </Text>
+              <Text
+                variant="tableValueSmall"
+                color="textSecondary"
+                align="right"
+                style={{ minWidth: 36 * fontScale }}
+              >
+                {percent}%
+              </Text>
+            </Row>
+            {isLargeText && <ZoneBar index={index} percent={percent} />}
+          </Column>
         );
       })}
     </DetailSection>
@@ -60,10 +81,6 @@ export function HeartRateZones({ track, localDate }: { track: Track; localDate: 
 }
 
 const useStyles = createStyles((colors) => ({
-  number: { minWidth: 32 },
-  name: { minWidth: 86 },
-  track: { flex: 1, borderRadius: 4, backgroundColor: colors.surfaceRaised },
+  track: { borderRadius: 4, backgroundColor: colors.surfaceRaised },
   bar: { height: 12, borderRadius: 4, backgroundColor: colors.danger },
-  time: { minWidth: 48 },
-  percent: { minWidth: 36 },
 }));

@@ -1,72 +1,37 @@
 import {
-  formatCardioDistance,
-  formatCardioReading,
-  formatCardioSpeed,
   formatDuration,
   formatPaceOrSpeed,
   getEffortSpeedMps,
-  joinQuantity,
   METRES_PER_UNIT,
   type CardioSplit,
   type CardioUnits,
 } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/typography';
+import { formatSplitDetails, listSplitColumns, type SplitList } from './split-columns';
 
 /** Speeds differ by a few percent, which bars of proportional length would hide. */
 const BAR_EXPONENT = 3;
 const MIN_BAR_PERCENT = 6;
+const NUMBER_WIDTH = 32;
+const VALUE_WIDTH = 40;
 
-interface DetailColumn {
-  title: string;
-  width: number;
-  formatSplit: (split: CardioSplit) => string;
-}
-
-interface SplitTableProps {
-  kind: 'splits' | 'laps';
-  splits: readonly CardioSplit[];
-  units: CardioUnits;
-  /** Shows only this many of the last splits, newest first, in compact rows. */
-  recentCount?: number;
-}
-
-function formatElevationChange({ elevationChangeM }: CardioSplit, units: CardioUnits): string {
-  if (elevationChangeM === undefined) return '—';
-  const change = Math.round(elevationChangeM / METRES_PER_UNIT[units.elevation]);
-  return change === 0 ? '0' : `${change > 0 ? '+' : '−'}${Math.abs(change)}`;
-}
-
-function listDetailColumns({ kind, splits, units, recentCount }: SplitTableProps): DetailColumn[] {
-  const columns: DetailColumn[] = [];
-  const addColumn = (title: string, width: number, formatSplit: DetailColumn['formatSplit']): number =>
-    columns.push({ title, width, formatSplit });
-  const hasDistance = splits.some(({ distanceM }) => distanceM > 0);
-  if (hasDistance && kind === 'laps' && units.pace)
-    addColumn('Time', 42, (split) => formatDuration(split.durationSec));
-  if (hasDistance && !units.pace)
-    addColumn(
-      formatCardioSpeed(null, units).unit,
-      38,
-      (split) => formatCardioSpeed(getEffortSpeedMps(split), units).value,
-    );
-  if (hasDistance && kind === 'laps')
-    addColumn('Distance', 66, (split) => joinQuantity(formatCardioDistance(split.distanceM, units)));
-  if (kind === 'splits' && !recentCount && splits.some((split) => split.elevationChangeM !== undefined))
-    addColumn('Elev', 36, (split) => formatElevationChange(split, units));
-  if (splits.some(({ avgHr }) => avgHr !== undefined))
-    addColumn('bpm', 32, (split) => formatCardioReading(split.avgHr));
-  return columns;
-}
-
-/** Each row has the pace, or the time where a sport shows speed. The fastest complete split takes the accent. */
-export function SplitTable(props: SplitTableProps): ReactNode {
+/**
+ * Each row has the pace, or the time where a sport shows speed. The fastest complete split takes the accent.
+ * With large text, the values after the bar move to a second line.
+ */
+export function SplitTable(props: SplitList): ReactNode {
   const { kind, splits, units, recentCount } = props;
   const styles = useStyles();
-  const columns = listDetailColumns(props);
+  const { fontScale } = useWindowDimensions();
+  const columns = listSplitColumns(props);
+  const hasDetailLine = useIsLargeText() && columns.length > 0;
+  const inlineColumns = hasDetailLine ? [] : columns;
+  const numberStyle = { minWidth: NUMBER_WIDTH * fontScale };
   const paceLabel = splits.some(({ distanceM }) => distanceM > 0) ? units.pace?.label : undefined;
   // Splits keep the length that they were recorded with, whatever the current unit.
   const splitUnit =
@@ -79,21 +44,29 @@ export function SplitTable(props: SplitTableProps): ReactNode {
   const bestSpeedMps = Math.max(...splits.filter(isComplete).map(getSpeedMps));
   const fastestSplit = splits.find((split) => bestSpeedMps > 0 && getSpeedMps(split) === bestSpeedMps);
   const valueTitle = paceLabel ? `Pace ${paceLabel}` : 'Time';
-  const compactTitle = kind === 'splits' ? `Splits, ${splitUnit}` : `Laps, ${valueTitle}`;
+  // The pace of a row or a swim is not the time of its split, so the title names it.
+  const splitsTitle = `Splits, ${units.distance === units.split ? splitUnit : valueTitle}`;
+  const compactTitle = kind === 'splits' ? splitsTitle : `Laps, ${valueTitle}`;
 
   return (
     <Column>
       <Row gap={8} style={styles.header}>
         {!recentCount && (
-          <Text variant="overline" color="textTertiary" style={styles.number}>
+          <Text variant="overline" color="textTertiary" style={numberStyle}>
             {kind === 'splits' ? splitUnit : 'Lap'}
           </Text>
         )}
         <Text variant="overline" color="textTertiary" fill>
           {recentCount ? compactTitle : valueTitle}
         </Text>
-        {columns.map(({ title, width }) => (
-          <Text key={title} variant="overline" color="textTertiary" align="right" style={{ minWidth: width }}>
+        {inlineColumns.map(({ title, width }) => (
+          <Text
+            key={title}
+            variant="overline"
+            color="textTertiary"
+            align="right"
+            style={{ minWidth: width * fontScale }}
+          >
             {title}
           </Text>
         ))}
@@ -105,32 +78,43 @@ export function SplitTable(props: SplitTableProps): ReactNode {
           100 * (getSpeedMps(split) / maxSpeedMps) ** BAR_EXPONENT,
         );
         return (
-          <Row key={split.index} accessible gap={8} style={recentCount ? styles.compactRow : styles.row}>
-            <Text variant="tableValueSmall" color="textSecondary" style={styles.number}>
-              {isComplete(split) ? split.index + 1 : getFraction(split).toFixed(2)}
-            </Text>
-            <Text variant="tableValue" color={isFastest ? 'accent' : 'textPrimary'} style={styles.value}>
-              {paceLabel
-                ? formatPaceOrSpeed(getEffortSpeedMps(split), units).value
-                : formatDuration(split.durationSec)}
-            </Text>
-            <Column fill>
-              {getSpeedMps(split) > 0 && (
-                <View style={[styles.bar, isFastest && styles.fastestBar, { width: `${barPercent}%` }]} />
-              )}
-            </Column>
-            {columns.map(({ title, width, formatSplit }) => (
-              <Text
-                key={title}
-                variant="tableValueSmall"
-                color="textSecondary"
-                align="right"
-                style={{ minWidth: width }}
-              >
-                {formatSplit(split)}
+          <Column key={split.index} accessible>
+            <Row gap={8} style={recentCount ? styles.compactRow : styles.row}>
+              <Text variant="tableValueSmall" color="textSecondary" style={numberStyle}>
+                {isComplete(split) ? split.index + 1 : getFraction(split).toFixed(2)}
               </Text>
-            ))}
-          </Row>
+              <Text
+                variant="tableValue"
+                color={isFastest ? 'accent' : 'textPrimary'}
+                style={{ minWidth: VALUE_WIDTH * fontScale }}
+              >
+                {paceLabel
+                  ? formatPaceOrSpeed(getEffortSpeedMps(split), units).value
+                  : formatDuration(split.durationSec)}
+              </Text>
+              <Column fill>
+                {getSpeedMps(split) > 0 && (
+                  <View style={[styles.bar, isFastest && styles.fastestBar, { width: `${barPercent}%` }]} />
+                )}
+              </Column>
+              {inlineColumns.map(({ title, width, formatSplit }) => (
+                <Text
+                  key={title}
+                  variant="tableValueSmall"
+                  color="textSecondary"
+                  align="right"
+                  style={{ minWidth: width * fontScale }}
+                >
+                  {formatSplit(split)}
+                </Text>
+              ))}
+            </Row>
+            {hasDetailLine && (
+              <Text variant="footnote" color="textSecondary" style={styles.details}>
+                {formatSplitDetails(split, columns)}
+              </Text>
+            )}
+          </Column>
         );
       })}
     </Column>
@@ -141,8 +125,7 @@ const useStyles = createStyles((colors) => ({
   header: { paddingBottom: 4 },
   row: { minHeight: 36 },
   compactRow: { minHeight: 26 },
-  number: { minWidth: 32 },
-  value: { minWidth: 40 },
+  details: { paddingBottom: 8 },
   bar: { height: 12, borderRadius: 4, backgroundColor: colors.borderStrong },
   fastestBar: { backgroundColor: colors.accent },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Divider, Row } from '../../ui/layout';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/typography';
 import type { LiveMetrics } from './engine/live-metrics';
 import { LiveMap } from './live-map';
 import { LiveSplits } from './live-splits';
@@ -36,7 +37,8 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
   if (sport !== 'row' && sport !== 'swim') tiles.push(climb);
   if (metrics.maxPowerW !== null) tiles.push(power);
   if (metrics.hasCadence) tiles.push(cadence);
-  const isOneRow = tiles.length <= MAX_TILES_IN_ROW;
+  const isLargeText = useIsLargeText();
+  const isOneRow = tiles.length <= MAX_TILES_IN_ROW && !isLargeText;
   return (
     <>
       <LiveMap metrics={metrics} units={units} />
@@ -44,12 +46,12 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
         <RecorderBanners metrics={metrics} />
         <Row gap={8} justify="space-between" wrap>
           <LiveTile variant={variant} {...distance} />
-          <LiveTile variant={variant} align="flex-end" {...time} />
+          <LiveTile variant={variant} align={isLargeText ? 'flex-start' : 'flex-end'} {...time} />
         </Row>
         <Divider />
         <Row wrap justify={isOneRow ? 'space-between' : 'flex-start'} style={styles.grid}>
           {tiles.map((tile) => (
-            <Column key={tile.label} style={!isOneRow && styles.gridCell}>
+            <Column key={tile.label} style={!isOneRow && { minWidth: isLargeText ? '48%' : '31%' }}>
               <LiveTile variant="largeTitle" {...tile} />
             </Column>
           ))}
@@ -64,5 +66,4 @@ export function MapDashboard({ metrics, units }: { metrics: LiveMetrics; units: 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
   grid: { rowGap: 12, columnGap: 8 },
-  gridCell: { minWidth: '31%' },
 });

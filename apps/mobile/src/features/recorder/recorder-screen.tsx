@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MapFade } from '../../ui/route/map-fade';
 import { createStyles } from '../../ui/theme/theme';
 import { useCardioUnits } from '../cardio/use-cardio-units';
 import { useLeaveWhenSessionEnds } from '../start/use-leave-when-session-ends';
@@ -12,16 +14,20 @@ import { useLiveMetrics } from './use-recorder';
 
 function LiveRecording({ metrics }: { metrics: LiveMetrics }): ReactNode {
   const units = useCardioUnits(metrics.activity);
-  const Dashboard = isTrackingLocation(metrics) ? MapDashboard : TileDashboard;
+  const { top } = useSafeAreaInsets();
+  const hasMap = isTrackingLocation(metrics);
+  const Dashboard = hasMap ? MapDashboard : TileDashboard;
   return (
     <>
       <ScrollView
         bounces={false}
         showsVerticalScrollIndicator={false}
+        style={!hasMap && { marginTop: top }}
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <Dashboard metrics={metrics} units={units} />
       </ScrollView>
+      {hasMap && <MapFade height={top} />}
       <RecorderControls metrics={metrics} />
     </>
   );

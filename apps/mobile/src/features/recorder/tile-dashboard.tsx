@@ -1,8 +1,7 @@
 import { formatCardioReading, type CardioUnits } from '@tracker/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Column, DividedList, Divider, Row } from '../../ui/layout';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import type { LiveMetrics } from './engine/live-metrics';
 import { HeartRateChart, PowerBars } from './live-charts';
@@ -15,6 +14,7 @@ import { RecorderHeader } from './recorder-header';
 
 /** On a shorter screen, the bars would push live values out of view. */
 const MIN_POWER_BARS_SCREEN_HEIGHT = 720;
+const MAX_TILES_IN_ROW = 3;
 
 interface DashboardProps {
   metrics: LiveMetrics;
@@ -59,12 +59,12 @@ function TimeHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): Reac
   );
 }
 
-/** The recorder without a map: indoors, in a pool, or outdoors without location. Power leads where it is measured. */
+/** The recorder without a map: indoors, in a pool, or outdoors without location. Power leads on a ride that measures it. */
 export function TileDashboard({ metrics, units }: DashboardProps): ReactNode {
-  const { top } = useSafeAreaInsets();
   const { activity, distanceM, speedMps, laps } = metrics;
   const { time, distance, pace, averagePace, heartRate, power, cadence } = getLiveTiles(metrics, units);
   const hasPower = metrics.maxPowerW !== null;
+  const isPowerRide = hasPower && activity.sport === 'ride';
   const hasDistance = distanceM > 0 || speedMps !== null || activity.poolLengthM !== null;
 
   function selectTiles(): { main: Tile[]; secondary: Tile[] } {
@@ -73,25 +73,38 @@ export function TileDashboard({ metrics, units }: DashboardProps): ReactNode {
         main: [distance, averagePace],
         secondary: [...getPoolTiles(distanceM, activity.poolLengthM), heartRate],
       };
-    if (hasPower) return { main: [time, distance], secondary: [cadence, pace, heartRate] };
-    const measuredTiles = [...(hasDistance ? [averagePace] : []), ...(metrics.hasCadence ? [cadence] : [])];
-    return { main: [distance, pace], secondary: [...measuredTiles, heartRate] };
+    if (isPowerRide) return { main: [time, distance], secondary: [cadence, pace, heartRate] };
+    const secondary = metrics.hasCadence ? [cadence, heartRate] : [heartRate];
+    // A third of the screen is too narrow for a pace beside its unit.
+    if (hasDistance) secondary.unshift({ label: `Avg ${averagePace.unit ?? ''}`, value: averagePace.value });
+    if (hasPower) secondary.push(power);
+    return { main: [distance, pace], secondary };
   }
 
   const { main, secondary } = selectTiles();
+  const secondaryRows =
+    secondary.length > MAX_TILES_IN_ROW ? [secondary.slice(0, 2), secondary.slice(2)] : [secondary];
   const isMainShort = main.every(
     ({ value, unit = '' }) => value.length <= 5 && value.length + unit.length <= 10,
   );
   return (
-    <Column gap={12} style={[styles.dashboard, { paddingTop: top }]}>
+    <Column gap={12} style={styles.dashboard}>
       <RecorderHeader activity={activity} />
       <RecorderBanners metrics={metrics} />
-      {hasPower ? <PowerHero metrics={metrics} tile={power} /> : <TimeHero metrics={metrics} tile={time} />}
+      {isPowerRide ? (
+        <PowerHero metrics={metrics} tile={power} />
+      ) : (
+        <TimeHero metrics={metrics} tile={time} />
+      )}
       <Column>
         <Divider />
         <TileRow tiles={main} variant={isMainShort ? 'display3' : 'display4'} />
         <Divider />
-        <TileRow tiles={secondary} variant={secondary.length === 1 ? 'display4' : 'title1'} />
+        <DividedList>
+          {secondaryRows.map((tiles, index) => (
+            <TileRow key={index} tiles={tiles} variant={tiles.length === 1 ? 'display4' : 'title1'} />
+          ))}
+        </DividedList>
         <Divider />
       </Column>
       <Column gap={12} style={styles.history}>

@@ -74,7 +74,10 @@ export function scanForSensors(
 
   const stopScan = bluetooth.scanForDevices(SENSOR_SERVICES, {
     onAdvertisement: mergeAdvertisement,
-    onError: () => (hasFailed = true),
+    onError() {
+      hasFailed = true;
+      advertisements.clear();
+    },
   });
   const interval = setInterval(reportResult, SECOND_MS);
   return () => {

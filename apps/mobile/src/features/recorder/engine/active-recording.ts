@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   Recording,
   SECOND_MS,
+  truncateRecordingBatches,
   type CardioActivity,
   type DistanceUnit,
   type RecordingPhase,
@@ -72,6 +73,16 @@ export class ActiveRecording {
 
   endLap(countedDistanceM?: number): void {
     this.runCommand((now) => this.recording.endLap(now, countedDistanceM));
+  }
+
+  /** Returns a copy of the recording without its samples after `endedAt`. Throws if unsaved samples cannot be written. */
+  readRecordingUntil(endedAt: number): Recording {
+    const { activity, splitUnit, journal } = this.options;
+    this.recording.saveBatch((batch) => journal.appendBatch(batch));
+    const recording = new Recording(activity.sport, METRES_PER_UNIT[splitUnit]);
+    for (const batch of truncateRecordingBatches(journal.readBatches(), endedAt))
+      recording.replayBatch(batch);
+    return recording;
   }
 
   close(): void {

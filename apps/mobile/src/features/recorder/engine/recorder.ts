@@ -6,6 +6,7 @@ import {
   getCardioUnits,
   type CardioActivity,
   type CardioUnits,
+  type Recording,
 } from '@tracker/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalStore } from '../../../data/store/local-store';
@@ -81,12 +82,28 @@ export class Recorder {
 
   /** `typedDistanceM` replaces the measured distance. If a write fails, the recording stays, paused. */
   finishRecording(typedDistanceM?: number): void {
+    if (!this.active) return;
+    this.active.pause();
+    this.completeSession(this.active.recording, typedDistanceM);
+  }
+
+  /** Finishes at a past time, for a command that a watch delivered late. */
+  finishRecordingAt(endedAt: number): void {
+    if (!this.active) return;
+    this.active.pause();
+    this.completeSession(this.active.readRecordingUntil(endedAt));
+  }
+
+  discardRecording(): void {
+    if (this.active) this.store.activeSession.discardSession();
+  }
+
+  private completeSession(recording: Recording, typedDistanceM?: number): void {
     const { activeSession, documents } = this.store;
     const session = activeSession.getSession();
     const entry = session?.cardio[0];
-    if (!this.active || !session || !entry) return;
-    this.active.pause();
-    const completed = completeRecording(this.active.recording, {
+    if (!session || !entry) return;
+    const completed = completeRecording(recording, {
       sessionId: session.id,
       entry,
       splitUnit: this.getUnits(entry).split,
@@ -94,12 +111,8 @@ export class Recorder {
     });
     // The track is written first, so that a completed session never lacks it.
     if (completed.chunks.length > 0) documents.saveBodies('track', completed.chunks);
-    const endedAt = Math.round(this.active.recording.lastSampleAt);
+    const endedAt = Math.round(recording.lastSampleAt);
     activeSession.finishSession({ ...session, status: 'completed', endedAt, cardio: [completed.entry] });
-  }
-
-  discardRecording(): void {
-    if (this.active) this.store.activeSession.discardSession();
   }
 
   private getUnits(activity: CardioActivity): CardioUnits {
