@@ -10,24 +10,16 @@ import {
   type ParsedWorkoutCsv,
   type PastImport,
   type Session,
-  type Tombstone,
   type WorkoutDraft,
 } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
 import type { LocalStore } from '../../data/store/local-store';
 import { getCatalog, getExerciseRestSec } from '../../data/store/selectors';
 import type { Services } from '../../platform/services';
+import { listSessionTombstones } from '../integrations/session-tombstones';
 import { getBodyweightOnDate } from '../progress/bodyweight-log';
 
 const ROWS_PER_BATCH = 1000;
-
-function listSessionTombstones(documents: DocumentStore): ({ id: string } & Tombstone)[] {
-  const completedIds = new Set(documents.getHistory().sessions.map(({ id }) => id));
-  return documents.listIds('session').flatMap((id) => {
-    const stored = completedIds.has(id) ? null : documents.readDocument('session', id);
-    return stored?.isDeleted ? { id, ...(stored.body as Tombstone) } : [];
-  });
-}
 
 export function createImportPlan(
   documents: DocumentStore,
