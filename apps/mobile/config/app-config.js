@@ -1,4 +1,6 @@
 const { PERMISSION_TEXTS } = require('./permission-texts');
+const { WIDGETS } = require('./widgets');
+const { withLaunchPress } = require('./with-launch-press');
 const { withSingleLocationPermission } = require('./with-single-location-permission');
 
 const APP_ID = process.env.APP_ID ?? 'app.strengthtracker';
@@ -24,10 +26,20 @@ function createAppConfig(appDirectory) {
       appleTeamId: process.env.APPLE_TEAM_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
+      // Spoken splits play while the screen is locked. The location and Bluetooth plugins add their own modes.
+      infoPlist: { UIBackgroundModes: ['audio'] },
+      // The end of a rest is announced during a Focus too.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
       package: APP_ID,
       allowBackup: false,
+      permissions: [
+        // expo-task-manager schedules persisted jobs.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        // Without it, Android can delay the end of a rest by minutes.
+        'android.permission.SCHEDULE_EXACT_ALARM',
+      ],
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon'),
         monochromeImage: getAssetPath('adaptive-icon'),
@@ -87,6 +99,12 @@ function createAppConfig(appDirectory) {
       // Health Connect requires Android 8.
       ['expo-build-properties', { android: { minSdkVersion: 26 } }],
       ['expo-notifications', { icon: getAssetPath('notification-icon'), color: ACCENT_COLOR }],
+      [
+        'expo-widgets',
+        { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}`, widgets: WIDGETS },
+      ],
+      withLaunchPress,
+      ['@bacons/apple-targets', { root: `${appDirectory}/targets` }],
     ],
   };
 }

@@ -44,6 +44,9 @@ export interface FakeServices extends Omit<Services, 'config' | 'network' | 'app
   healthStore: ReturnType<typeof createFakeHealthStore>;
   speechRecognizer: ReturnType<typeof createFakeSpeechRecognizer>;
   notifications: ReturnType<typeof createFakeNotifications>;
+  liveActivities: ReturnType<typeof createFakeLiveActivities>;
+  widgets: ReturnType<typeof createFakeWidgets>;
+  watchLink: ReturnType<typeof createFakeWatchLink>;
 }
 
 /** Fakes for all hardware, shared by the browser preview and the screen tests. */
@@ -68,7 +71,7 @@ export function createFakeServices(openKeyValueStore: OpenKeyValueStore): FakeSe
     healthStore: createFakeHealthStore(),
     authBrowser: createFakeAuthBrowser(),
     fileExchange: createFakeFileExchange(),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications(clock),
     liveActivities: createFakeLiveActivities(),
     widgets: createFakeWidgets(),
     watchLink: createFakeWatchLink(),

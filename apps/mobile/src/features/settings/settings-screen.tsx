@@ -9,11 +9,12 @@ import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADII } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
-import { AccountSection } from './account-section';
-import { TrainingSection } from './training-section';
 import { SensorsRow } from '../sensors/sensors-row';
 import { IntegrationsRow } from '../integrations/integrations-row';
 import { DataSection } from '../export/data-section';
+import { NotificationsRow } from '../notifications/notifications-row';
+import { AccountSection } from './account-section';
+import { TrainingSection } from './training-section';
 
 function ProfileRow(): ReactNode {
   const styles = useStyles();
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactNode {
         <ListCard>
           <IntegrationsRow />
           <SensorsRow />
+          <NotificationsRow />
         </ListCard>
       </Section>
       <DataSection />

@@ -10,6 +10,8 @@ import { ToastHost } from '../../ui/toast';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
 import { FirstSyncScreen } from '../sync/first-sync-screen';
 import { AccountEffects } from './account-effects';
+import { CompanionUpdates } from './companion-updates';
+import { LinkedSheet } from './linked-sheet';
 
 // A native modal would cover the sheets' portal, so these screens are cards that rise like one.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
@@ -24,10 +26,13 @@ function AccountScreens(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="workout" options={MODAL_OPTIONS} />
+        <Stack.Screen name="recorder" options={MODAL_OPTIONS} />
         <Stack.Screen name="exercise-picker" options={MODAL_OPTIONS} />
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
       </Stack>
+      <LinkedSheet />
       <AccountEffects />
+      <CompanionUpdates />
     </>
   );
 }

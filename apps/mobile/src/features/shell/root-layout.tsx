@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -10,6 +10,8 @@ import { useServices } from '../../platform/services-context';
 import { SelectionFeedbackContext } from '../../ui/selection-feedback';
 import { FONT_SOURCES } from '../../ui/theme/typography';
 import { AppearanceProvider } from './appearance-provider';
+import { retainCompanionService } from './companion-service';
+import { useLinkCapture } from './pending-link';
 
 export function RootLayout(): ReactNode {
   const services = useServices();
@@ -17,6 +19,8 @@ export function RootLayout(): ReactNode {
   const isSignedIn = useStore(accountManager.state, (state) => state.account !== null);
   const playSelectionHaptic = useCallback(() => services.haptics.playEffect('selection'), [services]);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  useEffect(() => retainCompanionService(services), [services]);
+  useLinkCapture();
   if (!areFontsLoaded && !fontError) return null;
 
   return (

@@ -1,0 +1,15 @@
+import type { WorkoutPlan } from '@tracker/core';
+import { useEffect } from 'react';
+import { useAccount } from '../../data/account/account-context';
+import { useToday } from '../../platform/use-clock';
+import { runSilently } from '../shell/background-task';
+import { getPlanOfferStore } from './watch-storage';
+
+/** Lets the watch start the same plan that the phone shows today. */
+export function usePlanOffer(plan: WorkoutPlan | null): void {
+  const { store } = useAccount();
+  const date = useToday();
+  useEffect(() => {
+    runSilently('Saving the plan for the watch', () => getPlanOfferStore(store).setState({ date, plan }));
+  }, [store, date, plan]);
+}
