@@ -4,6 +4,9 @@ import { addDays, formatLocalDate, type LocalDate } from '../time';
 import type { BodyPartMention, ExerciseMention } from './intents';
 import type { CoachFact, MemoryDates } from './memory';
 
+/** With a no-break space. */
+const DAY_FORMAT = 'd\u00a0MMM';
+
 const GOAL_LABELS: Record<TrainingGoal, string> = {
   strength: 'get stronger',
   muscle: 'build muscle',
@@ -54,7 +57,7 @@ export function describeFact(fact: CoachFact, getExercise: GetExercise): string 
     case 'swap':
       return `${getExercise(fact.selectedId).name} instead of ${describeMention(fact.exercise)}`;
     case 'equipment':
-      return `Only ${describeEquipment(fact.equipment)}`;
+      return `${fact.equipment.length > 1 ? 'You have' : 'Only'} ${describeEquipment(fact.equipment)}`;
     case 'timeLimit':
       return fact.minutes === null ? 'No time limit' : `${fact.minutes} minutes to train`;
     case 'goal':
@@ -70,8 +73,8 @@ export function describeFact(fact: CoachFact, getExercise: GetExercise): string 
 export function describeMemoryDates({ first, last }: MemoryDates, today: LocalDate): string {
   if (last === today) return 'today';
   if (first === last && first === addDays(today, 1)) return 'tomorrow';
-  const lastDay = formatLocalDate(last, 'd MMM');
-  return first <= today ? `until ${lastDay}` : `from ${formatLocalDate(first, 'd MMM')} to ${lastDay}`;
+  const lastDay = formatLocalDate(last, DAY_FORMAT);
+  return first <= today ? `until ${lastDay}` : `from ${formatLocalDate(first, DAY_FORMAT)} to ${lastDay}`;
 }
 
 /** Returns `No lunges` or `30 minutes to train today`. */

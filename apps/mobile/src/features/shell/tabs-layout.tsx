@@ -10,6 +10,7 @@ export function TabsLayout(): ReactNode {
         <Tabs.Screen name="index" />
         <Tabs.Screen name="history" />
         <Tabs.Screen name="progress" />
+        <Tabs.Screen name="coach" />
       </Tabs>
     </IsInTabsContext>
   );

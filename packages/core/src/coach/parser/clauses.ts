@@ -1,6 +1,8 @@
 import { matchesClause, type Clause, type Token } from './token';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
+/** Reading the slots of a clause takes quadratic time. */
+const MAX_CLAUSE_TOKEN_COUNT = 40;
 const LISTED_KINDS = ['BODY', 'EXERCISE', 'EQUIPMENT', 'WEEKDAY'];
 
 export const CLAUSE_PATTERNS = {
@@ -13,7 +15,7 @@ export const CLAUSE_PATTERNS = {
   /** A clause cannot end with one of these. */
   unfinished: `(do|did|does|can|could|should|would|will|am|is|are|was|have|has|what|that|if|when|where|how|why|whether|to|not|you|we|i|us|me
     |about|of|on|with|for|than|like|just|all|everything|anything|whatever|thing|stuff|think|know|see|explain|wonder|idea|sure|understand
-    |remember|forget|delete|erase|ignore|clear|remove|disregard|scratch|mind|said|say|mention|most|heaviest|best|fastest|weight|much|since|until|while|last|time|reason|never|curious|been|keep|stop|quit|exercise)$`,
+    |remember|forget|delete|erase|ignore|clear|remove|disregard|scratch|mind|said|say|mention|most|heaviest|best|fastest|weight|much|since|until|while|last|time|reason|never|curious|else|something|nothing|been|keep|stop|quit|exercise)$`,
   /** After an exercise, an opinion of another one: "love deadlifts hate lunges". */
   nextOpinion: '^EXERCISE (love|like|hate|more|less|fewer|no more?|add|keep|drop|prefer) EXERCISE',
   /** Fragments that belong to the next clause, and to the previous one. */
@@ -37,6 +39,7 @@ function continuesList(clause: Clause, following: Clause): boolean {
 }
 
 function startsClause(clause: Clause, upcoming: Clause): boolean {
+  if (clause.length >= MAX_CLAUSE_TOKEN_COUNT) return true;
   const lastToken = clause.slice(-1);
   if (matchesClause([...lastToken, ...upcoming], CLAUSE_PATTERNS.nextOpinion)) return true;
   if (matchesClause(clause, CLAUSE_PATTERNS.questionOpening)) return false;

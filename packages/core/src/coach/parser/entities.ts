@@ -40,7 +40,7 @@ export const CONDITION_PHRASES: Partial<Record<BodyPart, PhraseList>> = {
 
 export const EQUIPMENT_PHRASES: Record<Equipment, PhraseList> = {
   barbell: 'barbell, rack, squat rack, power rack, power cage, olympic bar, bar and plates',
-  dumbbell: 'dumbbell, free weights, hand weights',
+  dumbbell: 'dumbbell, hand weights',
   machine: 'machine',
   cable: 'cable, cable machine, cable station, cable stack, pulley, functional trainer',
   smith: 'smith, smith machine',
@@ -79,7 +79,7 @@ export const EXERCISE_NICKNAMES: Record<string, PhraseList> = {
   'romanian deadlift': 'rdl, romanian, romanian dead lift',
   'stiff leg deadlift': 'sldl',
   'overhead press': 'ohp, overhead, military, strict press, over head press',
-  'incline bench press': 'incline',
+  'incline bench press': 'incline, incline press',
   'decline bench press': 'decline press',
   'bench press': 'flat bench, benchpress, bp',
   'dumbbell bench press': 'dumbbell press',

@@ -50,8 +50,12 @@ export function parseCoachMessage(
 ): CoachIntent[] {
   const clauses = splitClauses(tokenizeMessage(text, customExercises));
   const matches = clauses.map((clause) => ({ clause, types: findIntentTypes(clause, INTENT_RULES) }));
-  const background = matches.flatMap(({ clause, types }) => (types.length === 0 ? clause : []));
+  const lastIntentIndex = matches.findLastIndex(({ types }) => types.length > 0);
   const intents = matches.flatMap(({ clause, types }, index) => {
+    if (types.length === 0) return [];
+    const background = matches
+      .slice(0, index === lastIntentIndex ? undefined : index)
+      .flatMap((other) => (other.types.length === 0 ? other.clause : []));
     const earlier = clauses.slice(0, index).flat();
     if (previousExercise && matchesClause(clause, SLOT_CUES.pronoun))
       earlier.unshift({ symbol: 'EXERCISE', exercise: previousExercise });
@@ -59,13 +63,14 @@ export function parseCoachMessage(
   });
   if (intents.length > 0) return mergeIntents(intents);
 
-  const type = findFallbackType(background, previousType);
-  return type ? [readIntent(type, background, { earlier: [], background: [] })] : [];
+  const type = findFallbackType(clauses.flat(), previousType);
+  return type ? [readIntent(type, clauses.flat(), { earlier: [], background: [] })] : [];
 }
 
 /** True when `text` reports chest pain, fainting, or trouble with the heart or with breathing. */
 export function needsMedicalHelp(text: string): boolean {
-  const clauses = splitClauses(listStems(text).map((symbol) => ({ symbol })));
+  // Without `and`, "my chest and left arm hurt" stays one clause.
+  const clauses = splitClauses(listStems(text).flatMap((symbol) => (symbol === 'and' ? [] : { symbol })));
   return clauses.some((clause) => MEDICAL_PATTERNS.some((pattern) => matchesClause(clause, pattern)));
 }
 

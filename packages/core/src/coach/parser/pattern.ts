@@ -3,7 +3,7 @@ import { stemWord } from './stem';
 /**
  * A regular expression over whole words, which match in any inflection. Beyond `( | ) ? * + ^ $`:
  * - `EXERCISE` and other upper-case words match a token of that kind
- * - `_` matches any word, `~` up to three words and `...` any number of words
+ * - `_` matches any word, `~` up to three words and `...` up to twelve
  * - `a & b & !c` requires `a` and `b`, in any order, and forbids `c`
  */
 export type WordPattern = string;
@@ -16,14 +16,17 @@ interface Condition {
 const OPERATORS: Record<string, string> = {
   _: '(?:\\S+ )',
   '~': '(?:\\S+ ){0,3}',
-  '...': '(?:\\S+ )*',
+  '...': '(?:\\S+ ){0,12}',
   '(': '(?:',
+  // Unbounded repetition of overlapping alternatives takes exponential time.
+  '*': '{0,6}',
+  '+': '{1,8}',
 };
 
 const conditionCache = new Map<WordPattern, Condition[]>();
 
 function compileCondition(source: string): Condition {
-  const expression = source.replace(/[a-zA-Z]+|\.\.\.|[_~(!\s]/g, (part) =>
+  const expression = source.replace(/[a-zA-Z]+|\.\.\.|[_~(*+!\s]/g, (part) =>
     /[a-z]/i.test(part) ? `(?:${stemWord(part)} )` : (OPERATORS[part] ?? ''),
   );
   return { expression: new RegExp(`\\b(?:${expression})`), isForbidden: source.trim().startsWith('!') };

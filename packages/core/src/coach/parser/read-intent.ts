@@ -132,8 +132,10 @@ export function readIntent(
 
   const period = readPeriod(clause) ?? readPeriod(background);
   switch (type) {
-    case 'reportInjury':
-      return { type, bodyParts: readOrInherit(readBodyParts), period: readPeriod(clause) ?? 'lasting' };
+    case 'reportInjury': {
+      const injuryPeriod = matchesClause(clause, SLOT_CUES.onset) ? null : readPeriod(clause);
+      return { type, bodyParts: readOrInherit(readBodyParts), period: injuryPeriod ?? 'lasting' };
+    }
     case 'clearInjury':
       return { type, bodyParts: readOrInherit(readBodyParts) };
     case 'excludeExercise':
@@ -156,7 +158,7 @@ export function readIntent(
     case 'setSchedule':
       return {
         type,
-        daysPerWeek: readDaysPerWeek(removeRejectedOption(clause)),
+        daysPerWeek: readDaysPerWeek(removeRejectedOption(clause)) ?? readDaysPerWeek(background),
         period: period ?? 'lasting',
       };
     case 'askRecord':

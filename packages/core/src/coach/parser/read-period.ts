@@ -26,7 +26,6 @@ function readDayCount(clause: Clause): number | null {
 
 /** Returns null when `clause` does not say how long its fact holds. */
 export function readPeriod(clause: Clause): FactPeriod | null {
-  if (matchesClause(clause, SLOT_CUES.onset)) return null;
   const dayCount = readDayCount(clause);
   if (dayCount !== null) return { dayCount };
   const lastWeekday = clause.findLast(({ weekday }) => weekday !== undefined)?.weekday;

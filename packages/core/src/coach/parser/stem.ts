@@ -1,6 +1,6 @@
 /** Their stems would equal a word with another meaning. */
 const UNSTEMMED_WORDS = new Set(
-  `notes closed toe wedding lungs meeting evening news rowing dipped pressed recovering healing this does has was his its yes use used
+  `notes trapped closed toe wedding lungs meeting evening news rowing dipped pressed recovering healing this does has was his its yes use used
   using being thing things bring sting string spring swing need feed speed shed shred bed red cutting one
   butt lifts weights gains beaten tanked pulled numbers winded fitted wiped killed sessions workouts`.split(
     /\s+/,

@@ -75,6 +75,10 @@ function answerIntent(intent: CoachIntent, context: ReplyContext): ReplyPart | R
   }
 }
 
+function isPlanRequest({ type }: CoachIntent): boolean {
+  return type === 'askPlan' || type === 'generateWorkout';
+}
+
 function compareMemories(before: readonly CoachMemory[], after: readonly CoachMemory[]): MemoryUpdates {
   return {
     saved: after.filter((memory) => !before.includes(memory)),
@@ -117,7 +121,8 @@ export function createCoachReply({ messages, memories, lifter, now }: CoachReply
   }
 
   let topic: CoachTopic | null = null;
-  for (const intent of intents) {
+  // The plan is described last, once it has every change that the message makes.
+  for (const intent of intents.sort((a, b) => Number(isPlanRequest(a)) - Number(isPlanRequest(b)))) {
     context.pendingDates = previousTopic?.type === intent.type ? previousTopic.pendingDates : null;
     for (const part of [answerIntent(intent, context)].flat()) {
       addPart(part);

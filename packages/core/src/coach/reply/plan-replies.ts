@@ -140,15 +140,20 @@ export function answerLoadQuestion(
   { exercises: [mention] }: IntentOfType<'askLoadReason'>,
   context: ReplyContext,
 ): ReplyPart {
-  if (mention)
+  if (mention && findPlanned(mention, context)) {
     return answerAboutExercise(
       mention,
       (planned) => joinSentences(explainLoad(planned, context), explainBackoff(context)),
       context,
     );
+  }
   const mainLifts = context.lifter.plan.exercises.filter(({ role }) => role === 'main');
   if (mainLifts.length === 0) return describePlan(context);
-  const heading = joinSentences(explainBackoff(context), 'Here’s where each load comes from:');
+  const heading = joinSentences(
+    mention && `Your next session has no ${describeMention(mention)}.`,
+    explainBackoff(context),
+    'Here’s where each load comes from:',
+  );
   return {
     text: formatList(
       heading,

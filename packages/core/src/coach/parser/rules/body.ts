@@ -8,29 +8,29 @@ const SYMPTOM = `(${COMPLAINT}|${ACUTE_INJURY}|ache|achy|achey|sore|soreness|bot
   |tight|tightness|swollen|swell|inflamed|inflammation|tender|throb|pinch|pinchy|pop|click|clicky|crack|crunchy|creaky|grind|spasm|cramp|seize|lock|crick|kink|knot
   |dodgy|bad|bum|gammy|bust|broken|messed|jacked up|banged|screwed|fucked|buggered|wonky|funny|funky|weird|iffy|sketchy|cranky|grumpy|angry|unhappy|scream|bark|complain
   |irritate|aggravate|trouble|problem|issue|grief|discomfort|uncomfortable|numb|tingle|on fire|sting|bruise|rehab|blown|unstable|buckle|agony|worse|sensitive
-  |(gave|give|went|is) out|gave way|(feel|is) (off|wrong|rough|awful|terrible)|wrong with|recovering|healing|ouch|ow|damage|snap|wrench|sharp|stab|shooting|jar|fragile|delicate|tweaked|stub|hurty|dicky|sus|flaky|touchy|pulling|nag|grumble|(give|gave) me (hell|fits|gyp)|wobbly|catch|hate me)`;
+  |(gave|give|went|is) out|gave way|(feel|is) (off|wrong|rough|awful|terrible)|(wrong|off|up|going on) with my|physio|trapped|nerve|ping|gimpy|janky|brace|sling|cast|crutches|limp|mri|recovering|healing|ouch|ow|damage|snap|wrench|sharp|stab|shooting|jar|fragile|delicate|tweaked|stub|hurty|dicky|sus|flaky|touchy|pulling|nag|grumble|(give|gave) me (hell|fits|gyp)|wobbly|catch|hate me)`;
 /** Means an injury when said of a joint, and tiredness when said of the legs or the lifter. */
 const WORN_OUT = '(wrecked|shot|destroyed|trashed|toast|knackered|ruined|done in|beat up|smashed)';
 const RECOVERED = `(better|fine|ok|good|great|healed|recovered|normal|gone|cleared|clear|sorted|fixed|resolved|settled|mended|perfect|healthy|solid
-  |pain free|went away|calmed|subsided|passed|behaving|history|disappeared|cured|amazing|awesome|right as rain|eased|behind me|back in action)`;
+  |pain free|went away|calmed|subsided|bounced back|brand new|like new|out of woods|no trouble|trouble free|fantastic|strong again|happy again|back to strength|good to go|passed|behaving|history|disappeared|cured|amazing|awesome|right as rain|eased|behind me|back in action)`;
 const BODY_PART = '(BODY|CONDITION)';
 const DENIED_SYMPTOM = `(${NOT}|stopped|quit|nothing) (more|longer|have|had|got|feel|in|any|been|give|cause|me|my|even|as|that|so|deal|struggle|suffer|with|from|left|right|BODY)* (${SYMPTOM}|CONDITION)
   & !not (stop|quit)`;
 const NOT_RECOVERED = `(${NOT}|until|till|hope|almost|nearly|once|let|to|far from) (feel|get|got|gotten|been|any|yet|all|too|so|that|do|look|it|is|my|BODY|back to|much)* ${RECOVERED}
   & !(is|are|BODY) back to normal`;
 
-const TIRED = `(tired|exhausted|exhaustion|fatigue|drained|sleepy|sluggish|lethargic|weary|groggy|worn (out|down)|wiped|(burnt|burned) out|burnout|run down|rundown
+const TIRED = `(tired|exhausted|exhaustion|fatigue|drained|sleepy|sluggish|lethargic|weary|groggy|worn (out|down)|wiped|(burnt|burned) out|burnout|run down|(am|feel) rundown|barely awake|feel (yesterday|last night)|out of it|no spark|low on sleep|wasted
   |shattered|pooped|gassed|zonked|bushed|drowsy|hungover|hung over|hangover|jet lag|jetlag|overtrained|overworked|doms|zombie|depleted|frazzled|insomnia|all nighter|sleep deprived
   |(fall|half) asleep|need (nap|sleep)|yawn|under recovered|underslept|under weather|unwell|flu|fever)`;
-const SPENT = `(${WORN_OUT}|dead|beat|spent|fried|cooked|smoked|weak|flat|dragging|fading|flagging|jelly|jello|lead|rough|crap|crappy|shit|garbage|trash|death|awful|terrible|meh|ill|sick|stressed|battered|sore|achy)`;
+const SPENT = `(${WORN_OUT}|dead|beat|spent|fried|cooked|smoked|weak|flat|dragging|fading|flagging|jelly|jello|lead|concrete|cement|bricks|noodles|mush|hell|rough|crap|crappy|shit|garbage|rubbish|lousy|foggy|off|heavy|slow|stiff|empty|broken|trash|death|awful|terrible|meh|ill|sick|stressed|battered|sore|achy)`;
 
 export const BODY_RULES: IntentRule[] = [
   {
     type: 'clearInjury',
     patterns: [
       `(${BODY_PART}|leg|${COMPLAINT}|soreness|swelling) ... ${RECOVERED} & !still ${SYMPTOM} | good (workout|session|exercise) | better (to|not|skip) | BODY has? gone`,
-      `(recovered|healed|over|cleared|clear|fixed|rehabbed|green light|signed off) ... (${BODY_PART}|${COMPLAINT}) & !(all|fell|bent|bend) over`,
-      `${BODY_PART}|anymore|more|longer|now|stopped|pain & ${DENIED_SYMPTOM}`,
+      `(recovered|bounced back|healed|over|cleared|clear|fixed|rehabbed|green light|signed off) ... (${BODY_PART}|${COMPLAINT}) & !(all|fell|bent|bend) over`,
+      `${BODY_PART}|anymore|more|longer|now|stopped|^no pain & ${DENIED_SYMPTOM}`,
       '(pain|injury) free | (am|all|is|has|have) (all|now)? healed | (physio|doctor|doc|pt|surgeon|therapist) ... (cleared|all clear|green light|good to go|go ahead) | (am|been|got) cleared',
       `${OPENING} (it|that) (is|feel|has) (all|much|way|lot|now|feeling)* ${RECOVERED} (now|again) | ^(all|much) better`,
       `(stop|no need to|not (need|have) to|not|quit) (worry|baby|protect|avoid|go easy|_ around|be careful) ... ${BODY_PART}`,
@@ -70,7 +70,7 @@ export const BODY_RULES: IntentRule[] = [
       `not (feel|am|have|been)* (recovered|recovering|rested|fresh) & !BODY`,
       'not feel (it|great|good|well|strong|perfect|so|too|my best|up to) & !BODY|EXERCISE',
       `(need|want|use|have) (deload|(easy|easier|light|lighter|recovery) (day|one|week|${WORKOUT})) | (go|take it) (easy|easier|light|lighter) (on me|today|$) & !BODY`,
-      'can (barely|hardly) (move|stand|SPORT|function|stay awake) | (have|got|down with|fighting) cold | coming down with',
+      'can (barely|hardly) (move|stand|SPORT|function|stay awake) | (have|got|down with|fighting) cold | coming down with | not at my best | (long|brutal|exhausting) (day|week|shift)$',
     ],
     exceptions: [
       `${INQUIRY} & !why (am i|do i feel)`,

@@ -7,7 +7,8 @@ const DENIAL = '(no|not|never|without) (have|had|feel|am|any|more|longer|got|get
 
 /** Symptoms that need medical help. They match plain words, so that `pec` is not `chest`. */
 export const MEDICAL_PATTERNS: WordPattern[] = [
-  `chest & ${CHEST_SYMPTOM} & !${DENIAL} chest? ${CHEST_SYMPTOM}`,
+  `chest & ${CHEST_SYMPTOM} & !${DENIAL} chest? ${CHEST_SYMPTOM} | chest (day|press|fly|workout)`,
+  `(${CHEST_SYMPTOM} in my chest | my chest (is|feel)? ${CHEST_SYMPTOM} | chest pain) & !${DENIAL} (chest pain|${CHEST_SYMPTOM} in my chest)`,
   `${FAINTNESS} & !${DENIAL} ${FAINTNESS} | faint (idea|clue)`,
   'chestpain | chest (feel|is) (heavy|burning|killing) | (squeeze|crush|burn) ~ in my chest | (sitting|weight) on my chest | heart attack | having stroke | palpitations | angina | irregular (heart|heartbeat|pulse)',
   '(heart|heartbeat) ~ (hurt|pain|racing|flutter|skip|irregular|pounding)',

@@ -3,7 +3,7 @@ import { ASKING, NOT, OPENING, type IntentRule } from './rule';
 
 const DELETE =
   '(delete|erase|wipe|clear|remove|reset|purge|scrap|scratch|drop|discard|disregard|ignore|undo|cancel|rid of|take back|never mind|strike|ditch|lift|nuke|flush|throw (out|away))';
-const MEMORY = `(memory|note|notes|last message|preference|restriction|rule|fact|info|information|you (have)? (know|remember|saved|stored|learned|learnt|noted)|i (have|just|ever)* (said|told|mentioned)|(about|on) me)`;
+const MEMORY = `(memory|note|notes|last message|preference|restriction|rule|fact|info|information|you (have)? (know|remember|saved|stored|learned|learnt|noted)|i (have|just|ever)* (said|told|mentioned)|(about|on) me|(thing|stuff|part|entry|one) about)`;
 
 export const MEMORY_RULES: IntentRule[] = [
   {

@@ -2,12 +2,12 @@ import { ASKING, LOAD, NOT, OPENING, WORKOUT, type IntentRule } from './rule';
 
 const WHY = `(why|how come|reason|reasoning|rationale|logic|thinking (behind|with)|what is behind|explain|justify|what is (up|deal)? with|what made you|what gives|what happened to|based on
   |how (did|do|does|is|was|are|were) ~ (pick|choose|chosen|decide|calculate|come up|get|workout|work out|figure|determine|arrive|land|set)|where (did|does|do|is|are) ... from)`;
-const RECORD = `(pr|pb|record|personal best|max|maximum|NUMBER rm|heaviest|fastest|longest|all time|(my|lifetime) (best|top|biggest|strongest)
+const RECORD = `(pr|pb|record|personal best|max|maximum|NUMBER rm|heaviest|(biggest|highest|top|strongest) (ever|EXERCISE|lift|weight)|fastest|longest|all time|(my|lifetime) (best|top|biggest|strongest)
   |best (ever|EXERCISE|SPORT|lift|lifts|set|i have)|EXERCISE best|most ~ i have? (ever|EXERCISE|lifted|pulled|done))`;
 const PROGRESS = `(progress|progression|improve|improvement|gains|trend|plateau|stall|stagnate|headway|results|(get|got|gotten|any|i) (any)? (stronger|better|weaker|fitter|faster)
   |come along|paying off|getting anywhere|on track|compare|stats)`;
 const WHEN = '(today|tonight|tomorrow|next|this (morning|afternoon|evening|week)|WEEKDAY)';
-const CREATE = `(generate|regenerate|create|build|make|design|write|(put|throw) together|(whip|cook|draw|set|line|spin|come) up|give me|get me|hit me with|hook me up|set me up
+const CREATE = `(generate|regenerate|create|build|make|design|write|(put|throw) me? together|(whip|cook|draw|set|line|spin|come|knock|dream|fire|queue|work) me? up|map out|craft|compose|give me|get me|hit me with|hook me up|set me up
   |need|want|would like|can (i|we) (get|have|do)|suggest|recommend|prepare|prep|send|plan (me|my|out|today)|program (me|my|today)|^plan|^program|you (plan|program)|draft|redo|rebuild|reroll|refresh|start|pick|sort|let us do)`;
 
 export const QUESTION_RULES: IntentRule[] = [
@@ -49,7 +49,7 @@ export const QUESTION_RULES: IntentRule[] = [
       'how (much|heavy|many) ~ (can|have) i ever? (EXERCISE|lift|gone|done|do) | how strong (is my|am i) | how fast (have|can) i | have i ever (EXERCISE|lifted|hit|pulled)',
     ],
     exceptions: [
-      'world | heart rate | vo | (to|i|you) record | on record | minute (max|maximum) | (max|maximum) NUMBER minute | what (is|does) (pr|pb|e? NUMBER rm) (mean|stand|$)',
+      'world | at my best | heart rate | vo | (to|i|you) record | on record | minute (max|maximum) | (max|maximum) NUMBER minute | what (is|does) (pr|pb|e? NUMBER rm) (mean|stand|$)',
     ],
     overrides: ['askPlan', 'preferExercise', 'generateWorkout', 'askMemory'],
   },

@@ -6,7 +6,7 @@ import { GEAR, GOAL_PATTERNS, OUT_OF_USE } from './setup';
 
 /** In order of precedence. */
 export const PERIOD_PATTERNS: Record<Extract<FactPeriod, string>, WordPattern> = {
-  lasting: `from (now|today) | (starting|as of) today | going forward | always | usually | normally | generally | typically | never | ever | anymore | permanently | forever
+  lasting: `from (now|today|tomorrow|next) | starting | as of today | going forward | always | usually | normally | generally | typically | never | ever | anymore | permanently | forever
     | for good | in future | (every|each|per) (day|time|session|workout) | sessions | workouts | minute (each|day) | these day`,
   nextWeek: 'next week & !(for|until|till) next week',
   thisWeek: '(this|all|rest of) (week|weekend) | (until|till) next week',
@@ -27,9 +27,9 @@ export const FACT_KIND_PATTERNS: Record<FactKind, WordPattern> = {
 };
 
 export const SLOT_CUES = {
-  /** The stated time is when the fact began, not when it ends. */
+  /** The stated time is when the injury began, not when it ends. */
   onset: `(been|had|since|started|ago|${ACUTE_INJURY})`,
-  temporaryEquipment: `hotel|travel|travelling|trip|holiday|vacation|closed|shut|here|right now|${OUT_OF_USE}`,
+  temporaryEquipment: `hotel|travel|travelling|trip|holiday|vacation|closed|shut|here|with me|right now|${OUT_OF_USE}`,
   beforeMissingEquipment: `(${NOT}|sold|lost|except|rid of|hogging|lack) (have|got|own|any|access|to|my|more|longer|use|or|nor|all|even|EQUIPMENT)*$`,
   afterMissingEquipment: `^EQUIPMENT* (is|are)? all? ${OUT_OF_USE}`,
   addedEquipment:
@@ -38,7 +38,8 @@ export const SLOT_CUES = {
   beforeRejectedExercise: '(instead of|(place|lieu) of|than|over|EXERCISE to|not) (do|my|EXERCISE)*$',
   replacementFirst:
     '(instead of|(place|lieu) of|rather than|to replace) ~ EXERCISE & EXERCISE ~ (instead|place|lieu|rather|replace)',
-  substitutedFirst: '(sub|swap) in EXERCISE | EXERCISE in for | (substitute|sub) EXERCISE for',
+  substitutedFirst:
+    '(sub|swap) in EXERCISE | EXERCISE in for | (substitute|sub) EXERCISE for | EXERCISE not EXERCISE',
   onlyReplacement:
     '(it|them|that|this|those|one) out? (for|with|to) EXERCISE | (switch|change|swap) to EXERCISE | EXERCISE ~ (instead|place)',
   rejectedOption:
