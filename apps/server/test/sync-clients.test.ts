@@ -8,6 +8,7 @@ import { createApiClient } from '../../mobile/src/data/api-client';
 import { openAccountStorage } from '../../mobile/src/data/storage/account-storage';
 import { openLocalStore } from '../../mobile/src/data/store/local-store';
 import { syncDocuments } from '../../mobile/src/data/sync/sync-documents';
+import { saveAbandonedSession } from '../../mobile/src/features/sync/unfinished-sessions';
 import { pullDocuments } from '../src/sync/pull';
 import { createTestServer } from './test-server';
 
@@ -129,6 +130,35 @@ describe('sync clients', () => {
     for (const device of [...devices, ...devices]) await device.syncDevice();
 
     expect(devices[0]?.documents.getBody('session', session.id)?.title).toBe('Device 1');
+  });
+
+  it('send the other documents of a request that the server refuses as a whole', async () => {
+    const device = createDevice((await server.signInUser()).token);
+    const sessions = [buildSession(), buildSession({ id: 'invalid id' }), buildSession()];
+    device.documents.saveBodies('session', sessions);
+    await device.syncDevice();
+    expect(sessions.map(({ id }) => device.queue.getSyncState(id))).toEqual(['synced', 'failed', 'synced']);
+  });
+
+  it('keep the sets logged offline when another device saved the workout as abandoned', async () => {
+    const { token } = await server.signInUser();
+    const [phone, tablet] = [createDevice(token), createDevice(token)];
+    const session = buildLiftSession('back-squat', [{}, {}]);
+    const activeSession = {
+      ...buildLiftSession('back-squat', [{}]),
+      id: session.id,
+      status: 'active' as const,
+    };
+    phone.activeSession.saveSession(activeSession);
+    for (const device of [phone, tablet]) await device.syncDevice();
+
+    server.clock.now += 1000;
+    phone.activeSession.finishSession(session);
+    server.clock.now += DAY_MS;
+    saveAbandonedSession(tablet.documents, activeSession, server.clock.now);
+    for (const device of [tablet, phone, tablet]) await device.syncDevice();
+
+    expect(tablet.documents.getBody('session', session.id)).toEqual(session);
   });
 
   it('send a backlog larger than one request, past a rejected document', async () => {

@@ -41,7 +41,6 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const client = ky.create({
     prefixUrl: apiUrl,
-    fetch,
     headers: token === undefined ? {} : { authorization: `Bearer ${token}` },
     throwHttpErrors: false,
     retry: { limit: 1, methods: ['get'] },
@@ -50,8 +49,18 @@ export function createApiClient({
     async callEndpoint({ method, path, output }, input, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const payload =
         method === 'POST' ? { json: input } : { searchParams: input as Record<string, string | number> };
-      const response = await client(path.slice(1), { method, timeout: timeoutMs, ...payload });
-      const body: unknown = await response.json();
+      let body: unknown;
+      const response = await client(path.slice(1), {
+        method,
+        ...payload,
+        timeout: timeoutMs,
+        // ky's timeout ends when this resolves, so a body read after it could stall without limit.
+        async fetch(request, init) {
+          const fetchedResponse = await fetch(request, init);
+          body = await fetchedResponse.json();
+          return fetchedResponse;
+        },
+      });
       signal?.throwIfAborted();
       if (response.ok) return output.parse(body);
       // A 401 from a captive portal or a proxy fails this parse, so it does not sign the user out.

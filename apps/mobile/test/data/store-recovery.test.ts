@@ -89,7 +89,59 @@ describe('after a failure at write N, for every N', () => {
   });
 });
 
-describe('after storage recovery dropped a value', () => {
+function startWorkout(store: LocalStore) {
+  store.documents.saveBody('profile', buildProfile());
+  const workout = new Workout(store, { clock, createId: randomUUID });
+  const block = buildBlock('back-squat', [
+    { id: 'first', loggedAt: null },
+    { id: 'second', loggedAt: null },
+  ]);
+  workout.startSession({ id: WORKOUT_ID, blocks: [block] });
+  workout.logSet('first');
+  return workout;
+}
+
+describe('after Finish failed halfway', () => {
+  it('a set logged afterwards survives a restart', () => {
+    const contents: StorageContents = new Map();
+    const store = openStore(contents, (_storeName, key) => {
+      if (key.startsWith('headers/')) throw new Error('The write failed');
+    });
+    const workout = startWorkout(store);
+    expect(() => workout.finishSession()).toThrow();
+    workout.logSet('second');
+    expect(getAllSets(openStore(contents).activeSession.getSession()!).filter(isLogged)).toHaveLength(2);
+  });
+});
+
+describe('after storage recovery dropped any one value', () => {
+  function restartWithoutEachValue(contents: StorageContents) {
+    return [...contents].flatMap(([storeName, values]) =>
+      [...values.keys()].map((key) => {
+        const damagedContents = structuredClone(contents);
+        damagedContents.get(storeName)!.delete(key);
+        return openStore(damagedContents);
+      }),
+    );
+  }
+
+  it('the active workout is intact', () => {
+    const contents: StorageContents = new Map();
+    const store = openStore(contents);
+    startWorkout(store);
+    for (const { activeSession } of restartWithoutEachValue(contents))
+      expect(activeSession.getSession()).toEqual(store.activeSession.getSession());
+  });
+
+  it('an unsent session is still queued', () => {
+    const contents: StorageContents = new Map();
+    startWorkout(openStore(contents)).finishSession();
+    for (const { queue } of restartWithoutEachValue(contents))
+      expect(queue.getSyncState(WORKOUT_ID)).toBe('queued');
+  });
+});
+
+describe('after storage recovery emptied a store', () => {
   function restartWithout(storeName: 'sessions' | 'summaries') {
     const contents: StorageContents = new Map();
     const store = openStore(contents);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { PROFILE_ID, pullEndpoint, pushEndpoint } from '@tracker/core';
-import { buildLiftSession } from '@tracker/core/test';
+import { deleteAccountEndpoint, PROFILE_ID, pullEndpoint, pushEndpoint } from '@tracker/core';
+import { buildLiftSession, TODAY } from '@tracker/core/test';
 import { SIGN_IN_CODE } from '../fake-server/auth';
 import { EMAIL, launchApp, type TestApp } from '../test-app';
 import { advanceTime, fillField, tapControl } from '../user-actions';
@@ -14,6 +14,21 @@ async function signIn(email: string, code = SIGN_IN_CODE) {
 
 let app: TestApp;
 
+function listFilledStores(userId: string) {
+  return [...app.storageContents].filter(([name, values]) => name.startsWith(userId) && values.size > 0);
+}
+
+async function completeOnboarding() {
+  await tapControl('Female', 'radio');
+  await fillField('Birth year', '1990');
+  await fillField('Bodyweight', '64,5');
+  await tapControl('Continue');
+  await tapControl('4 days a week', 'radio');
+  await tapControl('Continue');
+  await tapControl('Continue');
+  await tapControl('Start training');
+}
+
 describe('sign-in', () => {
   beforeEach(async () => {
     app = await launchApp({ isSignedIn: false });
@@ -21,20 +36,19 @@ describe('sign-in', () => {
 
   it('creates the profile from the onboarding answers', async () => {
     await signIn(EMAIL);
-    await tapControl('Female', 'radio');
-    await fillField('Birth year', '1990');
-    await fillField('Bodyweight', '64,5');
-    await tapControl('Continue');
-    await tapControl('4 days a week', 'radio');
-    await tapControl('Continue');
-    await tapControl('Continue');
-    await tapControl('Start training');
+    await completeOnboarding();
     expect(app.documents.getBody('profile', PROFILE_ID)).toMatchObject({
       sex: 'female',
       birthYear: 1990,
       bodyweightKg: 64.5,
       daysPerWeek: 4,
     });
+  });
+
+  it('starts the bodyweight history with the onboarding answer', async () => {
+    await signIn(EMAIL);
+    await completeOnboarding();
+    expect(app.documents.listBodies('bodyweight')).toEqual([{ localDate: TODAY, kg: 64.5 }]);
   });
 
   it('leads a new Apple user to onboarding', async () => {
@@ -129,9 +143,31 @@ describe('leaving an account', () => {
     await tapControl('Delete account');
     await tapControl('Delete everything');
     await advanceTime(2000);
-    expect(
-      [...app.storageContents].filter(([name, values]) => name.startsWith(userId) && values.size > 0),
-    ).toEqual([]);
+    expect(listFilledStores(userId)).toEqual([]);
+  });
+
+  it('wipes the device when the response to the deletion is lost', async () => {
+    const { userId } = app.account;
+    app.server.setHandler(deleteAccountEndpoint, () => {
+      app.auth.revokeAllTokens();
+      throw new TypeError('Network request failed');
+    });
+    await tapControl('Delete account');
+    await tapControl('Delete everything');
+    await app.setOnline(true);
+    expect(listFilledStores(userId)).toEqual([]);
+  });
+
+  it('keeps what was saved after a failed deletion when the token is refused', async () => {
+    await app.setOnline(false);
+    await tapControl('Delete account');
+    await tapControl('Delete everything');
+    await tapControl('Keep my account');
+    await tapControl('lb', 'radio');
+    app.auth.revokeAllTokens();
+    await app.setOnline(true);
+    await signIn(EMAIL);
+    expect(app.documents.getBody('profile', PROFILE_ID)?.unit).toBe('lb');
   });
 
   it('keeps the data when the deletion does not reach the server', async () => {

@@ -29,12 +29,14 @@ export class AccountManager {
   /** For the routes that need no token. */
   readonly publicApi: ApiClient;
   private readonly deviceId: string;
+  /** True from a deletion request until the next local write. A refused token then confirms the deletion. */
+  private isDeletionRequested = false;
 
   constructor(private readonly services: Services) {
     const deviceStore = services.openKeyValueStore('device');
     const storedDeviceId = createJsonValue<string>(deviceStore, 'deviceId');
     this.deviceId = storedDeviceId.get() ?? services.createId();
-    storedDeviceId.set(this.deviceId);
+    if (storedDeviceId.get() === null) storedDeviceId.set(this.deviceId);
     this.preferences = createPersistedStore<DevicePreferences>(deviceStore, 'preferences', {
       appearance: 'system',
     });
@@ -59,23 +61,39 @@ export class AccountManager {
       .catch(() => undefined);
   }
 
-  /** Rejects, and changes nothing, when the server does not confirm the deletion. */
+  /** Rejects, and keeps the local data, when the server does not confirm the deletion. */
   async deleteAccount(account: Account): Promise<void> {
+    this.isDeletionRequested = true;
     await account.api.callEndpoint(deleteAccountEndpoint, {});
-    await this.closeAccount();
-    this.state.setState({ isTokenRefused: false });
-    wipeAccountStorage(account.store.storage);
+    await this.wipeAccount(account);
   }
 
   private activateAccount(credentials: Credentials): Account {
     this.state.getState().account?.close();
-    const account = openAccount(this.services, credentials, this.deviceId, () => {
-      this.state.setState({ isTokenRefused: true });
-      this.closeRefusedAccount();
-    });
+    const account = openAccount(this.services, credentials, this.deviceId, () =>
+      this.handleRefusedToken(account),
+    );
     account.store.activeSession.state.subscribe(() => this.closeRefusedAccount());
+    account.store.queue.subscribe((change) => {
+      if (change === 'enqueued') this.isDeletionRequested = false;
+    });
+    this.isDeletionRequested = false;
     this.state.setState({ account, isTokenRefused: false });
     return account;
+  }
+
+  /** The response to a deletion can be lost, or arrive after the refusal of a concurrent request. */
+  private handleRefusedToken(account: Account): void {
+    if (this.isDeletionRequested) {
+      void this.wipeAccount(account);
+      return;
+    }
+    this.state.setState({ isTokenRefused: true });
+    this.closeRefusedAccount();
+  }
+
+  private async wipeAccount(account: Account): Promise<void> {
+    await this.closeAccount().finally(() => wipeAccountStorage(account.store.storage));
   }
 
   /** A refused token forces sign-in, but never during a workout. */

@@ -114,10 +114,11 @@ export class ActiveSessionStore {
     this.state.setState({ session: null, restTimer: null });
   }
 
-  /** True after a kill between the two steps of `endSession`. */
+  /** True after a kill between the two steps of `endSession`, unless the user went on after a failed Finish. */
   private hasSessionEnded(): boolean {
-    const id = this.outline.get()?.id;
-    return id !== undefined && this.documents.readDocument('session', id) !== null;
+    const outline = this.outline.get();
+    const finalDocument = outline && this.documents.readDocument('session', outline.id);
+    return finalDocument !== null && finalDocument.updatedAt > (this.updatedAt.get() ?? 0);
   }
 
   private readSession(): Session | null {

@@ -5,6 +5,7 @@ import {
   type DocumentBody,
   type DocumentType,
   type History,
+  type Session,
   type SyncDocument,
   type Tombstone,
 } from '@tracker/core';
@@ -24,6 +25,8 @@ export interface Author {
 export interface LocalChange extends Pick<SyncDocument, 'id' | 'type' | 'isDeleted' | 'body'> {
   /** The version that this change replaces; by default, the stored one. */
   previousUpdatedAt?: number;
+  /** The time that decides conflicts; by default, now. */
+  changedAt?: number;
 }
 
 /** Synced documents. A local write goes to the queue, then the document, then the summary. */
@@ -46,14 +49,16 @@ export class DocumentStore {
   /** Completes interrupted writes. Calls `onDocumentsLost` first if a summary names a missing session. */
   repairSummaries(onDocumentsLost: () => void): void {
     this.summaries.rebuildDirtySummaries();
-    const { idsWithoutDocument, idsWithoutSummary } = this.summaries.findInconsistentIds();
-    if (idsWithoutDocument.length > 0) onDocumentsLost();
-    this.summaries.markDirty([...idsWithoutDocument, ...idsWithoutSummary]);
-    this.summaries.rebuildDirtySummaries();
+    this.summaries.reconcileSummaries(onDocumentsLost);
   }
 
   getHistory(): History {
     return this.summaries.getHistory();
+  }
+
+  /** Returns the pulled active sessions, which excludes the one that this device is recording. */
+  listUnfinishedSessions(): Session[] {
+    return this.summaries.listUnfinishedSessions();
   }
 
   /** Includes the ids of tombstones. */
@@ -112,11 +117,11 @@ export class DocumentStore {
   applyLocalChanges(changes: readonly LocalChange[]): void {
     const { deviceId, getServerTime } = this.author;
     const now = getServerTime();
-    const documents = changes.map(({ previousUpdatedAt, ...change }) => ({
+    const documents = changes.map(({ previousUpdatedAt, changedAt = now, ...change }) => ({
       ...change,
       deviceId,
       updatedAt: getNextUpdatedAt(
-        now,
+        changedAt,
         previousUpdatedAt ?? this.readDocument(change.type, change.id)?.updatedAt,
       ),
     }));

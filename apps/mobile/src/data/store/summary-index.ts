@@ -17,6 +17,7 @@ export class SummaryIndex {
   /** The sessions whose documents may be ahead of their summaries. */
   private readonly dirtyIds: JsonValue<string[]>;
   private readonly months = new Map<string, SessionSummary[]>();
+  private readonly unfinishedSessions = new Map<string, Session>();
   private history: History | null = null;
 
   constructor(
@@ -34,6 +35,10 @@ export class SummaryIndex {
     return this.history;
   }
 
+  listUnfinishedSessions(): Session[] {
+    return [...this.unfinishedSessions.values()];
+  }
+
   /** Call before writing the documents of `ids`. */
   markDirty(ids: readonly string[]): void {
     if (ids.length > 0) this.dirtyIds.set([...(this.dirtyIds.get() ?? []), ...ids]);
@@ -43,25 +48,33 @@ export class SummaryIndex {
   rebuildDirtySummaries(writtenDocuments: readonly SyncDocument[] = []): void {
     const ids = new Set(this.dirtyIds.get());
     if (ids.size === 0) return;
-    const documentsById = new Map(writtenDocuments.map((document) => [document.id, document]));
-    const sessions = [...ids].flatMap(
-      (id) => getCompletedSession(documentsById.get(id) ?? this.sessionDocuments.get(id)) ?? [],
-    );
-    this.replaceSummaries(ids, sessions.map(summarizeSession));
+    this.rebuildSummaries(ids, writtenDocuments);
     this.dirtyIds.remove();
   }
 
-  /** Compares the summaries with the session keys, to find values that storage recovery dropped. */
-  findInconsistentIds(): { idsWithoutDocument: string[]; idsWithoutSummary: string[] } {
-    const unmatchedIds = new Set(this.sessionDocuments.listIds());
+  /** Matches the summaries to the session keys, because storage recovery can drop either. */
+  reconcileSummaries(onDocumentsLost: () => void): void {
+    const idsWithoutSummary = new Set(this.sessionDocuments.listIds());
     const idsWithoutDocument: string[] = [];
     for (const { id } of this.getHistory().sessions) {
-      if (!unmatchedIds.delete(id)) idsWithoutDocument.push(id);
+      if (!idsWithoutSummary.delete(id)) idsWithoutDocument.push(id);
     }
-    const idsWithoutSummary = [...unmatchedIds].filter((id) =>
-      getCompletedSession(this.sessionDocuments.get(id)),
-    );
-    return { idsWithoutDocument, idsWithoutSummary };
+    if (idsWithoutDocument.length > 0) onDocumentsLost();
+    const ids = new Set([...idsWithoutDocument, ...idsWithoutSummary]);
+    if (ids.size > 0) this.rebuildSummaries(ids, []);
+  }
+
+  private rebuildSummaries(ids: ReadonlySet<string>, writtenDocuments: readonly SyncDocument[]): void {
+    const documentsById = new Map(writtenDocuments.map((document) => [document.id, document]));
+    const summaries: SessionSummary[] = [];
+    for (const id of ids) {
+      const document = documentsById.get(id) ?? this.sessionDocuments.get(id);
+      const session = document && !document.isDeleted ? (document.body as Session) : null;
+      if (session?.status === 'completed') summaries.push(summarizeSession(session));
+      if (session?.status === 'active') this.unfinishedSessions.set(id, session);
+      else this.unfinishedSessions.delete(id);
+    }
+    this.replaceSummaries(ids, summaries);
   }
 
   private replaceSummaries(removedIds: ReadonlySet<string>, addedSummaries: readonly SessionSummary[]): void {
@@ -84,10 +97,4 @@ export class SummaryIndex {
       this.history = null;
     }
   }
-}
-
-function getCompletedSession(document: SyncDocument | null): Session | null {
-  if (!document || document.isDeleted) return null;
-  const session = document.body as Session;
-  return session.status === 'completed' ? session : null;
 }

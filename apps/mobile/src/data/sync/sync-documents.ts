@@ -46,9 +46,15 @@ async function sendDocuments(api: ApiClient, documents: SyncDocument[]): Promise
   try {
     return (await api.callEndpoint(pushEndpoint, { documents }, REQUEST_OPTIONS)).results;
   } catch (error) {
-    // Sending the same batch again would fail again, and block the entries behind it.
     if (!(error instanceof ApiError) || (error.status !== 400 && error.status !== 413)) throw error;
-    return documents.map(({ id }) => ({ id, status: 'rejected', error: error.message }));
+    if (documents.length <= 1)
+      return documents.map(({ id }) => ({ id, status: 'rejected', error: error.message }));
+    // One document can cause the refusal of a whole request; bisection keeps it from blocking the others.
+    const middleIndex = Math.floor(documents.length / 2);
+    return [
+      ...(await sendDocuments(api, documents.slice(0, middleIndex))),
+      ...(await sendDocuments(api, documents.slice(middleIndex))),
+    ];
   }
 }
 

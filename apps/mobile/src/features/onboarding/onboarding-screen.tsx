@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { useAccountManager } from '../../data/account/account-context';
 import { useDocumentStore } from '../../data/hooks';
+import { useToday } from '../../platform/use-clock';
 import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { ProgressSegment } from '../../ui/progress';
@@ -63,6 +64,7 @@ function StepHeader({ stepIndex, onBack }: { stepIndex: number; onBack: () => vo
 export function OnboardingScreen(): ReactNode {
   const accountManager = useAccountManager();
   const documents = useDocumentStore();
+  const today = useToday();
   const form = useProfileForm(null);
   const [stepIndex, setStepIndex] = useState(0);
   const [isOptedIn, setIsOptedIn] = useState(false);
@@ -83,6 +85,7 @@ export function OnboardingScreen(): ReactNode {
     }
     attemptSave(() => {
       documents.saveBody('rankingConsent', { isOptedIn });
+      documents.saveBody('bodyweight', { localDate: today, kg: profile.bodyweightKg });
       documents.saveBody('profile', profile);
     });
   }

@@ -49,9 +49,10 @@ export function DeleteSessionSheet({
   function confirmDeletion(): void {
     const isDeleted = attemptSave(() => {
       const deletedSession = deleteSession(documents, session);
+      const newId = createId();
       showToast('Session deleted', {
         label: 'Undo',
-        onPress: () => undoDeletion(deletedSession, createId()),
+        onPress: () => undoDeletion(deletedSession, newId),
       });
     });
     onClose();
