@@ -30,6 +30,10 @@ export class History {
     return this.sessions.filter((session) => session.localDate >= firstDate);
   }
 
+  getSessionsBetween(firstDate: LocalDate, lastDate: LocalDate): SessionSummary[] {
+    return this.sessions.filter(({ localDate }) => localDate >= firstDate && localDate <= lastDate);
+  }
+
   getExerciseIds(): string[] {
     return [...this.getPerformanceIndex().keys()];
   }

@@ -18,6 +18,7 @@ import { HistorySkeleton } from './history-skeleton';
 import { DaySheet, LogSessionSheet } from './log-session-sheet';
 import { MonthCalendar } from './month-calendar';
 import { useHistoryList, type HistoryList } from './use-history-list';
+import { usePlannedDates } from './use-planned-dates';
 
 const FILTER_OPTIONS: Option<SessionFilter>[] = [
   { value: 'all', label: 'All' },
@@ -69,6 +70,7 @@ function NoMatches({ list }: { list: HistoryList }): ReactNode {
 }
 
 function SessionList({ list }: { list: HistoryList }): ReactNode {
+  const plannedDates = usePlannedDates();
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   return (
     <>
@@ -86,6 +88,7 @@ function SessionList({ list }: { list: HistoryList }): ReactNode {
             month={list.month}
             isLatestMonth={list.isLatestMonth}
             sessions={list.monthSessions}
+            plannedDates={list.filter === 'all' || list.filter === 'strength' ? plannedDates : []}
             onChangeMonth={list.selectMonth}
             onSelectDate={setSelectedDate}
           />

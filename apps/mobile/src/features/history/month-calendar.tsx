@@ -17,6 +17,7 @@ interface MonthCalendarProps {
   isLatestMonth: boolean;
   /** The sessions of `month`. */
   sessions: readonly SessionSummary[];
+  plannedDates: readonly LocalDate[];
   onChangeMonth: (month: string) => void;
   onSelectDate: (date: LocalDate) => void;
 }
@@ -25,6 +26,7 @@ export function MonthCalendar({
   month,
   isLatestMonth,
   sessions,
+  plannedDates,
   onChangeMonth,
   onSelectDate,
 }: MonthCalendarProps): ReactNode {
@@ -66,13 +68,17 @@ export function MonthCalendar({
             date={date}
             today={today}
             sessions={sessions.filter(({ localDate }) => localDate === date)}
+            isPlanned={plannedDates.includes(date)}
             onPress={() => onSelectDate(date)}
           />
         )}
       />
-      <Row aria-hidden gap={16} justify="center">
+      <Row aria-hidden justify="center" wrap style={styles.legend}>
         <CalendarLegendItem kind="strength" label="Strength" />
         <CalendarLegendItem kind="cardio" label="Cardio" />
+        {plannedDates.some((date) => date.startsWith(month)) && (
+          <CalendarLegendItem kind="planned" label="Planned" />
+        )}
       </Row>
     </Card>
   );
@@ -81,5 +87,6 @@ export function MonthCalendar({
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 12 },
   header: { paddingLeft: 10 },
+  legend: { columnGap: 16 },
   title: { columnGap: 8 },
 });

@@ -6,6 +6,7 @@ import {
   formatRelativeDate,
   formatVolume,
   getSessionTotals,
+  joinQuantity,
   type GetExercise,
   type SessionSummary,
   type WeightUnit,
@@ -20,6 +21,7 @@ import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Quantity } from '../../ui/metric';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { useRecordCount } from '../records/use-record-count';
 import { SyncBadge } from '../sync/sync-badge';
 import { getSessionIcon } from './session-icon';
@@ -70,6 +72,10 @@ export function SessionRow({ session, onOpen }: SessionRowProps): ReactNode {
   const syncState = useSyncState(session.id);
   const recordCount = useRecordCount(session.id);
   const { detail, quantity } = describeSession(session, useCatalog().getExercise, useProfile().unit);
+  const isLargeText = useIsLargeText();
+  const subtitleParts = [formatRelativeDate(session.localDate, today), detail];
+  if (quantity && isLargeText) subtitleParts.push(joinQuantity(quantity));
+  const result = quantity && !isLargeText && <Quantity {...quantity} />;
 
   function openSession(): void {
     onOpen?.();
@@ -81,10 +87,8 @@ export function SessionRow({ session, onOpen }: SessionRowProps): ReactNode {
       leading={<IconCircle icon={getSessionIcon(session)} {...ICON_COLORS[session.kind]} />}
       title={session.title}
       titleAccessory={recordCount > 0 && <RecordCount count={recordCount} />}
-      subtitle={`${formatRelativeDate(session.localDate, today)} · ${detail}`}
-      trailing={
-        syncState === 'synced' ? quantity && <Quantity {...quantity} /> : <SyncBadge state={syncState} />
-      }
+      subtitle={subtitleParts.join(' · ')}
+      trailing={syncState === 'synced' ? result : <SyncBadge state={syncState} />}
       onPress={openSession}
     />
   );

@@ -5,17 +5,18 @@ import type { ReactNode } from 'react';
 import { useHasPulled, useHistory } from '../../data/hooks';
 import { useToday } from '../../platform/use-clock';
 import { IconButton } from '../../ui/button';
+import { DividedList } from '../../ui/layout';
 import { Screen, TabHeader } from '../../ui/screen';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
+import { ImportRow } from '../import/import-row';
+import { HealthImportRow } from '../integrations/health-import-row';
+import { ReadinessChip } from '../readiness/readiness-chip';
 import { ScoreCard } from '../score/score-card';
 import { SyncBanner } from '../sync/sync-banner';
+import { UnfinishedSessionBanner } from '../sync/unfinished-session-banner';
 import { RecentSessions } from './recent-sessions';
 import { TodaySection } from './today-section';
 import { WeekStrip } from './week-strip';
-import { ReadinessChip } from '../readiness/readiness-chip';
-import { DividedList } from '../../ui/layout';
-import { ImportRow } from '../import/import-row';
-import { HealthImportRow } from '../integrations/health-import-row';
 
 export function HomeScreen(): ReactNode {
   const today = useToday();
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen header={header}>
       <SyncBanner />
+      <UnfinishedSessionBanner />
       <WeekStrip />
       <ScoreCard />
       <TodaySection isNewUser={isNewUser} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useActiveSession } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { EmptyState } from '../../ui/empty-state';
 import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -14,6 +15,8 @@ import { useStartSheet } from '../start/use-start-sheet';
 import { EmptyBarIllustration } from './empty-bar-illustration';
 
 const EMPTY_TITLE = 'No sessions yet — start your first';
+/** With four main lifts. */
+const PLAN_CARD_HEIGHT = 312;
 
 /** The ways to train today: the subscriber's plan, or a manual start beside the offer to generate one. */
 export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
@@ -27,7 +30,9 @@ export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
     return (
       <Column gap={8}>
         {isNewUser && <Text variant="headline">{EMPTY_TITLE}</Text>}
-        <PlanCard />
+        <Deferred fallback={<Card style={{ height: PLAN_CARD_HEIGHT }} />}>
+          <PlanCard />
+        </Deferred>
       </Column>
     );
   }
