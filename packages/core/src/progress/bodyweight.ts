@@ -29,7 +29,8 @@ export function getWeighIns(entries: readonly BodyweightEntry[]): WeighIn[] {
  * `entries` are in date order.
  */
 export function findBodyweightKg(entries: readonly BodyweightEntry[], date: LocalDate): number | null {
-  const weighIns = getWeighIns(entries);
-  const weighIn = weighIns.filter(({ localDate }) => localDate <= date).at(-1) ?? weighIns[0];
+  const weighIn =
+    entries.findLast(({ localDate, kg }) => localDate <= date && kg !== null) ??
+    entries.find(({ kg }) => kg !== null);
   return weighIn?.kg ?? null;
 }

@@ -66,9 +66,11 @@ function getBaseline(
   source: ReadinessSource,
   metric: ReadinessMetric,
 ): number | null {
+  const earlierEntries = entries.filter((entry) => entry.source === source && entry.date < date);
+  if (earlierEntries.length < MIN_BASELINE_VALUE_COUNT) return null;
   const firstDate = addDays(date, -BASELINE_WINDOW_DAYS);
-  const values = entries
-    .filter((entry) => entry.source === source && entry.date >= firstDate && entry.date < date)
+  const values = earlierEntries
+    .filter((entry) => entry.date >= firstDate)
     .map((entry) => entry[metric])
     .filter((value) => value !== null);
   return values.length < MIN_BASELINE_VALUE_COUNT ? null : getMedian(values);
@@ -102,6 +104,13 @@ export function getSleepInput(entries: readonly ReadinessEntry[], date: LocalDat
   if (!reading) return null;
   const { value, source } = reading;
   return { value, source, baseline: SLEEP_GOAL_HOURS, fraction: clampFraction(value / SLEEP_GOAL_HOURS) };
+}
+
+/** Returns the sleep of each date in `entries` that has one. */
+export function listSleepHours(entries: readonly ReadinessEntry[]): number[] {
+  return [...new Set(entries.map(({ date }) => date))].flatMap(
+    (date) => getSleepInput(entries, date)?.value ?? [],
+  );
 }
 
 /** Returns the baseline of the first source that has one, whether or not it has a value on `date`. */

@@ -19,7 +19,13 @@ import {
   WELLNESS_WINDOW_DAYS,
   type ScoreMeasures,
 } from './measures';
-import { BASELINE_WINDOW_DAYS, computeReadiness, getRestingHrBaseline, type Readiness } from './readiness';
+import {
+  BASELINE_WINDOW_DAYS,
+  computeReadiness,
+  getRestingHrBaseline,
+  listSleepHours,
+  type Readiness,
+} from './readiness';
 import type { ReadinessEntry } from './readiness-document';
 import { findTopLifts, getStrengthRatio } from './top-lifts';
 
@@ -56,7 +62,9 @@ export class ScoreCalculator {
   computeScore(date: LocalDate, isIncluded: (session: SessionSummary) => boolean = () => true): Score {
     const { history, profile } = this.inputs;
     const isCounted = (session: SessionSummary): boolean => session.localDate <= date && isIncluded(session);
-    const sessions = history.getSessionsSince(addDays(date, 1 - FITNESS_WINDOW_DAYS)).filter(isCounted);
+    const sessions = history
+      .getSessionsBetween(addDays(date, 1 - FITNESS_WINDOW_DAYS), date)
+      .filter(isIncluded);
     const hasTrained = sessions.length > 0 || history.sessions.some(isCounted);
     const measures = this.getMeasures(date, sessions, hasTrained);
     const values = getComponentValues(measures, profile.sex, this.getAge(date));
@@ -102,7 +110,7 @@ export class ScoreCalculator {
       bodyweightKg,
       strengthRatio: getStrengthRatio(topLifts, bodyweightKg),
       readinessScores: this.listReadiness(date, RECOVERY_WINDOW_DAYS).flatMap(({ score }) => score ?? []),
-      sleepHours: this.listReadiness(date, WELLNESS_WINDOW_DAYS).flatMap(({ sleep }) => sleep?.value ?? []),
+      sleepHours: listSleepHours(sliceDateWindow(this.inputs.readinessEntries, date, WELLNESS_WINDOW_DAYS)),
     };
   }
 

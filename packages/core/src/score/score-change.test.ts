@@ -136,8 +136,8 @@ describe('computeScoreTrend', () => {
     expect(first?.date).toBe(getDateDaysAgo(84));
   });
 
-  it('covers ten years in at most 91 points', () => {
+  it('covers ten years in at most 53 points', () => {
     const trend = computeScoreTrend(buildCalculator([buildSquatSession(100, 3650)]), TODAY, Infinity);
-    expect([trend.length, trend[0]?.date, trend.at(-1)?.date]).toEqual([87, getDateDaysAgo(3612), TODAY]);
+    expect([trend.length, trend[0]?.date, trend.at(-1)?.date]).toEqual([48, getDateDaysAgo(3619), TODAY]);
   });
 });

@@ -1,7 +1,8 @@
 import { addDays, countDaysBetween, type LocalDate } from '../time';
 import type { ScoreCalculator } from './score-calculator';
 
-const MAX_TREND_STEPS = 90;
+const MAX_DAILY_STEPS = 90;
+const MAX_WEEKLY_STEPS = 52;
 
 export interface ScoreTrendPoint {
   date: LocalDate;
@@ -21,7 +22,7 @@ export function computeScoreTrend(
   if (!firstSession) return [];
   const spanDays = Math.min(dayCount, countDaysBetween(firstSession.localDate, today));
   // Longer steps are whole weeks, so that a weekly training pattern does not alias.
-  const stepDays = spanDays <= MAX_TREND_STEPS ? 1 : 7 * Math.ceil(spanDays / MAX_TREND_STEPS / 7);
+  const stepDays = spanDays <= MAX_DAILY_STEPS ? 1 : 7 * Math.ceil(spanDays / MAX_WEEKLY_STEPS / 7);
   const points: ScoreTrendPoint[] = [];
   for (let ageDays = 0; ageDays <= spanDays; ageDays += stepDays) {
     const { date, total } = calculator.computeScore(addDays(today, -ageDays));

@@ -17,6 +17,7 @@ import { ListRow } from '../../ui/list';
 import { Quantity } from '../../ui/metric';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { RECORD_KIND_LABELS } from './describe-record';
 
 const COLLAPSED_ROW_COUNT = 6;
@@ -24,6 +25,7 @@ const COLLAPSED_ROW_COUNT = 6;
 function LiftRecordRow({ record: { exerciseId, best } }: { record: LiftRecord }): ReactNode {
   const today = useToday();
   const context = useLoadContext(exerciseId);
+  const isLargeText = useIsLargeText();
   const { exercise, unit } = context;
   const kind = getRecordKind(exercise);
   const isNew = best.localDate === today;
@@ -42,7 +44,7 @@ function LiftRecordRow({ record: { exerciseId, best } }: { record: LiftRecord })
   );
   return (
     <ListRow
-      leading={<LoadGlyph kg={best.set.kg} context={context} />}
+      leading={!isLargeText && <LoadGlyph kg={best.set.kg} context={context} />}
       title={exercise.name}
       subtitle={subtitle}
       trailing={

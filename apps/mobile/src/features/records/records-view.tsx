@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalog, useHasPulled, useHistory } from '../../data/hooks';
 import { useToday } from '../../platform/use-clock';
 import { ChipSelect } from '../../ui/chip';
+import { Deferred } from '../../ui/deferred';
 import { EmptyState } from '../../ui/empty-state';
 import type { Option } from '../../ui/option';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
@@ -62,7 +63,9 @@ export function RecordsView(): ReactNode {
       {!hasRecords && <NoRecords scope={scope} />}
       <LiftRecords records={liftRecords} />
       <CardioRecords scope={scope} />
-      <PhysiologyRecords scope={scope} />
+      <Deferred>
+        <PhysiologyRecords scope={scope} />
+      </Deferred>
     </>
   );
 }

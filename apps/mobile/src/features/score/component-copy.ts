@@ -56,7 +56,7 @@ function getStrengthCopy(
   const fullRatio = FULL_STRENGTH_RATIOS[sex];
   const missingPatterns = TOP_LIFT_PATTERNS.filter((pattern) => topLifts[pattern] === null);
   const kgPerTenPoints = (10 * fullRatio * bodyweightKg) / COMPONENT_MAX_POINTS.strength;
-  const method = `Your best estimated 1RMs of the last 12 weeks in a barbell squat, hinge and press, added up and divided by your bodyweight. ${fullRatio.toFixed(1)} × bodyweight earns full points. Custom exercises don’t count.`;
+  const method = `Your best estimated 1RMs of the last 12 weeks in a barbell squat, hinge and press, added up and divided by your bodyweight. ${fullRatio.toFixed(1)} × bodyweight earns full points. Variations such as rack pulls and hip thrusts count; custom exercises don’t.`;
   if (strengthRatio === null || missingPatterns.length > 0) {
     return {
       caption: strengthRatio === null ? 'Log a barbell lift' : `No ${missingPatterns.join(' or ')} yet`,

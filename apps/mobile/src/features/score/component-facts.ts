@@ -46,7 +46,7 @@ function listStrengthFacts({ date, measures }: Score, unit: WeightUnit): Compone
   const liftFacts = TOP_LIFT_PATTERNS.map((pattern) => {
     const lift = measures.topLifts[pattern];
     if (!lift) return MISSING_LIFT_FACTS[pattern];
-    const subtitle = `e1RM · ${formatRelativeDate(lift.date, date)}`;
+    const subtitle = `Best ${pattern} · ${formatRelativeDate(lift.date, date)}`;
     return { title: lift.exercise.name, subtitle, value: formatE1rm(lift.e1rmKg, unit), unit };
   });
   return [...liftFacts, { title: 'Bodyweight', value: formatWeight(measures.bodyweightKg, unit), unit }];

@@ -8,7 +8,7 @@ import {
   type RecordScope,
 } from '@tracker/core';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useToday } from '../../platform/use-clock';
 import { Icon } from '../../ui/icon';
 import { Column, DividedList, Row } from '../../ui/layout';
@@ -66,7 +66,8 @@ function ReadingRow({
 
 export function PhysiologyRecords({ scope }: { scope: RecordScope }): ReactNode {
   const today = useToday();
-  const calculator = useLifetimeScoreCalculator();
+  // The tab stays mounted behind other screens, whose renders must not wait for a pass over every run.
+  const calculator = useDeferredValue(useLifetimeScoreCalculator());
   const bests = useMemo(() => getPhysiologyBests(calculator, scope, today), [calculator, scope, today]);
   if (Object.values(bests).every((best) => best === null)) return null;
 

@@ -19,7 +19,7 @@ import { RADII } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/typography';
 import { COMPONENT_ICONS } from './component-icons';
 import { DeltaBadge, describeRecentDay, hasRisen } from './score-delta';
-import { DialCaption, ScoreDial, ScoreTotal } from './score-dial';
+import { DIAL_MAX_FONT_SCALE, DialCaption, ScoreDial, ScoreTotal } from './score-dial';
 import { useScore, type ScoreState } from './use-score';
 
 const DIAL_SIZE = 132;
@@ -80,7 +80,7 @@ function ScoreOverview(): ReactNode {
       style={isLargeText ? styles.stackedCard : styles.card}
     >
       <ScoreDial
-        size={DIAL_SIZE}
+        size={isLargeText ? DIAL_SIZE * DIAL_MAX_FONT_SCALE : DIAL_SIZE}
         values={score.total === null ? EMPTY_COMPONENT_VALUES : score.values}
         initialValues={change?.previous.values}
       >

@@ -14,10 +14,11 @@ import { useLifetimeScoreCalculator } from './use-score-calculator';
 /** Longer trends label their axis with months instead of days. */
 const MAX_DAY_LABEL_SPAN_DAYS = 200;
 
-export function ScoreTrend({ dayCount }: { dayCount: number }): ReactNode {
+export function ScoreTrend(props: { dayCount: number }): ReactNode {
   const today = useToday();
   // The tab stays mounted behind other screens, whose renders must not wait for up to 91 scores.
   const calculator = useDeferredValue(useLifetimeScoreCalculator());
+  const dayCount = useDeferredValue(props.dayCount);
   // x is in days from today, so it is never positive.
   const points = useMemo(
     () =>
