@@ -18,8 +18,9 @@ export function formatDuration(durationSec: number): string {
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** Formats to the nearest minute: `54 min`, `2 h 18 min`. */
+/** Formats to the nearest minute: `<1 min`, `54 min`, `2 h 18 min`. */
 export function formatMinutes(durationSec: number): string {
+  if (durationSec >= 1 && durationSec < 60) return '<1 min';
   const totalMinutes = Math.round(durationSec / 60);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildSession } from '../../test/builders';
 import { getSessionDurationSec, summarizeSession } from '../sessions';
-import { countDaysBetween, formatDuration, getWeekStart, parseDuration } from '.';
+import { countDaysBetween, formatDuration, formatMinutes, getWeekStart, parseDuration } from '.';
 
 describe('a session across the start of daylight saving time in Berlin', () => {
   const session = buildSession({
@@ -23,6 +23,17 @@ describe('a session across the start of daylight saving time in Berlin', () => {
 describe('getWeekStart', () => {
   it('returns the previous Monday for a Sunday', () => {
     expect(getWeekStart('2026-10-25')).toBe('2026-10-19');
+  });
+});
+
+describe('formatMinutes', () => {
+  it.each([
+    [0, '0 min'],
+    [20, '<1 min'],
+    [60, '1 min'],
+    [8280, '2 h 18 min'],
+  ])('formats %i s as %s', (durationSec, expected) => {
+    expect(formatMinutes(durationSec)).toBe(expected);
   });
 });
 

@@ -27,6 +27,8 @@ const HERO_PLATES = [25, 20, 15, 10];
 const HERO_VIEW = { x: 150, width: 236, height: 208 };
 /** The height that the rest of the screen needs. */
 const FORM_HEIGHT = 500;
+/** The narrowest screen, at 100% text size, that fits the first line of the headline in display type. */
+const MIN_LARGE_HEADLINE_WIDTH = 384;
 
 function Hero(): ReactNode {
   const window = useWindowDimensions();
@@ -43,6 +45,19 @@ function Hero(): ReactNode {
         style={{ width: scale * HERO_VIEW.width, height: scale * HERO_VIEW.height }}
       />
     </Column>
+  );
+}
+
+function Headline(): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width < MIN_LARGE_HEADLINE_WIDTH * fontScale ? 'largeTitle' : 'display4';
+  return (
+    <Text role="heading" variant={variant}>
+      Every lift. Every&nbsp;lap.{'\n'}
+      <Text variant={variant} color="accent">
+        One score.
+      </Text>
+    </Text>
   );
 }
 
@@ -113,12 +128,7 @@ export function SignInScreen(): ReactNode {
       )}
       <Hero />
       <Column gap={4} style={styles.pitch}>
-        <Text role="heading" variant="display4">
-          Every lift. Every lap.{'\n'}
-          <Text variant="display4" color="accent">
-            One score.
-          </Text>
-        </Text>
+        <Headline />
         <Text color="textSecondary">
           Log strength and cardio in one place, and see what is making you fitter.
         </Text>

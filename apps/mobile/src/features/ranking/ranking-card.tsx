@@ -14,6 +14,7 @@ import { Column, Row } from '../../ui/layout';
 import { ListCard } from '../../ui/list';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { PercentileSummary } from './percentile-summary';
 import { RankingPrivacyRow } from './ranking-privacy-row';
 import { useRanking, type RankingState } from './use-ranking';
@@ -46,17 +47,19 @@ const NOTICES: Record<Exclude<RankingState['status'], 'ranked' | 'loading'>, Not
 };
 
 function Notice({ icon, title, message, children }: NoticeProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Column : Row;
   return (
-    <Row gap={12}>
+    <Layout gap={12}>
       <IconCircle icon={icon} />
-      <Column fill>
+      <Column fill={!isLargeText}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="footnote" color="textSecondary">
           {message}
         </Text>
       </Column>
       {children}
-    </Row>
+    </Layout>
   );
 }
 

@@ -7,6 +7,7 @@ import { useToday } from '../../platform/use-clock';
 import { IconButton, TextButton } from '../../ui/button';
 import { Column, DividedList, Divider, Row } from '../../ui/layout';
 import { Screen, ScreenHeader, ScreenTitle } from '../../ui/screen';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { CardioEntryRow } from '../cardio/cardio-entry-row';
 import { CardioSessionScreen } from '../cardio/cardio-session-screen';
 import { SessionReuseActions } from '../routines/session-reuse-actions';
@@ -38,6 +39,8 @@ function StrengthDetail({ session }: { session: Session }): ReactNode {
   const records = useSessionRecords(session);
   const recordSetIds = new Set(records.map((record) => record.setId));
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const TitleLayout = isLargeText ? Column : Row;
 
   const header = (
     <ScreenHeader>
@@ -48,14 +51,14 @@ function StrengthDetail({ session }: { session: Session }): ReactNode {
   );
   return (
     <Screen header={header}>
-      <Row gap={8} align="flex-start">
-        <Column fill>
+      <TitleLayout gap={8} align="flex-start">
+        <Column fill={!isLargeText}>
           <ScreenTitle title={session.title}>{formatSessionTime(session, today)}</ScreenTitle>
         </Column>
         <Column style={{ paddingTop: 8 }}>
           <SyncBadge state={syncState} />
         </Column>
-      </Row>
+      </TitleLayout>
       <SessionTotals session={session} />
       <Column>
         <Divider />

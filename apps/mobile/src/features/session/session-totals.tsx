@@ -8,22 +8,29 @@ import {
 } from '@tracker/core';
 import type { ReactNode } from 'react';
 import { useCatalog, useProfile } from '../../data/hooks';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { MetricTile } from '../../ui/metric';
+import { useIsLargeText } from '../../ui/theme/typography';
 
 export function SessionTotals({ session }: { session: Session }): ReactNode {
   const { unit } = useProfile();
   const totals = getSessionTotals(summarizeSession(session), useCatalog().getExercise);
+  const isLargeText = useIsLargeText();
+  const tiles = [
+    { label: 'Time', value: formatDuration(totals.durationSec) },
+    totals.volumeKg > 0
+      ? { label: 'Volume', value: formatVolume(totals.volumeKg, unit), unit }
+      : { label: 'Reps', value: totals.repCount > 0 ? formatInteger(totals.repCount) : '—' },
+    { label: 'Sets', value: String(totals.setCount) },
+    { label: 'Avg RPE', value: totals.meanRpe?.toFixed(1) ?? '—' },
+  ];
   return (
     <Row justify="space-between" gap={12} wrap>
-      <MetricTile label="Time" value={formatDuration(totals.durationSec)} />
-      {totals.volumeKg > 0 ? (
-        <MetricTile label="Volume" value={formatVolume(totals.volumeKg, unit)} unit={unit} />
-      ) : (
-        <MetricTile label="Reps" value={totals.repCount > 0 ? formatInteger(totals.repCount) : '—'} />
-      )}
-      <MetricTile label="Sets" value={String(totals.setCount)} />
-      <MetricTile label="Avg RPE" value={totals.meanRpe?.toFixed(1) ?? '—'} />
+      {tiles.map((tile) => (
+        <Column key={tile.label} style={isLargeText && { minWidth: '48%' }}>
+          <MetricTile {...tile} />
+        </Column>
+      ))}
     </Row>
   );
 }

@@ -33,13 +33,19 @@ function openHistory(): void {
 
 function SummaryHeader({ session }: { session: Session }): ReactNode {
   return (
-    <Row align="flex-start" style={{ paddingHorizontal: 6, paddingTop: 4, paddingBottom: 8 }}>
+    <Row align="flex-start" style={{ paddingHorizontal: 6, paddingVertical: 4 }}>
       <IconButton icon={ChevronLeft} iconSize={24} label="Back" onPress={goBack} />
       <Column gap={2} align="center" fill style={{ paddingTop: 6 }}>
         <Text variant="overline" color="accent">
           Session complete
         </Text>
-        <Text role="heading" variant="largeTitle" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="largeTitle"
+          align="center"
+          numberOfLines={2}
+          style={{ paddingBottom: 4 }}
+        >
           {session.title}
         </Text>
       </Column>

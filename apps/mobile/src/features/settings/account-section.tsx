@@ -2,10 +2,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { ListCard, ListRow, Section } from '../../ui/list';
-import { DeleteAccountSheet, SignOutSheet } from './account-sheets';
-import { AppearanceRow } from './appearance-row';
 import { CoachPlanRow } from '../billing/coach-plan-row';
 import { RankingPrivacyRow } from '../ranking/ranking-privacy-row';
+import { DeleteAccountSheet, SignOutSheet } from './account-sheets';
+import { AppearanceRow } from './appearance-row';
 
 export function AccountSection(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);

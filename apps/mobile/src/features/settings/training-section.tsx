@@ -1,6 +1,7 @@
 import { formatCount } from '@tracker/core';
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import List from 'lucide-react-native/icons/list';
 import Timer from 'lucide-react-native/icons/timer';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { formatRest, RestSheet } from '../../ui/sheets/rest-sheet';
 import { attemptSave } from '../../ui/toast';
 import { UNIT_OPTIONS } from '../profile/body-fields';
-import List from 'lucide-react-native/icons/list';
 
 export function TrainingSection(): ReactNode {
   const documents = useDocumentStore();
