@@ -18,8 +18,8 @@ import { generateReadinessEntries } from './recovery';
 const LIFTING_WEEKDAYS = [1, 3, 5];
 const CARDIO_WEEKDAYS = [2, 6];
 const HOLIDAY_AGE_DAYS = { min: 101, max: 105 };
-/** Coprime with 7, so that the missed sessions fall on different weekdays. */
-const MISSED_DAY_INTERVAL = 23;
+/** Missing every fifth day keeps most weeks near the activity goal, where each session moves the score. */
+const MISSED_DAYS = { interval: 5, latestAgeDays: 2 };
 
 export type DemoDocument = Pick<SyncDocument, 'id' | 'type' | 'body'>;
 
@@ -32,7 +32,8 @@ export function toDemoDocuments<TType extends DocumentType>(
 
 function isTrainingDay({ ageDays, weekday }: DemoDay, weekdays: readonly number[]): boolean {
   const isHoliday = ageDays >= HOLIDAY_AGE_DAYS.min && ageDays <= HOLIDAY_AGE_DAYS.max;
-  return ageDays > 0 && weekdays.includes(weekday) && !isHoliday && ageDays % MISSED_DAY_INTERVAL !== 0;
+  const isMissed = ageDays % MISSED_DAYS.interval === MISSED_DAYS.latestAgeDays;
+  return ageDays > 0 && weekdays.includes(weekday) && !isHoliday && !isMissed;
 }
 
 /** Returns six months of training up to yesterday, and of sleep up to last night. */
