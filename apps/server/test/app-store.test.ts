@@ -261,6 +261,32 @@ describe('the owner of an App Store subscription', () => {
   });
 });
 
+describe('a receipt from before a refund', () => {
+  async function restoreToNewAccount() {
+    server.clock.now = NOW + DAY_MS;
+    return (await sendTransaction({}, await server.signInUser())).body;
+  }
+
+  it('entitles no new account after the purchaser’s account is deleted', async () => {
+    await sendEvent('REFUND', { transaction: REFUND });
+    await user.callEndpoint(deleteAccountEndpoint);
+    expect((await restoreToNewAccount()).aiEntitled).toBe(false);
+  });
+
+  it('entitles no new account when the refund follows the deletion', async () => {
+    await user.callEndpoint(deleteAccountEndpoint);
+    await sendEvent('REFUND', { transaction: REFUND });
+    expect((await restoreToNewAccount()).aiEntitled).toBe(false);
+  });
+
+  it('entitles a new account after the refund is reversed', async () => {
+    await user.callEndpoint(deleteAccountEndpoint);
+    await sendEvent('REFUND', { transaction: REFUND });
+    await sendEvent('REFUND_REVERSED', { transaction: { signedDate: NOW + 2 } });
+    expect((await restoreToNewAccount()).aiEntitled).toBe(true);
+  });
+});
+
 describe('App Store configuration', () => {
   it.each(['Xcode', 'Production,LocalTesting'])('refuses APP_STORE_ENVIRONMENTS=%s', (value) => {
     expect(() => createVerifiers({ APP_STORE_ENVIRONMENTS: value })).toThrow(/APP_STORE_ENVIRONMENTS/);

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import type { ReceiptVerifiers, StoreEvent } from './receipt-verifier';
+import { deleteExpiredRefunds } from './refunds';
 import { savePurchase } from './subscriptions';
 
 export function requireVerifier<TStore extends BillingStore>(
@@ -34,10 +35,14 @@ export async function applyReceipt(
 }
 
 /** `event` is null when its verifier refused it. After a rejection, the store sends the event again. */
-export async function applyStoreEvent({ database }: Services, event: StoreEvent | null): Promise<void> {
+export async function applyStoreEvent(
+  { database, getNow }: Services,
+  event: StoreEvent | null,
+): Promise<void> {
   if (!event) throw new ApiError(401, 'invalid_event', 'The request is not authenticated as a store event');
   const { eventId, purchase } = event;
   if (!purchase) return;
+  await deleteExpiredRefunds(database, getNow());
   const ownerId = await savePurchase(database, purchase, { eventId });
   if (ownerId !== null) await purchase.acknowledgePurchase?.();
 }

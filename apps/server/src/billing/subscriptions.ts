@@ -6,6 +6,7 @@ import { users } from '../auth/tables';
 import type { Database, Transaction } from '../database/database';
 import { mergePurchase } from './merge-purchase';
 import type { VerifiedPurchase } from './receipt-verifier';
+import { reconcileRefund } from './refunds';
 import { storeEvents, subscriptions, type SubscriptionRow } from './tables';
 
 const replacements = alias(subscriptions, 'replacements');
@@ -77,7 +78,7 @@ async function recordEvent(
 /**
  * Saves a purchase that the user `senderId` or the store event `eventId` reported, and returns its owner's id.
  * The sender becomes the owner only when no existing account bought or holds the subscription.
- * Returns null, and saves nothing, for an event that concerns no account.
+ * Returns null, and saves only a refund, for an event that concerns no account.
  */
 export function savePurchase(
   database: Database,
@@ -90,6 +91,7 @@ export function savePurchase(
     await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtext(${store}), hashtext(${subscriptionId}))`,
     );
+    const reconciled = await reconcileRefund(transaction, purchase);
     const stored = await findRow(transaction, store, subscriptionId);
     const userId =
       (await findExistingUserId(transaction, purchaserId)) ??
@@ -98,7 +100,7 @@ export function savePurchase(
       senderId;
     if (userId === undefined) return null;
 
-    const row = mergePurchase(stored, purchase, userId);
+    const row = mergePurchase(stored, reconciled, userId);
     const isDuplicate =
       eventId !== undefined && !(await recordEvent(transaction, { store, eventId, userId: row.userId }));
     if (!isDuplicate) {

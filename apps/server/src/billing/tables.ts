@@ -42,3 +42,10 @@ export const storeEvents = pgTable(
     index('store_events_user_index').on(table.userId),
   ],
 );
+
+/** Refunded App Store periods. A row names no account, so it outlives account deletion, until the period ends. */
+export const refunds = pgTable('refunds', {
+  periodHash: text().primaryKey(),
+  reportedAt: epochTimestamp().notNull(),
+  expiresAt: epochTimestamp().notNull(),
+});

@@ -1,22 +1,24 @@
-import { DAY_MS, HOUR_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { isTrialActive, type Entitlement } from './entitlement';
 import type { Subscription } from './subscription';
 
 export const ENTITLEMENT_GRACE_MS = 72 * HOUR_MS;
+/** The largest backward step that counts as the device correcting its own clock. */
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /** What a device stores between verifications. */
 export interface EntitlementCache {
   /** The server's latest response; null before the first. */
   entitlement: Entitlement | null;
-  /** The server time of the first failed verification since that response. */
-  graceStartedAt: number | null;
+  /** In server time; null until a verification fails after that response. */
+  graceEndsAt: number | null;
   /** The latest reading of the device clock, and the server time estimated for it. */
   clockReading: { deviceTime: number; serverTime: number };
 }
 
 export const EMPTY_ENTITLEMENT_CACHE: EntitlementCache = {
   entitlement: null,
-  graceStartedAt: null,
+  graceEndsAt: null,
   clockReading: { deviceTime: 0, serverTime: 0 },
 };
 
@@ -37,8 +39,12 @@ function estimateServerTime({ clockReading }: EntitlementCache, deviceTime: numb
   return clockReading.serverTime + Math.max(0, deviceTime - clockReading.deviceTime);
 }
 
+/** A clock that was set back hides any amount of elapsed time, so it ends a running grace. */
 export function recordClockReading(cache: EntitlementCache, deviceTime: number): EntitlementCache {
-  return { ...cache, clockReading: { deviceTime, serverTime: estimateServerTime(cache, deviceTime) } };
+  const serverTime = estimateServerTime(cache, deviceTime);
+  const isSetBack = deviceTime < cache.clockReading.deviceTime - CLOCK_TOLERANCE_MS;
+  const graceEndsAt = isSetBack && cache.graceEndsAt !== null ? serverTime : cache.graceEndsAt;
+  return { ...cache, graceEndsAt, clockReading: { deviceTime, serverTime } };
 }
 
 /** Ignores a response that arrives after a newer one. */
@@ -50,15 +56,17 @@ export function recordVerification(
   if (cache.entitlement && entitlement.verifiedAt < cache.entitlement.verifiedAt) return cache;
   return {
     entitlement,
-    graceStartedAt: null,
+    graceEndsAt: null,
     clockReading: { deviceTime, serverTime: entitlement.verifiedAt },
   };
 }
 
 export function recordFailedVerification(cache: EntitlementCache, deviceTime: number): EntitlementCache {
+  const { graceEndsAt, clockReading } = recordClockReading(cache, deviceTime);
   return {
-    ...recordClockReading(cache, deviceTime),
-    graceStartedAt: cache.graceStartedAt ?? estimateServerTime(cache, deviceTime),
+    ...cache,
+    clockReading,
+    graceEndsAt: graceEndsAt ?? clockReading.serverTime + ENTITLEMENT_GRACE_MS,
   };
 }
 
@@ -68,7 +76,7 @@ function isExpiryConfirmed({ renewalStatus, expiresAt }: Subscription, now: numb
 }
 
 export function getEntitlementStatus(cache: EntitlementCache, deviceTime: number): EntitlementStatus {
-  const { entitlement, graceStartedAt } = cache;
+  const { entitlement, graceEndsAt } = cache;
   const now = estimateServerTime(cache, deviceTime);
   const trialEndsAt = entitlement?.trialEndsAt ?? null;
   const subscription =
@@ -76,8 +84,7 @@ export function getEntitlementStatus(cache: EntitlementCache, deviceTime: number
       ? entitlement.subscription
       : null;
   const hasTrialOrSubscription = subscription !== null || isTrialActive(trialEndsAt, now);
-  const isGraceExpired =
-    hasTrialOrSubscription && graceStartedAt !== null && now >= graceStartedAt + ENTITLEMENT_GRACE_MS;
+  const isGraceExpired = hasTrialOrSubscription && graceEndsAt !== null && now >= graceEndsAt;
   return {
     isEntitled: hasTrialOrSubscription && !isGraceExpired,
     canStartTrial: trialEndsAt === null && subscription === null,

@@ -71,7 +71,7 @@ const GRACE_EXPIRED_NOTICE: Notice = {
   icon: CloudOff,
   tone: 'warning',
   title: 'Connect to keep using Coach',
-  message: 'We haven’t been able to check your plan for 3 days.',
+  message: 'We need to check your plan. Logging still works.',
 };
 const OFFLINE_NOTICE: Notice = {
   icon: CloudOff,
