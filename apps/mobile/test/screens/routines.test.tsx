@@ -3,7 +3,7 @@ import { createRoutine } from '@tracker/core';
 import { buildBlock, buildLiftSession } from '@tracker/core/test';
 import { launchApp } from '../test-app';
 import { fillField, tapControl } from '../user-actions';
-import { addExercise, editSet } from '../workout-actions';
+import { addExercise, editSet, logPrefilledSet } from '../workout-actions';
 
 const lastSession = buildLiftSession('back-squat', [{ kg: 105, reps: 6, rpe: 9 }], { title: 'Legs' });
 
@@ -31,6 +31,12 @@ describe('starting a routine', () => {
     });
   });
 
+  it('links the session to the routine', async () => {
+    const app = await launchWithRoutines(['Legs']);
+    await tapControl('Start Legs');
+    expect(app.activeSession?.routineId).toBe(app.documents.listBodies('routine')[0].id);
+  });
+
   it('takes three taps when the Start sheet does not list it', async () => {
     const app = await launchWithRoutines(['Arms', 'Back', 'Chest', 'Legs'], '/');
     await tapControl('Start a session');
@@ -45,6 +51,39 @@ describe('starting a routine', () => {
     await tapControl('Minimize workout');
     await tapControl('Start Legs');
     expect(screen.getByText('Finish “Arms” first.')).toBeVisible();
+  });
+});
+
+describe('finishing a routine of two sets', () => {
+  async function finishRoutine({ hasExtraSet }: { hasExtraSet: boolean }) {
+    const app = await launchWithRoutines(['Legs']);
+    await tapControl('Start Legs');
+    await logPrefilledSet('Back squat set 1');
+    await logPrefilledSet('Back squat set 2');
+    if (hasExtraSet) {
+      await tapControl('Add set to Back squat');
+      await logPrefilledSet('Back squat set 3');
+    }
+    await tapControl('Finish');
+    return app;
+  }
+
+  it('offers no update when only weights and reps changed', async () => {
+    await finishRoutine({ hasExtraSet: false });
+    expect(screen.queryByText('Update “Legs”')).toBeNull();
+  });
+
+  it('adds an extra set to the routine on request', async () => {
+    const app = await finishRoutine({ hasExtraSet: true });
+    await tapControl(/^Update “Legs”/);
+    expect(app.documents.listBodies('routine')[0].blocks[0].sets).toHaveLength(3);
+  });
+
+  it('restores the routine on Undo', async () => {
+    const app = await finishRoutine({ hasExtraSet: true });
+    await tapControl(/^Update “Legs”/);
+    await tapControl('Undo');
+    expect(app.documents.listBodies('routine')[0].blocks[0].sets).toHaveLength(2);
   });
 });
 

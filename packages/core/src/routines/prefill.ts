@@ -1,25 +1,36 @@
-import type { History } from '../history/history';
+import type { History, Performance } from '../history/history';
 import { isBlankSet, prefillSets } from '../workout';
-import type { Routine, RoutineBlock } from './routine';
+import { isRoutineSession, type Routine, type RoutineBlock } from './routine';
 
 /**
- * Returns the blocks of `routine` with the measurements of each exercise's last session since `setsUpdatedAt`.
- * Sessions titled after another of `allRoutines` are skipped, so that a heavy and a light routine progress separately.
- * An exercise with only blank sets takes its last session of any title and date.
+ * Returns the routine's last performance since `setsUpdatedAt` or, without one, the last outside all routines.
+ * A heavy and a light routine therefore progress separately.
  */
+function findSourcePerformance(
+  performances: readonly Performance[],
+  routine: Routine,
+  allRoutines: readonly Routine[],
+): Performance | undefined {
+  const laterPerformances = performances.filter(({ session }) => session.endedAt > routine.setsUpdatedAt);
+  return (
+    laterPerformances.findLast(({ session }) => isRoutineSession(session, routine)) ??
+    laterPerformances.findLast(
+      ({ session }) => !allRoutines.some((other) => isRoutineSession(session, other)),
+    )
+  );
+}
+
+/** Returns the blocks of `routine` with last time's measurements. Blank sets fall back to any session. */
 export function prefillRoutine(
   routine: Routine,
   allRoutines: readonly Routine[],
   history: History,
 ): RoutineBlock[] {
-  const otherNames = new Set(allRoutines.map(({ name }) => name).filter((name) => name !== routine.name));
   return routine.blocks.map((block, index) => {
     const performances = history.getPerformances(block.exerciseId);
-    const source = block.sets.every(isBlankSet)
-      ? performances.at(-1)
-      : performances.findLast(
-          ({ session }) => session.endedAt > routine.setsUpdatedAt && !otherNames.has(session.title),
-        );
+    const source =
+      findSourcePerformance(performances, routine, allRoutines) ??
+      (block.sets.every(isBlankSet) ? performances.at(-1) : undefined);
     // A performance concatenates all blocks of its exercise.
     const earlierSets = routine.blocks
       .slice(0, index)

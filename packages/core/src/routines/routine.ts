@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_SETS_PER_SESSION } from '../limits';
-import { exerciseBlockSchema, getAllSets, setEntrySchema, type ExerciseBlock } from '../sessions';
+import {
+  exerciseBlockSchema,
+  getAllSets,
+  setEntrySchema,
+  type ExerciseBlock,
+  type Session,
+} from '../sessions';
 import { defineDocument } from '../sync/document-definition';
 import { timestampSchema } from '../time';
 import { getSetMeasurements } from '../workout';
@@ -43,6 +49,27 @@ export function toRoutineBlock({ exerciseId, notes, supersetGroup, sets }: Exerc
 
 export function createRoutine(fields: Omit<Routine, 'blocks'>, blocks: readonly ExerciseBlock[]): Routine {
   return { ...fields, blocks: blocks.map(toRoutineBlock) };
+}
+
+/** A session without a `routineId`, such as an imported one, belongs to the routine that is named after it. */
+export function isRoutineSession(session: Pick<Session, 'routineId' | 'title'>, routine: Routine): boolean {
+  return session.routineId === null ? session.title === routine.name : session.routineId === routine.id;
+}
+
+function serializeStructure(blocks: readonly RoutineBlock[]): string {
+  return JSON.stringify(
+    blocks.map(({ exerciseId, notes, supersetGroup, sets }) => [
+      exerciseId,
+      notes,
+      supersetGroup,
+      sets.map(({ type }) => type),
+    ]),
+  );
+}
+
+/** Returns true when `blocks` differ from `routine` in more than the measurements, which prefilling carries over. */
+export function differsFromRoutine(blocks: readonly RoutineBlock[], routine: Routine): boolean {
+  return serializeStructure(blocks) !== serializeStructure(routine.blocks);
 }
 
 function isNameUsed(name: string, routines: readonly Routine[]): boolean {

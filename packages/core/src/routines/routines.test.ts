@@ -5,6 +5,7 @@ import { getAllSets, type Session } from '../sessions';
 import { prefillRoutine } from './prefill';
 import {
   createRoutine,
+  differsFromRoutine,
   getFreeRoutineName,
   getRoutineNameError,
   routineSchema,
@@ -37,11 +38,24 @@ describe('routine names', () => {
   });
 });
 
+describe('differsFromRoutine', () => {
+  it('ignores weights and reps', () => {
+    expect(differsFromRoutine([buildBlock('back-squat', [{ kg: 120, reps: 1 }])], buildRoutine('Legs'))).toBe(
+      false,
+    );
+  });
+
+  it('detects an added set', () => {
+    expect(differsFromRoutine([buildBlock('back-squat', [{}, {}])], buildRoutine('Legs'))).toBe(true);
+  });
+});
+
 describe('prefillRoutine', () => {
   const heavy = buildRoutine('Heavy');
+  const light = buildRoutine('Light');
 
   function getWeights(routine: Routine, sessions: Session[]) {
-    const blocks = prefillRoutine(routine, [routine, buildRoutine('Light')], buildHistory(sessions));
+    const blocks = prefillRoutine(routine, [routine, light], buildHistory(sessions));
     return getAllSets({ blocks }).map(({ kg }) => kg);
   }
 
@@ -55,7 +69,29 @@ describe('prefillRoutine', () => {
     ).toEqual([100]);
   });
 
-  it('skips the sessions of another routine', () => {
+  it('skips the sessions of another routine that has been renamed', () => {
+    const session = buildLiftSession('back-squat', [{ kg: 60 }], { routineId: light.id, title: 'Easy day' });
+    expect(getWeights(heavy, [session])).toEqual([100]);
+  });
+
+  it('prefers its own session to a later one outside any routine', () => {
+    const sessions = [
+      buildLiftSession('back-squat', [{ kg: 105 }], { routineId: heavy.id, localDate: '2026-10-12' }),
+      buildLiftSession('back-squat', [{ kg: 140, reps: 1 }], { localDate: '2026-10-14' }),
+    ];
+    expect(getWeights(heavy, sessions)).toEqual([105]);
+  });
+
+  it('prefers its own session for blank sets too', () => {
+    const routine = buildRoutine('Heavy', [buildBlock('back-squat', [{ kg: 0, reps: 0 }])]);
+    const sessions = [
+      buildLiftSession('back-squat', [{ kg: 105 }], { routineId: routine.id, localDate: '2026-10-12' }),
+      buildLiftSession('back-squat', [{ kg: 60 }], { routineId: light.id, localDate: '2026-10-14' }),
+    ];
+    expect(getWeights(routine, sessions)).toEqual([105]);
+  });
+
+  it('matches sessions without a routineId by title', () => {
     const sessions = [
       buildLiftSession('back-squat', [{ kg: 105 }], { title: 'Heavy', localDate: '2026-10-12' }),
       buildLiftSession('back-squat', [{ kg: 60 }], { title: 'Light', localDate: '2026-10-14' }),

@@ -1,5 +1,6 @@
 import {
   createRoutine,
+  differsFromRoutine,
   getFreeRoutineName,
   getRoutineNameError,
   toRoutineBlock,
@@ -15,10 +16,11 @@ import { DividedList } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { NameSheet } from '../../ui/sheets/name-sheet';
 import { attemptSave, showToast } from '../../ui/toast';
+import { UpdateRoutineRow } from './update-routine-row';
 import { useRoutines } from './use-routines';
 import { useStartWorkout } from './use-start-workout';
 
-/** The rows that repeat a completed session or save it as a routine. */
+/** The rows that repeat a completed session, save it as a routine or update the routine that it started from. */
 export function SessionReuseActions({ session }: { session: Session }): ReactNode {
   const documents = useDocumentStore();
   const { createId } = useServices();
@@ -26,6 +28,9 @@ export function SessionReuseActions({ session }: { session: Session }): ReactNod
   const startWorkout = useStartWorkout();
   const [isNaming, setIsNaming] = useState(false);
   if (session.blocks.length === 0) return null;
+
+  const { title, routineId } = session;
+  const sourceRoutine = routines.find(({ id }) => id === routineId);
 
   function saveRoutine(name: string): void {
     const routine = createRoutine({ id: createId(), name, setsUpdatedAt: session.startedAt }, session.blocks);
@@ -37,18 +42,21 @@ export function SessionReuseActions({ session }: { session: Session }): ReactNod
   return (
     <>
       <DividedList>
+        {sourceRoutine && differsFromRoutine(session.blocks, sourceRoutine) && (
+          <UpdateRoutineRow routine={sourceRoutine} session={session} />
+        )}
         <ListRow
           icon={Repeat}
           title="Repeat workout"
           hasChevron
-          onPress={() => startWorkout(session.title, session.blocks.map(toRoutineBlock))}
+          onPress={() => startWorkout({ title, routineId, blocks: session.blocks.map(toRoutineBlock) })}
         />
         <ListRow icon={BookmarkPlus} title="Save as routine" hasChevron onPress={() => setIsNaming(true)} />
       </DividedList>
       {isNaming && (
         <NameSheet
           title="Save as routine"
-          initialName={getFreeRoutineName(session.title.trim(), routines)}
+          initialName={getFreeRoutineName(title.trim(), routines)}
           saveLabel="Save routine"
           getError={(name) => getRoutineNameError(name, routines)}
           onSave={saveRoutine}

@@ -27,7 +27,12 @@ export function useRoutineCommands(): RoutineCommands {
   const { clock, createId } = useServices();
   const startWorkout = useStartWorkout();
   return {
-    startRoutine: (routine) => startWorkout(routine.name, getPrefilledBlocks(documents, routine)),
+    startRoutine: (routine) =>
+      startWorkout({
+        title: routine.name,
+        routineId: routine.id,
+        blocks: getPrefilledBlocks(documents, routine),
+      }),
     deleteRoutine: ({ id }) => attemptSave(() => documents.deleteDocuments('routine', [{ id }])),
     duplicateRoutine: (routine) =>
       attemptSave(() =>

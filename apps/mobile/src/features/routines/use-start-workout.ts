@@ -1,4 +1,4 @@
-import type { RoutineBlock } from '@tracker/core';
+import type { RoutineBlock, Session } from '@tracker/core';
 import { router } from 'expo-router';
 import { useAccount } from '../../data/account/account-context';
 import { useServices } from '../../platform/services-context';
@@ -7,12 +7,16 @@ import { createPendingBlock } from '../logger/add-exercises';
 import { useWorkout } from '../logger/use-workout';
 import { openActiveSession } from '../start/open-active-session';
 
-/** Returns a function that opens the logger with `blocks` as pending sets, unless a session is already active. */
-export function useStartWorkout(): (title: string, blocks: readonly RoutineBlock[]) => void {
+interface WorkoutTemplate extends Pick<Session, 'title' | 'routineId'> {
+  blocks: readonly RoutineBlock[];
+}
+
+/** Returns a function that opens the logger with the sets of `template` pending, unless a session is already active. */
+export function useStartWorkout(): (template: WorkoutTemplate) => void {
   const { documents, activeSession } = useAccount().store;
   const { createId } = useServices();
   const workout = useWorkout();
-  return (title, routineBlocks) => {
+  return (template) => {
     const session = activeSession.getSession();
     if (session) {
       showToast(`Finish “${session.title}” first.`, {
@@ -21,7 +25,7 @@ export function useStartWorkout(): (title: string, blocks: readonly RoutineBlock
       });
       return;
     }
-    const blocks = routineBlocks.map((block) => createPendingBlock(block, documents, createId));
-    if (attemptSave(() => workout.startSession({ title, blocks }))) router.push('/workout');
+    const blocks = template.blocks.map((block) => createPendingBlock(block, documents, createId));
+    if (attemptSave(() => workout.startSession({ ...template, blocks }))) router.push('/workout');
   };
 }
