@@ -7,14 +7,16 @@ import { createDeviceServices } from '../src/platform/device/services';
 import type { Services } from '../src/platform/services';
 import { createDevConfig } from './dev-config';
 import { fakeAppleSignIn } from './fakes/apple-sign-in';
+import { createFakeAuthBrowser } from './fakes/auth-browser';
 import { createFakePurchaseGateway } from './fakes/purchase-gateway';
 
 const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
-/** The device adapters, with fakes only for what needs a store or an Apple account. */
+/** The device adapters, with fakes only for what needs an account with a store, Apple or a provider. */
 const services: Services = {
   ...createDeviceServices(createDevConfig(metroHostname)),
   appleSignIn: fakeAppleSignIn,
+  authBrowser: createFakeAuthBrowser(),
   purchaseGateway: createFakePurchaseGateway(),
 };
 

@@ -35,6 +35,7 @@ export function listDevToggles({
   locationTracker,
   notifications,
   speechRecognizer,
+  healthStore,
   bluetooth,
 }: FakeServices): DevToggle[] {
   return [
@@ -46,6 +47,8 @@ export function listDevToggles({
     createStoreToggle('Deny notifications', notifications.controls, 'permission', 'denied'),
     createStoreToggle('Deny microphone', speechRecognizer.controls, 'outcome', 'denied'),
     createStoreToggle('Fail speech recognition', speechRecognizer.controls, 'outcome', 'failed'),
+    createStoreToggle('Deny health access', healthStore.controls, 'access', 'denied'),
+    createStoreToggle('No health store', healthStore.controls, 'access', 'unavailable'),
     createToggle('Deny Bluetooth', bluetooth.getState(), bluetooth.setState, { on: 'denied', off: 'on' }),
     createToggle('Turn Bluetooth off', bluetooth.getState(), bluetooth.setState, { on: 'off', off: 'on' }),
     createToggle('No Bluetooth hardware', bluetooth.getState(), bluetooth.setState, {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@tracker/core';
+import { buildCardioSession } from '@tracker/core/test/cardio-builders';
 import { screen } from '@testing-library/react-native';
-import { buildCardioSession } from '../../../../packages/core/test/cardio-builders';
 import { startRecording } from '../cardio-actions';
 import { openRecords } from '../progress-actions';
 import { launchApp } from '../test-app';

@@ -1,5 +1,5 @@
+import { buildCardioSession } from '@tracker/core/test/cardio-builders';
 import { screen } from '@testing-library/react-native';
-import { buildCardioSession } from '../../../../packages/core/test/cardio-builders';
 import { launchApp } from '../test-app';
 import { fillField, tapControl } from '../user-actions';
 

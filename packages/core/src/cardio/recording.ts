@@ -99,7 +99,8 @@ export class Recording {
     if (stepM !== undefined) this.addDistance(stepM * recordedFraction);
     Object.assign(this.measurement, position);
     if (gainM !== undefined) this.elevationGainM = (this.elevationGainM ?? 0) + gainM * recordedFraction;
-    this.lastMeasurementAt = t;
+    // After a late movement, `advanceTo` waits for the rest of the backlog instead of sampling an old distance.
+    this.lastMeasurementAt = Math.max(t, this.lastSampleAt);
     this.takeSampleIfDue(t);
   }
 

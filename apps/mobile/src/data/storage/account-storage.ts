@@ -1,6 +1,6 @@
 import type { KeyValueStore, OpenKeyValueStore } from '../../platform/key-value-store';
-import { openReplicatedStore } from './replicated-store';
 import { createJsonValue } from './json-storage';
+import { openReplicatedStore } from './replicated-store';
 
 /**
  * The key-value stores of one account. A kill during a write can lose a value of the store being written,

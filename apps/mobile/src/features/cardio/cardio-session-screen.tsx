@@ -136,7 +136,7 @@ function CardioSession({ session, entry, variant }: CardioSessionProps & { entry
       {!isSummary && (
         <Row gap={8} wrap>
           <Button fill variant="secondary" icon={Pencil} label="Edit" onPress={openEditor} />
-          <Button fill variant="secondary" icon={Trash} label="Delete" onPress={confirmDelete} />
+          <Button fill variant="secondaryDanger" icon={Trash} label="Delete" onPress={confirmDelete} />
         </Row>
       )}
       {openSheet === 'options' && (

@@ -60,7 +60,7 @@ export function HeartRateZones({ track, localDate }: { track: Track; localDate: 
                   <ZoneBar index={index} percent={percent} />
                 </Column>
               )}
-              <Text variant="tableValue" align="right" style={{ minWidth: 48 * fontScale }}>
+              <Text variant="tableValue" align="right" style={{ minWidth: isLargeText ? 0 : 48 * fontScale }}>
                 {formatDuration(durationSec)}
               </Text>
               <Text

@@ -4,7 +4,6 @@ import {
   getEffortSpeedMps,
   METRES_PER_UNIT,
   type CardioSplit,
-  type CardioUnits,
 } from '@tracker/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';

@@ -12,8 +12,8 @@ import { PauseBadge } from './pause-badge';
 import { RecorderBanners } from './recorder-banners';
 import { RecorderHeader } from './recorder-header';
 
-/** On a shorter screen, the bars would push live values out of view. */
-const MIN_POWER_BARS_SCREEN_HEIGHT = 720;
+/** On a shorter screen, the power bars or the largest clock would push live values out of view. */
+const MIN_TALL_SCREEN_HEIGHT = 720;
 const MAX_TILES_IN_ROW = 3;
 
 interface DashboardProps {
@@ -45,16 +45,18 @@ function PowerHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): Rea
           </Row>
         </Column>
       </Row>
-      {height >= MIN_POWER_BARS_SCREEN_HEIGHT && <PowerBars metrics={metrics} />}
+      {height >= MIN_TALL_SCREEN_HEIGHT && <PowerBars metrics={metrics} />}
     </Column>
   );
 }
 
 function TimeHero({ metrics, tile }: { metrics: LiveMetrics; tile: Tile }): ReactNode {
+  const { height } = useWindowDimensions();
+  const isLarge = height >= MIN_TALL_SCREEN_HEIGHT && metrics.durationSec < 3600;
   return (
     <Column gap={8} align="center" justify="center" style={styles.hero}>
       <PauseBadge phase={metrics.phase} />
-      <LiveTile variant={metrics.durationSec < 3600 ? 'display1' : 'display2'} align="center" {...tile} />
+      <LiveTile variant={isLarge ? 'display1' : 'display2'} align="center" {...tile} />
     </Column>
   );
 }
