@@ -6,6 +6,19 @@ const { withSingleLocationPermission } = require('./with-single-location-permiss
 const APP_ID = process.env.APP_ID ?? 'app.strengthtracker';
 const ACCENT_COLOR = '#3FE8CB';
 
+/** Health Connect grants only what the manifest declares; `health-store.android.ts` requests these. */
+const HEALTH_CONNECT_PERMISSIONS = [
+  'READ_DISTANCE',
+  'READ_EXERCISE',
+  'READ_HEALTH_DATA_HISTORY',
+  'READ_HEART_RATE',
+  'READ_HEART_RATE_VARIABILITY',
+  'READ_RESTING_HEART_RATE',
+  'READ_SLEEP',
+  'WRITE_DISTANCE',
+  'WRITE_EXERCISE',
+].map((name) => `android.permission.health.${name}`);
+
 /**
  * Returns the Expo config of the production and dev apps.
  * @param {string} appDirectory The path from the Expo project to `apps/mobile`.
@@ -39,6 +52,7 @@ function createAppConfig(appDirectory) {
         'android.permission.RECEIVE_BOOT_COMPLETED',
         // Without it, Android can delay the end of a rest by minutes.
         'android.permission.SCHEDULE_EXACT_ALARM',
+        ...HEALTH_CONNECT_PERMISSIONS,
       ],
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon'),

@@ -30,7 +30,13 @@ export interface WeekWidgetContent {
   route: string;
   activeMinutes: number;
   goalMinutes: number;
-  days: { initial: string; dayOfMonth: string; isToday: boolean; activity?: Sport | 'strength' }[];
+  days: {
+    initial: string;
+    dayOfMonth: string;
+    isToday: boolean;
+    isPlanned: boolean;
+    activity?: Sport | 'strength';
+  }[];
 }
 
 export interface WidgetContent {

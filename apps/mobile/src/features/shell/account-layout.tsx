@@ -29,6 +29,7 @@ function AccountScreens(): ReactNode {
         <Stack.Screen name="recorder" options={MODAL_OPTIONS} />
         <Stack.Screen name="exercise-picker" options={MODAL_OPTIONS} />
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+        <Stack.Screen name="sheet/[name]" options={{ animation: 'none' }} />
       </Stack>
       <LinkedSheet />
       <AccountEffects />

@@ -3,8 +3,8 @@ export const LINK_ROUTES = {
   history: '/history',
   paywall: '/paywall',
   plan: '/plan',
-  readiness: '/?sheet=readiness',
+  readiness: '/sheet/readiness',
   score: '/progress?view=score',
-  start: '/?sheet=start',
+  start: '/sheet/start',
   workout: '/workout',
 } as const;

@@ -1,29 +1,34 @@
-import { router, useGlobalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { Account } from '../../data/account/account';
 import { useAccount } from '../../data/account/account-context';
 import { ReadinessSheet } from '../readiness/readiness-sheet';
 import { openActiveSession } from '../start/open-active-session';
 import { StartSheet } from '../start/start-sheet';
 
+const sheetRequest = createStore<{ account: Account; name: string } | null>(() => null);
+
 function closeSheet(): void {
-  router.setParams({ sheet: undefined });
+  sheetRequest.setState(null);
 }
 
-/** Like the start button, the link returns to the active session when there is one. */
-function LinkedStartSheet(): ReactNode {
-  const { activeSession } = useAccount().store;
+/** The route of a link to a sheet. Like the start button, `start` returns to the active session if there is one. */
+export function SheetLinkScreen(): null {
+  const account = useAccount();
+  const { name } = useLocalSearchParams<{ name: string }>();
   useEffect(() => {
-    const session = activeSession.getSession();
-    if (!session) return;
-    closeSheet();
-    openActiveSession(session);
-  }, [activeSession]);
-  return activeSession.getSession() === null && <StartSheet onClose={closeSheet} />;
+    const session = account.store.activeSession.getSession();
+    router.dismissTo('/');
+    if (name === 'start' && session) openActiveSession(session);
+    else sheetRequest.setState({ account, name });
+  }, [account, name]);
+  return null;
 }
 
-/** Shows the sheet that a link names in its `sheet` parameter. */
 export function LinkedSheet(): ReactNode {
-  const { sheet } = useGlobalSearchParams<{ sheet?: string }>();
-  if (sheet === 'readiness') return <ReadinessSheet onClose={closeSheet} />;
-  return sheet === 'start' && <LinkedStartSheet />;
+  const account = useAccount();
+  const name = useStore(sheetRequest, (request) => (request?.account === account ? request.name : null));
+  if (name === 'readiness') return <ReadinessSheet onClose={closeSheet} />;
+  return name === 'start' && <StartSheet onClose={closeSheet} />;
 }

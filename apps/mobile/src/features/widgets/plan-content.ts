@@ -1,14 +1,8 @@
-import {
-  estimatePlanDurationSec,
-  formatMinutes,
-  getPlannedKg,
-  getPlanTitle,
-  type PlannedExercise,
-  type WorkoutPlan,
-} from '@tracker/core';
+import { getPlannedKg, getPlanTitle, type PlannedExercise, type WorkoutPlan } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
-import { getLoadContext } from '../../data/store/selectors';
+import { getCatalog, getLoadContext } from '../../data/store/selectors';
 import type { PlanWidgetContent } from '../../platform/widgets';
+import { describePlanScheme } from '../plan/describe-plan';
 import { formatPlannedWeight } from '../plan/planned-load';
 import { LINK_ROUTES } from '../shell/link-routes';
 import { getPlateGlyphs } from '../watch/plate-glyphs';
@@ -51,7 +45,7 @@ export function createPlanContent(
     route: LINK_ROUTES.plan,
     overline: isToday ? 'Today' : 'Next',
     title: getPlanTitle(plan),
-    detail: `About ${formatMinutes(estimatePlanDurationSec(plan))}`,
+    detail: describePlanScheme(plan, getCatalog(documents).getExercise),
     actionLabel: 'Start',
     lifts: plan.exercises.slice(0, MAX_LISTED_LIFTS).map((planned) => describeLift(planned, documents)),
   };

@@ -5,6 +5,7 @@ import { useActiveSession } from '../../data/hooks';
 import { useServices } from '../../platform/services-context';
 import { useToday } from '../../platform/use-clock';
 import type { PlanWidgetContent } from '../../platform/widgets';
+import { usePlannedDates } from '../history/use-planned-dates';
 import { useScoreCalculator } from '../score/use-score-calculator';
 import { runSilently } from '../shell/background-task';
 import { getOnboardedAccount } from '../shell/observe-account';
@@ -19,6 +20,7 @@ export function useWidgetUpdates(plan: WorkoutPlan | null): void {
   const services = useServices();
   const today = useToday();
   const calculator = useScoreCalculator(today);
+  const plannedDates = usePlannedDates();
   const activeTitle = useActiveSession(({ session }) => session?.title ?? null);
 
   useEffect(() => {
@@ -33,10 +35,12 @@ export function useWidgetUpdates(plan: WorkoutPlan | null): void {
     function updateWidgets(): void {
       // Sign-out clears the widgets before this component unmounts.
       if (getOnboardedAccount(services) === account)
-        services.widgets.updateTimeline(createWidgetTimeline(calculator, getPlanContent, services.clock));
+        services.widgets.updateTimeline(
+          createWidgetTimeline(calculator, getPlanContent, plannedDates, services.clock),
+        );
     }
 
     const timeout = setTimeout(() => runSilently('Updating the widgets', updateWidgets), UPDATE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [account, services, today, calculator, plan, activeTitle]);
+  }, [account, services, today, calculator, plan, plannedDates, activeTitle]);
 }

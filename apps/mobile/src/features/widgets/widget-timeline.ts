@@ -61,7 +61,11 @@ function createReadinessContent(date: LocalDate, entries: readonly ReadinessEntr
   return { route: LINK_ROUTES.readiness, score, isLow: score !== undefined && score < LOW_READINESS, days };
 }
 
-function createWeekContent({ date, measures }: Score, history: History): WeekWidgetContent {
+function createWeekContent(
+  { date, measures }: Score,
+  history: History,
+  plannedDates: readonly LocalDate[],
+): WeekWidgetContent {
   const weekStart = getWeekStart(date);
   const weekSessions = history.getSessionsSince(weekStart);
   return {
@@ -74,6 +78,7 @@ function createWeekContent({ date, measures }: Score, history: History): WeekWid
         initial: formatLocalDate(day, 'EEEEE'),
         dayOfMonth: formatLocalDate(day, 'd'),
         isToday: day === date,
+        isPlanned: plannedDates.includes(day),
         activity: sessions.some(({ kind }) => kind === 'strength')
           ? 'strength'
           : sessions[0]?.cardio[0]?.sport,
@@ -86,6 +91,7 @@ function createWeekContent({ date, measures }: Score, history: History): WeekWid
 export function createWidgetTimeline(
   calculator: ScoreCalculator,
   getPlanContent: (date: LocalDate) => PlanWidgetContent,
+  plannedDates: readonly LocalDate[],
   clock: Clock,
 ): WidgetEntry[] {
   const { history, readinessEntries } = calculator.inputs;
@@ -96,7 +102,7 @@ export function createWidgetTimeline(
       score: createScoreContent(score, calculator),
       readiness: createReadinessContent(date, readinessEntries),
       plan: getPlanContent(date),
-      week: createWeekContent(score, history),
+      week: createWeekContent(score, history, plannedDates),
     };
     return { startsAt: getDayStart(date, clock), content };
   });

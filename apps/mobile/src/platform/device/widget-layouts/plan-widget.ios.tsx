@@ -26,7 +26,7 @@ export const PlanWidgetLayout = (
   const { url, themes } = props;
   if (!themes || !url)
     return (
-      <ZStack modifiers={[containerBackground('clear', 'widget')]}>
+      <ZStack modifiers={[containerBackground('transparent', 'widget')]}>
         <Text>Today</Text>
       </ZStack>
     );
@@ -61,7 +61,7 @@ export const PlanWidgetLayout = (
         spacing={0}
         modifiers={[
           frame({ maxWidth: Infinity, alignment: 'leading' }),
-          containerBackground('clear', 'widget'),
+          containerBackground('transparent', 'widget'),
           widgetURL(url),
         ]}
       >

@@ -20,7 +20,7 @@ export const ReadinessWidgetLayout = (
   const { content, url, themes } = props;
   if (!themes || !url)
     return (
-      <ZStack modifiers={[containerBackground('clear', 'widget')]}>
+      <ZStack modifiers={[containerBackground('transparent', 'widget')]}>
         <Text>Readiness</Text>
       </ZStack>
     );
@@ -35,7 +35,7 @@ export const ReadinessWidgetLayout = (
 
   if (environment.widgetFamily === 'accessoryCircular') {
     return (
-      <ZStack modifiers={[containerBackground('clear', 'widget'), widgetURL(url)]}>
+      <ZStack modifiers={[containerBackground('transparent', 'widget'), widgetURL(url)]}>
         <Gauge value={(content?.score ?? 0) / 100} modifiers={[gaugeStyle('circularCapacity')]} />
         <VStack spacing={0}>
           {renderText(scoreText, 18, themes.dark.textPrimary)}

@@ -22,7 +22,7 @@ export const ScoreWidgetLayout = (
   const { content, url, themes } = props;
   if (!themes || !url)
     return (
-      <ZStack modifiers={[containerBackground('clear', 'widget')]}>
+      <ZStack modifiers={[containerBackground('transparent', 'widget')]}>
         <Text>Score</Text>
       </ZStack>
     );
@@ -45,7 +45,10 @@ export const ScoreWidgetLayout = (
 
   return (
     <ZStack
-      modifiers={[containerBackground(isOnLockScreen ? 'clear' : colors.surface, 'widget'), widgetURL(url)]}
+      modifiers={[
+        containerBackground(isOnLockScreen ? 'transparent' : colors.surface, 'widget'),
+        widgetURL(url),
+      ]}
     >
       <Chart
         type="pie"
@@ -59,7 +62,7 @@ export const ScoreWidgetLayout = (
       {!isOnLockScreen && (
         <Circle
           modifiers={[
-            foregroundStyle('clear'),
+            foregroundStyle('transparent'),
             strokeBorder({ content: colors.border, shape: 'circle' }),
             padding({ all: 17 }),
           ]}

@@ -22,7 +22,7 @@ export const WeekWidgetLayout = (
   const { content, url, themes } = props;
   if (!themes || !url)
     return (
-      <ZStack modifiers={[containerBackground('clear', 'widget')]}>
+      <ZStack modifiers={[containerBackground('transparent', 'widget')]}>
         <Text>This week</Text>
       </ZStack>
     );
@@ -48,14 +48,18 @@ export const WeekWidgetLayout = (
     day: WeekWidgetContent['days'][number],
   ): Record<'fill' | 'border' | 'label', string> => {
     if (day.activity === 'strength' && !isTinted)
-      return { fill: colors.accent, border: 'clear', label: colors.onAccent };
-    if (day.activity) return { fill: 'clear', border: colors.accent, label: colors.textPrimary };
-    if (day.isToday && !isTinted) return { fill: colors.textPrimary, border: 'clear', label: colors.surface };
-    return { fill: 'clear', border: day.isToday ? colors.textPrimary : 'clear', label: colors.textTertiary };
+      return { fill: colors.accent, border: 'transparent', label: colors.onAccent };
+    if (day.activity) return { fill: 'transparent', border: colors.accent, label: colors.textPrimary };
+    if (day.isToday && !isTinted)
+      return { fill: colors.textPrimary, border: 'transparent', label: colors.surface };
+    if (day.isToday || day.isPlanned)
+      return { fill: 'transparent', border: colors.borderStrong, label: colors.textPrimary };
+    return { fill: 'transparent', border: 'transparent', label: colors.textTertiary };
   };
 
   const days = content?.days.map((day, index) => {
     const marker = getMarkerColors(day);
+    const style = day.isPlanned && !day.activity ? { lineWidth: 1.5, dash: [3, 3] } : { lineWidth: 2 };
     return (
       <VStack key={index} spacing={6} modifiers={[frame({ maxWidth: Infinity })]}>
         {renderText(day.initial, 11, day.isToday ? colors.textPrimary : colors.textTertiary)}
@@ -63,7 +67,7 @@ export const WeekWidgetLayout = (
           <Circle
             modifiers={[
               foregroundStyle(marker.fill),
-              strokeBorder({ content: marker.border, style: { lineWidth: 2 }, shape: 'circle' }),
+              strokeBorder({ content: marker.border, style, shape: 'circle' }),
             ]}
           />
           {day.activity ? (

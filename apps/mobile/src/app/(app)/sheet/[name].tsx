@@ -1,0 +1,1 @@
+export { SheetLinkScreen as default } from '../../../features/shell/linked-sheet';
