@@ -1,4 +1,10 @@
-import { deleteAccountEndpoint, entitlementEndpoint, pushEndpoint, startTrialEndpoint } from '@tracker/core';
+import {
+  deleteAccountEndpoint,
+  entitlementEndpoint,
+  exportAccountEndpoint,
+  pushEndpoint,
+  startTrialEndpoint,
+} from '@tracker/core';
 import { buildDocument, buildSession } from '@tracker/core/test';
 import { describe, expect, it } from 'vitest';
 import { createTestServer } from './test-server';
@@ -36,5 +42,14 @@ describe('account deletion', () => {
     const user = await server.signInUser();
     await user.callEndpoint(deleteAccountEndpoint);
     expect((await server.signInUser(user.email)).userId).not.toBe(user.userId);
+  });
+});
+
+describe('account export', () => {
+  it('holds only the rows of the requesting user', async () => {
+    await createUserWithData();
+    const user = await createUserWithData();
+    const { body } = await user.callEndpoint(exportAccountEndpoint);
+    expect(body.trials).toMatchObject([{ userId: user.userId }]);
   });
 });

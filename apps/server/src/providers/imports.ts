@@ -28,7 +28,7 @@ import type { LinkRow } from './tables';
 import { callWithAccessToken } from './tokens';
 import { readRelatedDocuments } from './workout-identities';
 
-export const IMPORT_INTERVAL_MS = HOUR_MS;
+const IMPORT_INTERVAL_MS = HOUR_MS;
 const FIRST_WORKOUT_IMPORT_DAYS = 365;
 /** A watch or ring can deliver its data to the provider days late. */
 const REREAD_DAYS = 14;

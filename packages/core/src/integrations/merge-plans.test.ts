@@ -33,6 +33,12 @@ describe('isSameWorkout', () => {
     expect(isSameWorkout(buildHealthRide(), buildPlatformRide({ sport: 'run' }))).toBe(false);
   });
 
+  it('does not match a session that also holds another sport', () => {
+    const ride = buildPlatformRide();
+    const rideAndRun = { ...ride, cardio: [...ride.cardio, ...buildCardioSession().cardio] };
+    expect(isSameWorkout(buildHealthRide(), rideAndRun)).toBe(false);
+  });
+
   it('matches a source id at any time', () => {
     expect(isSameWorkout(buildHealthRide(), buildHealthRide({ startedAt: RIDE_START - DAY_MS }))).toBe(true);
   });
@@ -83,6 +89,11 @@ describe('planDuplicateMerge', () => {
   it('removes the copy with the lower precedence', () => {
     const platformRide = buildPlatformRide();
     expect(planDuplicateMerge([platformRide, buildHealthRide()]).removedIds).toEqual([platformRide.id]);
+  });
+
+  it('ranks a file import below a platform', () => {
+    const fileRide = buildCardioSession({ sport: 'ride' }, { source: 'import' });
+    expect(planDuplicateMerge([fileRide, buildPlatformRide()]).removedIds).toEqual([fileRide.id]);
   });
 
   it('removes the later of two equal copies', () => {

@@ -4,7 +4,7 @@ import type { Session } from '../sessions';
 
 const MIN_OVERLAP_FRACTION = 0.8;
 const MAX_MERGED_SOURCE_IDS = 20;
-const SOURCE_PRECEDENCE: readonly Session['source'][] = ['app', 'import', 'health', 'platform'];
+const SOURCE_PRECEDENCE: readonly Session['source'][] = ['app', 'health', 'platform', 'import'];
 
 /** The fields that identify a workout. Sessions and their summaries both have them. */
 export interface WorkoutIdentity extends Pick<
@@ -14,8 +14,16 @@ export interface WorkoutIdentity extends Pick<
   cardio: readonly { sport: Sport }[];
 }
 
-function isExternal({ source }: WorkoutIdentity): boolean {
-  return source === 'health' || source === 'platform';
+/** The app and a file hold what the user entered, so two sessions from one of them are two workouts. */
+function hasSameManualSource(a: WorkoutIdentity, b: WorkoutIdentity): boolean {
+  return a.source === b.source && (a.source === 'app' || a.source === 'import');
+}
+
+function hasSameSports(a: WorkoutIdentity, b: WorkoutIdentity): boolean {
+  return (
+    a.cardio.length === b.cardio.length &&
+    a.cardio.every(({ sport }, index) => sport === b.cardio[index]?.sport)
+  );
 }
 
 /** Returns the common time as a fraction of the longer workout. */
@@ -29,14 +37,14 @@ export function hasCommonSourceId(a: WorkoutIdentity, b: WorkoutIdentity): boole
   return a.sourceIds.some((sourceId) => b.sourceIds.includes(sourceId));
 }
 
-/** Matches by source id, or else by sport and time. Two sessions that the user entered never match. */
+/** Matches by source id, or else by sport and time. */
 export function isSameWorkout(a: WorkoutIdentity, b: WorkoutIdentity): boolean {
-  if (a.kind !== 'cardio' || b.kind !== 'cardio' || !(isExternal(a) || isExternal(b))) return false;
+  if (a.kind !== 'cardio' || b.kind !== 'cardio' || hasSameManualSource(a, b)) return false;
   if (hasCommonSourceId(a, b)) return true;
-  return a.cardio[0]?.sport === b.cardio[0]?.sport && getOverlapFraction(a, b) >= MIN_OVERLAP_FRACTION;
+  return hasSameSports(a, b) && getOverlapFraction(a, b) >= MIN_OVERLAP_FRACTION;
 }
 
-/** Negative when `a` takes precedence: the latest user edit, then the app, a file, the health store, a platform. */
+/** Negative when `a` takes precedence: the latest user edit, then the app, the health store, a platform, a file. */
 export function compareWorkoutPrecedence(a: Session, b: Session): number {
   return (
     (b.editedAt ?? 0) - (a.editedAt ?? 0) ||
