@@ -11,7 +11,7 @@ import {
 import {
   createHealthKitMetadata,
   isOwnBundleId,
-  parseHealthKitActivity,
+  isHealthKitIndoor,
   parseHealthKitSleepState,
 } from '../../src/platform/device/health-kit-records';
 
@@ -36,13 +36,12 @@ describe('HealthKit', () => {
   });
 
   it.each([
-    [37, {}, { sport: 'run', indoor: false }],
-    [13, { HKIndoorWorkout: 1 }, { sport: 'ride', indoor: true }],
-    [46, { HKIndoorWorkout: false, HKSwimmingLocationType: 1 }, { sport: 'swim', indoor: true }],
-    [46, { HKSwimmingLocationType: 2 }, { sport: 'swim', indoor: false }],
-    [50, {}, null],
-  ])('reads activity type %i with %j as %j', (activityType, metadata, expected) => {
-    expect(parseHealthKitActivity(activityType, metadata)).toEqual(expected);
+    ['run', {}, false],
+    ['ride', { HKIndoorWorkout: 1 }, true],
+    ['swim', { HKIndoorWorkout: false, HKSwimmingLocationType: 1 }, true],
+    ['swim', { HKSwimmingLocationType: 2 }, false],
+  ])('reads a %s with %j as indoor = %s', (sport, metadata, expected) => {
+    expect(isHealthKitIndoor(sport, metadata)).toBe(expected);
   });
 
   it('does not count time in bed as sleep', () => {

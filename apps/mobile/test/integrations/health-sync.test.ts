@@ -9,6 +9,7 @@ import { createMemoryStorage } from '../../dev/fakes/memory-storage';
 import { openAccountStorage } from '../../src/data/storage/account-storage';
 import { openLocalStore } from '../../src/data/store/local-store';
 import { HealthSync } from '../../src/features/integrations/health-sync';
+import { WORKOUTS_PER_BATCH } from '../../src/features/integrations/import-health-workouts';
 import { buildHealthRun } from '../health-builders';
 
 const NIGHT = { origin: 'watch', state: 'staged', startedAt: NOW - 10 * HOUR_MS, endedAt: NOW - 3 * HOUR_MS };
@@ -71,7 +72,7 @@ describe('import', () => {
 
   it('continues an interrupted import at the next sync', async () => {
     const { sync, documents, listSessions } = createDevice(
-      Array.from({ length: 60 }, (_, index) => buildHealthRun(index + 1)),
+      Array.from({ length: WORKOUTS_PER_BATCH + 1 }, (_, index) => buildHealthRun(index + 1)),
     );
     const unsubscribe = documents.subscribe(() => {
       throw new Error('No space left on device');
@@ -80,7 +81,7 @@ describe('import', () => {
     expect(sync.status.getState().pastImport.phase).toBe('failed');
     unsubscribe();
     await sync.syncChanges();
-    expect(listSessions()).toHaveLength(60);
+    expect(listSessions()).toHaveLength(WORKOUTS_PER_BATCH + 1);
   });
 
   it('writes nothing after a disconnection during the import', async () => {

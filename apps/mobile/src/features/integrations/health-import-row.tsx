@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list';
 import { useHealthLink } from './use-health-link';
@@ -14,7 +14,7 @@ export function HealthImportRow(): ReactNode {
 
   return (
     <ListRow
-      icon={Download}
+      icon={HeartPulse}
       title="Import past cardio"
       subtitle={`From ${name}, in one tap`}
       hasChevron

@@ -12,7 +12,8 @@ import { yieldToUi } from '../../platform/yield-to-ui';
 import type { HealthContext } from './health-context';
 import { listSessionTombstones } from './session-tombstones';
 
-const WORKOUTS_PER_BATCH = 25;
+/** Each saved batch recomputes the score, so smaller batches make a long import slower. */
+export const WORKOUTS_PER_BATCH = 100;
 
 export interface ImportProgress {
   doneCount: number;

@@ -30,7 +30,7 @@ export function IntegrationsScreen(): ReactNode {
   const selectStatuses = (kind: 'ring' | 'platform'): ProviderStatus[] =>
     data?.providers.filter(({ provider }) => PROVIDER_DETAILS[provider].kind === kind) ?? [];
   return (
-    <Screen header={<ScreenHeader title="Integrations" />} gap={24}>
+    <Screen header={<ScreenHeader title="Integrations" />} gap={20}>
       <HealthCard />
       {error && (
         <Banner

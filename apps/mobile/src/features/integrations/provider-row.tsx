@@ -54,7 +54,7 @@ export function ProviderRow({ provider, link }: ProviderStatus): ReactNode {
   }
 
   return (
-    <Column gap={4} style={{ paddingBottom: problem || connection.isError ? 12 : 0 }}>
+    <Column gap={4} style={{ paddingTop: 4, paddingBottom: problem || connection.isError ? 12 : 4 }}>
       {link ? (
         <ListRow
           leading={leading}

@@ -1,8 +1,4 @@
-import { sportSchema, type HealthExport, type SleepSample, type Sport } from '@tracker/core';
-
-/** Raw values of HKWorkoutActivityType. The library's enums cannot be imported without its native module. */
-const ACTIVITY_TYPES: Record<Sport, number> = { run: 37, ride: 13, walk: 52, hike: 24, row: 35, swim: 46 };
-const STRENGTH_ACTIVITY_TYPE = 50;
+import type { HealthExport, SleepSample, Sport } from '@tracker/core';
 
 /** HKWorkoutSwimmingLocationType. */
 const POOL_LOCATION = 1;
@@ -21,23 +17,11 @@ interface VenueMetadata {
   HKSwimmingLocationType?: number;
 }
 
-/** Returns null for an activity that is not one of the app's sports. */
-export function parseHealthKitActivity(
-  activityType: number,
-  metadata: VenueMetadata,
-): { sport: Sport; indoor: boolean } | null {
-  const sport = sportSchema.options.find((candidate) => ACTIVITY_TYPES[candidate] === activityType);
-  if (!sport) return null;
-  // For a swim, `indoor` means a pool, also an outdoor one.
-  const indoor =
-    sport === 'swim'
-      ? metadata.HKSwimmingLocationType !== OPEN_WATER_LOCATION
-      : Boolean(metadata.HKIndoorWorkout);
-  return { sport, indoor };
-}
-
-export function getHealthKitActivityType({ cardio }: HealthExport): number {
-  return cardio ? ACTIVITY_TYPES[cardio.sport] : STRENGTH_ACTIVITY_TYPE;
+/** For a swim, indoor means a pool, also an outdoor one. */
+export function isHealthKitIndoor(sport: Sport, metadata: VenueMetadata): boolean {
+  return sport === 'swim'
+    ? metadata.HKSwimmingLocationType !== OPEN_WATER_LOCATION
+    : Boolean(metadata.HKIndoorWorkout);
 }
 
 export function createHealthKitMetadata({

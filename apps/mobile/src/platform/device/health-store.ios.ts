@@ -9,16 +9,22 @@ import {
   queryWorkoutSamplesWithAnchor,
   requestAuthorization,
   saveWorkoutSample,
+  WorkoutActivityType,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
-import type { HealthReading, RecoverySamples, WorkoutMeasurements } from '@tracker/core';
+import {
+  sportSchema,
+  type HealthReading,
+  type RecoverySamples,
+  type Sport,
+  type WorkoutMeasurements,
+} from '@tracker/core';
 import { Linking } from 'react-native';
 import type { HealthAccess, HealthStore, HealthWorkout } from '../health-store';
 import {
   createHealthKitMetadata,
-  getHealthKitActivityType,
+  isHealthKitIndoor,
   isOwnBundleId,
-  parseHealthKitActivity,
   parseHealthKitSleepState,
 } from './health-kit-records';
 
@@ -28,6 +34,16 @@ const HEART_RATE = 'HKQuantityTypeIdentifierHeartRate';
 const RESTING_HEART_RATE = 'HKQuantityTypeIdentifierRestingHeartRate';
 const HRV = 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN';
 const NO_LIMIT = 0;
+
+const ACTIVITY_TYPES: Record<Sport | 'strength', WorkoutActivityType> = {
+  run: WorkoutActivityType.running,
+  ride: WorkoutActivityType.cycling,
+  walk: WorkoutActivityType.walking,
+  hike: WorkoutActivityType.hiking,
+  row: WorkoutActivityType.rowing,
+  swim: WorkoutActivityType.swimming,
+  strength: WorkoutActivityType.traditionalStrengthTraining,
+};
 
 const ACCESS_BY_STATUS: Record<AuthorizationStatus, HealthAccess> = {
   [AuthorizationStatus.notDetermined]: 'undetermined',
@@ -53,11 +69,14 @@ async function readMeasurements(workout: WorkoutProxyTyped): Promise<WorkoutMeas
 }
 
 function parseWorkout(workout: WorkoutProxyTyped, appBundleId: string): HealthWorkout | null {
-  const activity = parseHealthKitActivity(workout.workoutActivityType, workout.metadata);
-  if (!activity) return null;
+  const sport = sportSchema.options.find(
+    (candidate) => ACTIVITY_TYPES[candidate] === workout.workoutActivityType,
+  );
+  if (!sport) return null;
   return {
-    ...activity,
     id: workout.uuid,
+    sport,
+    indoor: isHealthKitIndoor(sport, workout.metadata),
     startedAt: workout.startDate.getTime(),
     endedAt: workout.endDate.getTime(),
     isOwn: isOwnBundleId(workout.sourceRevision.source.bundleIdentifier, appBundleId),
@@ -118,7 +137,7 @@ export function createDeviceHealthStore(): HealthStore {
     readRecoverySamples,
     async writeWorkout(workout) {
       await saveWorkoutSample(
-        getHealthKitActivityType(workout),
+        ACTIVITY_TYPES[workout.cardio?.sport ?? 'strength'],
         [],
         new Date(workout.startedAt),
         new Date(workout.endedAt),
