@@ -5,15 +5,17 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { IconButton } from '../button';
 import { IsInSheetContext } from '../input';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
+import { hideToast } from '../toast';
 import { useBackHandler } from '../use-back-handler';
 
 export interface SheetProps {
@@ -47,6 +49,29 @@ function ModalContainer({ children }: { children?: ReactNode }): ReactNode {
   );
 }
 
+interface SheetContentProps {
+  label: string;
+  isOpenStore: StoreApi<boolean>;
+  children: ReactNode;
+}
+
+/** The portal keeps this mounted while the sheet closes. It then ignores touches, so that a double tap acts once. */
+function SheetContent({ label, isOpenStore, children }: SheetContentProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + 8, SCREEN_MARGIN);
+  const isOpen = useStore(isOpenStore);
+  return (
+    <Column
+      role="dialog"
+      aria-label={label}
+      gap={12}
+      style={[styles.content, { paddingBottom }, !isOpen && styles.closingContent]}
+    >
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </Column>
+  );
+}
+
 /**
  * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
  * Its children render in a portal, so they see only the contexts above the account's navigator.
@@ -55,11 +80,18 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [isOpenStore] = useState(() => createStore<boolean>(() => false));
   useBackHandler(onClose);
   useEffect(() => {
+    // An earlier toast would cover the sheet's controls.
+    hideToast();
     modalRef.current?.present();
-    return () => Keyboard.dismiss();
-  }, []);
+    isOpenStore.setState(true);
+    return () => {
+      isOpenStore.setState(false);
+      Keyboard.dismiss();
+    };
+  }, [isOpenStore]);
 
   function handleDismiss(): void {
     // The modal also reports the exit animation that follows an unmount.
@@ -81,12 +113,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
-        <Column
-          role="dialog"
-          aria-label={title}
-          gap={12}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom + 8, SCREEN_MARGIN) }]}
-        >
+        <SheetContent label={title} isOpenStore={isOpenStore}>
           <Row gap={12}>
             <Column fill>
               <Text role="heading" variant={subtitle === undefined ? 'title1' : 'title2'}>
@@ -100,8 +127,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             </Column>
             <IconButton icon={X} iconSize={20} label="Close" background="surfaceRaised" onPress={onClose} />
           </Row>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Column>
+          {children}
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -114,4 +141,5 @@ const useStyles = createStyles((colors) => ({
   handle: { paddingTop: 8, paddingBottom: 6 },
   handleIndicator: { width: 36, height: 5, backgroundColor: colors.borderStrong },
   content: { paddingHorizontal: SCREEN_MARGIN },
+  closingContent: { pointerEvents: 'none' },
 }));
