@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { SELECTION_TRANSITION } from './motion';
 import type { SelectProps } from './option';
 import { Pressable } from './pressable';
 import { useSelectionFeedback } from './selection-feedback';
@@ -44,13 +45,13 @@ export function Chip({
       onPress={handlePress}
       style={styles.target}
     >
-      <Row gap={6} style={[styles.chip, isSelected && styles.selectedChip]}>
+      <Animated.View style={[styles.chip, isSelected && styles.selectedChip, SELECTION_TRANSITION]}>
         {leading}
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="footnoteStrong" color={color}>
           {label}
         </Text>
-      </Row>
+      </Animated.View>
     </Pressable>
   );
 }
@@ -85,6 +86,9 @@ export function ChipSelect<TValue>({ label, options, value, onChange }: SelectPr
 const useStyles = createStyles((colors) => ({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     minHeight: 36,
     paddingHorizontal: 14,
     borderRadius: RADII.pill,

@@ -6,17 +6,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
   withTiming,
+  type CSSTransitionProperties,
 } from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
-const PRESS_TIMING = { duration: 80 };
+const PRESS_TIMING = { duration: 80, reduceMotion: ReduceMotion.Never };
 
 export interface PressableProps extends Omit<NativePressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle | CSSTransitionProperties>;
 }
 
 /** The base of every control: it shrinks and dims while pressed. */

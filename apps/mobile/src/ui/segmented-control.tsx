@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
 import { Icon } from './icon';
 import { Row } from './layout';
+import { SELECTION_TRANSITION } from './motion';
 import type { SelectProps } from './option';
 import { Pressable } from './pressable';
 import { useSelectionFeedback } from './selection-feedback';
@@ -36,12 +38,14 @@ export function SegmentedControl<TValue>({
             onPress={() => selectValue(option.value)}
             style={styles.target}
           >
-            <Row gap={6} justify="center" style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <Animated.View
+              style={[styles.segment, isSelected && styles.selectedSegment, SELECTION_TRANSITION]}
+            >
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
               <Text variant="footnoteStrong" color={color} align="center" style={styles.label}>
                 {option.label}
               </Text>
-            </Row>
+            </Animated.View>
           </Pressable>
         );
       })}
@@ -52,7 +56,16 @@ export function SegmentedControl<TValue>({
 const useStyles = createStyles((colors) => ({
   track: { borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, minWidth: 54, padding: 3 },
-  segment: { flexGrow: 1, paddingHorizontal: 12, borderRadius: RADII.control - 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: RADII.control - 3,
+    backgroundColor: colors.surfaceRaised,
+  },
   selectedSegment: { backgroundColor: colors.surfaceSelected },
   label: { flexShrink: 1 },
 }));

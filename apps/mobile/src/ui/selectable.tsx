@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Icon } from './icon';
+import { SELECTION_TRANSITION } from './motion';
 import { Pressable } from './pressable';
 import { useSelectionFeedback } from './selection-feedback';
 import { RADII } from './theme/metrics';
@@ -16,9 +18,16 @@ export function SelectionMark({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, isSquare && styles.squareMark, isSelected && styles.selectedMark]}>
+    <Animated.View
+      style={[
+        styles.mark,
+        isSquare && styles.squareMark,
+        isSelected && styles.selectedMark,
+        SELECTION_TRANSITION,
+      ]}
+    >
       {isSelected && <Icon icon={Check} size={15} color="onAccent" strokeWidth={3} />}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -53,7 +62,7 @@ export function SelectableCard({
       aria-label={label}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.card, isSelected && styles.selectedCard, style]}
+      style={[styles.card, isSelected && styles.selectedCard, style, SELECTION_TRANSITION]}
     >
       {children}
     </Pressable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { Column, DividedList, Row } from './layout';
 import { RADII } from './theme/metrics';
 import { useColors } from './theme/theme';
@@ -25,7 +25,7 @@ export function Skeleton({ children }: { children: ReactNode }): ReactNode {
       accessible
       role="progressbar"
       aria-label="Loading"
-      entering={FadeIn.delay(SKELETON_DELAY_MS)}
+      entering={FadeIn.delay(SKELETON_DELAY_MS).reduceMotion(ReduceMotion.Never)}
       style={{ gap: 16 }}
     >
       {children}

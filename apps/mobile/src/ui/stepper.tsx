@@ -1,8 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { useFeedbackAnimation } from './motion';
 import { useSelectionFeedback } from './selection-feedback';
 import { Text } from './text';
 import { RADII } from './theme/metrics';
@@ -32,10 +34,12 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const styles = useStyles();
   const playFeedback = useSelectionFeedback();
+  const { animatedStyle, playAnimation } = useFeedbackAnimation('fade');
   const isLarge = caption !== undefined;
 
   function stepValue(direction: StepDirection): void {
     playFeedback();
+    playAnimation();
     onStep(direction);
   }
 
@@ -48,8 +52,8 @@ export function Stepper({
         isDisabled={!canDecrease}
         onPress={() => stepValue(-1)}
       />
-      <Column align="center" fill={isLarge} style={styles.value}>
-        {children}
+      <Column align="center" fill={isLarge} style={styles.content}>
+        <Animated.View style={[styles.value, animatedStyle]}>{children}</Animated.View>
         {isLarge && (
           <Text variant="overline" color="textTertiary">
             {caption}
@@ -70,5 +74,6 @@ export function Stepper({
 const useStyles = createStyles((colors) => ({
   stepper: { borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
   largeStepper: { flex: 1, minHeight: 62, paddingHorizontal: 4, borderRadius: RADII.button },
-  value: { minWidth: 36 },
+  content: { minWidth: 36 },
+  value: { alignSelf: 'stretch', alignItems: 'center' },
 }));

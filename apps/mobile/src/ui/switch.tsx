@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { SELECTION_TRANSITION } from './motion';
 import { Pressable } from './pressable';
 import { useSelectionFeedback } from './selection-feedback';
 import { LIGHT_COLORS } from './theme/colors';
@@ -33,9 +33,9 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
       onPress={toggleValue}
       style={styles.target}
     >
-      <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.track, isOn && styles.activeTrack, SELECTION_TRANSITION]}>
         <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]} />
-      </View>
+      </Animated.View>
     </Pressable>
   );
 }

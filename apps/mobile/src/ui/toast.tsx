@@ -1,17 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import type { Action } from './banner';
 import { TextButton } from './button';
+import { useEntrance } from './motion';
 import { Text } from './text';
 import { RADII, SCREEN_MARGIN } from './theme/metrics';
 import { createStyles } from './theme/theme';
 
 const TOAST_DURATION_MS = 8000;
-/** Clears the tab bar and a screen's main button. */
-const BOTTOM_OFFSET = 80;
+/** Clears the rest timer, and the tab bar with a minimized session. */
+const BOTTOM_OFFSET = 128;
 
 const useToast = create<{ message: string; action?: Action } | null>(() => null);
 
@@ -39,6 +40,7 @@ export function attemptSave(save: () => void): boolean {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const entrance = useEntrance(FadeInDown.duration(220));
   const toast = useToast();
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -56,8 +58,8 @@ export function ToastHost(): ReactNode {
   return (
     <Animated.View
       role="alert"
-      entering={FadeInDown.duration(220)}
-      exiting={FadeOut.duration(150)}
+      entering={entrance}
+      exiting={FadeOut.duration(150).reduceMotion(ReduceMotion.Never)}
       style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}
     >
       <Text variant="bodyMedium" color="background" fill style={styles.message}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeInRight, LayoutAnimationConfig } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { useEntrance } from '../motion';
 import { DARK_COLORS } from '../theme/colors';
 import {
   COLLAR_THICKNESS,
@@ -46,6 +47,7 @@ export function Barbell({
   viewBox = `0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`,
   style,
 }: BarbellProps): ReactNode {
+  const plateEntrance = useEntrance(PLATE_ENTRANCE);
   const placedPlates = placePlates(plates, unit);
   const platesEnd = placedPlates.at(-1)?.to;
   const collar = platesEnd === undefined ? null : { from: platesEnd, to: platesEnd + COLLAR_THICKNESS };
@@ -69,7 +71,7 @@ export function Barbell({
       </Svg>
       <LayoutAnimationConfig skipEntering>
         {placedPlates.map((plate) => (
-          <Animated.View key={plate.key} entering={PLATE_ENTRANCE} style={StyleSheet.absoluteFill}>
+          <Animated.View key={plate.key} entering={plateEntrance} style={StyleSheet.absoluteFill}>
             <Svg {...layerProps}>
               <Plate plate={plate} />
             </Svg>
