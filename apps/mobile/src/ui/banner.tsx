@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { RADII } from './theme/metrics';
 import { useColors } from './theme/theme';
+import { useIsLargeText } from './theme/typography';
 import { TONE_COLORS, type Tone } from './tones';
 
 export interface Action {
@@ -25,8 +26,10 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'neutral', action }: BannerProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONE_COLORS[tone];
   const titleColor = tone === 'neutral' ? 'textPrimary' : foreground;
+  const button = action && <TextButton color="textPrimary" {...action} />;
   return (
     <Row role="alert" gap={12} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={titleColor} />
@@ -37,8 +40,9 @@ export function Banner({ icon, title, message, tone = 'neutral', action }: Banne
         <Text variant="footnote" color="textSecondary">
           {message}
         </Text>
+        {isLargeText && <Row>{button}</Row>}
       </Column>
-      {action && <TextButton color="textPrimary" {...action} />}
+      {!isLargeText && button}
     </Row>
   );
 }

@@ -12,6 +12,7 @@ import { useColors } from './theme/theme';
 const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'surfaceRaised', foreground: 'textPrimary' },
+  secondaryDanger: { background: 'surfaceRaised', foreground: 'danger' },
   danger: { background: 'danger', foreground: 'background' },
   disabled: { background: 'surfaceRaised', foreground: 'textTertiary' },
 } as const;
@@ -26,7 +27,7 @@ interface ActionProps {
 }
 
 interface ButtonProps extends ActionProps {
-  variant?: 'primary' | 'secondary' | 'danger';
+  variant?: 'primary' | 'secondary' | 'secondaryDanger' | 'danger';
   size?: 'large' | 'medium' | 'small';
   /** Shows a spinner and ignores presses; the width does not change. */
   isBusy?: boolean;

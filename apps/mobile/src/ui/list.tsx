@@ -6,11 +6,12 @@ import { Icon } from './icon';
 import { Card, Column, DividedList, Row } from './layout';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useIsLargeText } from './theme/typography';
 
 export interface ListRowProps {
   title: string;
   subtitle?: ReactNode;
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the row or, with large text, under the title. */
   value?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -33,6 +34,7 @@ export function ListRow({
   hasChevron,
   isDestructive,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -49,8 +51,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isLargeText && <Text color="textSecondary">{value}</Text>}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
@@ -105,7 +108,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 4 },
   text: { paddingVertical: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   value: { maxWidth: '45%' },
   card: { padding: 0, paddingHorizontal: 16 },
 });
