@@ -35,6 +35,12 @@ describe('getCompatibleTrackingTypes', () => {
     expect(getCompatibleTrackingTypes('weightReps', [])).toHaveLength(5);
   });
 
+  it('keeps the logged weight of a timed carry visible', () => {
+    expect(getCompatibleTrackingTypes('distanceDuration', [{ kg: 40, reps: 0, durationSec: 60 }])).toEqual([
+      'distanceDuration',
+    ]);
+  });
+
   it('keeps logged weights and reps visible', () => {
     expect(getCompatibleTrackingTypes('weightReps', [{ kg: 20, reps: 8 }])).toEqual([
       'weightReps',

@@ -19,7 +19,7 @@ const TRACKED_MEASURES: Record<TrackingType, readonly SetMeasure[]> = {
   bodyweight: ['kg', 'reps'],
   assisted: ['kg', 'reps'],
   duration: ['durationSec'],
-  distanceDuration: ['durationSec', 'distanceM'],
+  distanceDuration: ['kg', 'durationSec', 'distanceM'],
 };
 
 /** Returns the tracking types that show every value of `loggedSets` that `current` shows. */

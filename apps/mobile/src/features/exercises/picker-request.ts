@@ -12,6 +12,8 @@ export interface PickerRequest {
   title: string;
   /** When false, the first tap selects and closes the picker. */
   isMultiple: boolean;
+  /** Lists the alternatives to this exercise first. */
+  similarTo?: Exercise;
   /** Limits the list. */
   isAllowed?: (exercise: Exercise) => boolean;
   onSelect: (selection: ExerciseSelection) => void;
@@ -22,5 +24,5 @@ export const usePickerRequest = create<PickerRequest | null>(() => null);
 
 export function openExercisePicker(request: PickerRequest): void {
   usePickerRequest.setState(request, true);
-  router.push('/exercise-picker');
+  router.navigate('/exercise-picker');
 }

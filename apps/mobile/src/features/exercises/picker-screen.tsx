@@ -59,6 +59,7 @@ function Picker({ request }: { request: PickerRequest }): ReactNode {
     <Row gap={8} wrap>
       {selectedIds.length > 1 && (
         <Button
+          fill
           label="As superset"
           icon={Link}
           variant="secondary"
@@ -77,6 +78,7 @@ function Picker({ request }: { request: PickerRequest }): ReactNode {
       <ExerciseList
         exercises={exercises}
         search={search}
+        similarTo={request.similarTo}
         selectedIds={selectedIds}
         onPress={toggleExercise}
         onCreate={startCreating}

@@ -14,5 +14,5 @@ export const useExerciseFormRequest = create<ExerciseFormRequest | null>(() => n
 
 export function openExerciseForm(request: ExerciseFormRequest): void {
   useExerciseFormRequest.setState(request, true);
-  router.push('/exercise-form');
+  router.navigate('/exercise-form');
 }

@@ -19,6 +19,7 @@ interface ExerciseListProps {
   /** Memoize it: a new array repeats the search. */
   exercises: readonly Exercise[];
   search: ExerciseSearch;
+  similarTo?: Exercise;
   /** Makes the rows checkboxes. */
   selectedIds?: readonly string[];
   onPress: (exercise: Exercise) => void;
@@ -52,6 +53,7 @@ function NoResults({
 export function ExerciseList({
   exercises,
   search,
+  similarTo,
   selectedIds,
   onPress,
   onCreate,
@@ -62,8 +64,8 @@ export function ExerciseList({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const { query, filter } = search;
   const items = useMemo(
-    () => buildListItems(exercises, history, query, filter),
-    [exercises, history, query, filter],
+    () => buildListItems(exercises, history, query, filter, similarTo),
+    [exercises, history, query, filter, similarTo],
   );
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter]);
   const valueHeading = history.getExerciseIds().length > 0 ? `e1RM, ${unit}` : undefined;

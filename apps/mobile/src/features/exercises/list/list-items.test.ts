@@ -1,4 +1,10 @@
-import { BUNDLED_CATALOG, EMPTY_EXERCISE_FILTER, type ExerciseFilter, type Session } from '@tracker/core';
+import {
+  BUNDLED_CATALOG,
+  EMPTY_EXERCISE_FILTER,
+  type Exercise,
+  type ExerciseFilter,
+  type Session,
+} from '@tracker/core';
 import { buildHistory, buildLiftSession } from '@tracker/core/test';
 import { describe, expect, it } from 'vitest';
 import { buildListItems } from './list-items';
@@ -7,11 +13,20 @@ const EXERCISES = ['overhead-press', 'dumbbell-bench-press', 'bench-press', 'bac
   BUNDLED_CATALOG.getExercise,
 );
 
-function listLabels({ sessions = [] as Session[], query = '', filter = {} as Partial<ExerciseFilter> }) {
-  return buildListItems(EXERCISES, buildHistory(sessions), query, {
-    ...EMPTY_EXERCISE_FILTER,
-    ...filter,
-  }).map((item) => (item.type === 'heading' ? item.title : item.exercise.id));
+function listLabels(
+  { sessions = [] as Session[], query = '', filter = {} as Partial<ExerciseFilter> },
+  similarTo?: Exercise,
+) {
+  return buildListItems(
+    EXERCISES,
+    buildHistory(sessions),
+    query,
+    {
+      ...EMPTY_EXERCISE_FILTER,
+      ...filter,
+    },
+    similarTo,
+  ).map((item) => (item.type === 'heading' ? item.title : item.exercise.id));
 }
 
 describe('buildListItems', () => {
@@ -37,6 +52,14 @@ describe('buildListItems', () => {
       'All exercises',
       'bench-press',
       'dumbbell-bench-press',
+    ]);
+  });
+
+  it('lists the alternatives to an exercise first', () => {
+    expect(listLabels({}, BUNDLED_CATALOG.getExercise('bench-press')).slice(0, 3)).toEqual([
+      'Similar',
+      'dumbbell-bench-press',
+      'All exercises',
     ]);
   });
 

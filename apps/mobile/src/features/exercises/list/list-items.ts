@@ -9,6 +9,7 @@ import {
 } from '@tracker/core';
 
 const MAX_RECENT_COUNT = 12;
+const MAX_SIMILAR_COUNT = 6;
 
 const PATTERN_HEADINGS: Record<Pattern, string> = {
   squat: 'All squats',
@@ -39,23 +40,45 @@ function listRecentExercises(exercises: readonly Exercise[], history: History): 
     .map(({ exercise }) => exercise);
 }
 
+/** Returns exercises with the pattern and first main muscle of `original`, the most often logged first. */
+function listSimilarExercises(
+  exercises: readonly Exercise[],
+  history: History,
+  original: Exercise,
+): Exercise[] {
+  const countSessions = ({ id }: Exercise): number => history.getPerformances(id).length;
+  return exercises
+    .filter(
+      ({ pattern, primaryMuscles }) =>
+        pattern === original.pattern &&
+        primaryMuscles.some((muscle) => muscle === original.primaryMuscles[0]),
+    )
+    .filter(({ id }) => id !== original.id)
+    .sort((a, b) => countSessions(b) - countSessions(a))
+    .slice(0, MAX_SIMILAR_COUNT);
+}
+
 const nameCollator = new Intl.Collator('en');
 
-/** Returns the ranked results for `query` or, without one, the recent exercises and then the rest by name. */
+/** Returns the ranked results for `query` or, without one, the similar, the recent and then the other exercises. */
 export function buildListItems(
   exercises: readonly Exercise[],
   history: History,
   query: string,
   filter: ExerciseFilter,
+  similarTo?: Exercise,
 ): ListItem[] {
   const candidates = filterExercises(exercises, filter);
   if (query.trim() !== '')
     return createSection('Results', searchExercises(candidates, query, new Set(history.getExerciseIds())));
-  const recentExercises = listRecentExercises(candidates, history);
-  const otherExercises = candidates
+  const similarExercises = similarTo ? listSimilarExercises(candidates, history, similarTo) : [];
+  const remainingExercises = candidates.filter((exercise) => !similarExercises.includes(exercise));
+  const recentExercises = listRecentExercises(remainingExercises, history);
+  const otherExercises = remainingExercises
     .filter((exercise) => !recentExercises.includes(exercise))
     .sort((a, b) => nameCollator.compare(a.name, b.name));
   return [
+    ...createSection('Similar', similarExercises),
     ...createSection('Recent', recentExercises),
     ...createSection(filter.pattern ? PATTERN_HEADINGS[filter.pattern] : 'All exercises', otherExercises),
   ];
