@@ -35,6 +35,17 @@ describe('rest timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(expected);
   });
 
+  it('shows in the bar of the minimized workout', async () => {
+    await tapControl('Minimize workout');
+    expect(screen.getByRole('button', { name: 'Return to Strength' })).toHaveTextContent(/2:00/);
+  });
+
+  it('plays one haptic when it runs out', async () => {
+    const playEffect = jest.spyOn(app.fakes.haptics, 'playEffect');
+    await app.suspendApp(120_000);
+    expect(playEffect.mock.calls).toEqual([['success']]);
+  });
+
   it('ends on Skip', async () => {
     await tapControl('Skip rest');
     expect(screen.queryByRole('timer')).toBeNull();

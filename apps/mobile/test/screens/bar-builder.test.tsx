@@ -15,8 +15,30 @@ describe('bar builder', () => {
 
   it.each(['82.5', '82,5'])('stores 82.5 kg for a typed %s', async (text) => {
     await fillField('Weight in kg', text);
+    await fillField('Reps', '5');
     await tapControl('Log set');
     expect(app.activeSession?.blocks[0]?.sets[0]?.kg).toBe(82.5);
+  });
+
+  it('asks for the reps when only plates were added', async () => {
+    await tapControl('Add 25 kg plate');
+    await tapControl('Log set');
+    expect(screen.getByText('Enter your reps.')).toBeVisible();
+  });
+
+  it('logs 0 typed reps as a missed attempt', async () => {
+    await fillField('Reps', '0');
+    await tapControl('Log set');
+    expect(app.activeSession?.blocks[0]?.sets).toMatchObject([{ reps: 0, loggedAt: expect.any(Number) }]);
+  });
+
+  it.each([
+    [20, 'heavy'],
+    [15, 'light'],
+  ])('answers a %d kg plate with a %s haptic', async (weight, expected) => {
+    const playEffect = jest.spyOn(app.fakes.haptics, 'playEffect');
+    await tapControl(`Add ${weight} kg plate`);
+    expect(playEffect.mock.calls).toEqual([[expected]]);
   });
 
   it('shows the plates for a typed weight', async () => {

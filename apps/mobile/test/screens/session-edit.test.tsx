@@ -170,3 +170,25 @@ describe('logging a past session', () => {
     });
   });
 });
+
+describe('a typed set of a new past session', () => {
+  beforeEach(async () => {
+    app = await launchApp({ initialUrl: '/session/new' });
+    await addExercise('Back squat');
+    await editSet('Back squat set 1', '100', '5');
+  });
+
+  it('is kept when its exercise is swapped', async () => {
+    await selectExerciseOption('Back squat', 'Swap exercise');
+    await fillField('Search exercises', 'Front squat');
+    await tapControl('Front squat', 'checkbox');
+    expect((await saveSession()).blocks).toMatchObject([
+      { exerciseId: 'front-squat', sets: [{ kg: 100, reps: 5 }] },
+    ]);
+  });
+
+  it('is removed with its exercise only after a confirmation', async () => {
+    await selectExerciseOption('Back squat', 'Remove exercise');
+    expect(screen.getByText('Remove Back squat?')).toBeVisible();
+  });
+});

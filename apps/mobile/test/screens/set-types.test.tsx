@@ -113,6 +113,15 @@ describe('a plank after a best of 60 seconds', () => {
     expect(screen.queryByText(/e1RM/)).toBeNull();
   });
 
+  it('takes 600 seconds typed one digit at a time', async () => {
+    await tapControl('Plank set 1 time: 1:00');
+    await fillField('Seconds', '6');
+    for (const digit of '00')
+      await fillField('Seconds', screen.getByLabelText('Seconds').props.value + digit);
+    await tapControl('Log set');
+    expect(getAllSets(app.activeSession!)).toMatchObject([{ durationSec: 600 }]);
+  });
+
   it('adds no volume', async () => {
     await logPrefilledSet('Plank set 1');
     await finishWorkout();

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildBlock, buildSession } from '../../test/builders';
-import { getRestAfterSet, getSetOrder } from './set-order';
+import { findNextSet, getRestAfterSet, getSetOrder } from './set-order';
 
 describe('a superset of a, b and c, followed by d', () => {
   const pendingSets = [{ loggedAt: null }, { loggedAt: null }];
@@ -43,5 +43,12 @@ describe('a drop set', () => {
       'drop',
       'partner',
     ]);
+  });
+});
+
+describe('a skipped warm-up', () => {
+  it('is not the next set after the working sets', () => {
+    const block = buildBlock('back-squat', [{ type: 'warmup', loggedAt: null }, {}]);
+    expect(findNextSet(buildSession({ blocks: [block] }))).toBeNull();
   });
 });

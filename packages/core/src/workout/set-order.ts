@@ -51,12 +51,27 @@ export function findSet(session: Session, setId: string): SetLocation | null {
   return getSetOrder(session).find(({ set }) => set.id === setId) ?? null;
 }
 
+/** Returns -1 when no set is logged. */
+function findLastLoggedIndex(order: readonly SetLocation[]): number {
+  const logTimes = order.map(({ set }) => set.loggedAt);
+  return logTimes.lastIndexOf(Math.max(...logTimes.map((loggedAt) => loggedAt ?? 0)));
+}
+
+export function findLastLoggedSet(session: Session): SetLocation | null {
+  const order = getSetOrder(session);
+  return order[findLastLoggedIndex(order)] ?? null;
+}
+
+/** A warm-up that was skipped is no longer due once a working set of its block is logged. */
+function isSetDue({ block, set }: SetLocation): boolean {
+  return !isLogged(set) && (isWorkingSet(set) || !block.sets.filter(isWorkingSet).some(isLogged));
+}
+
 /** Returns the first pending set after the most recently logged one, wrapping around to skipped sets. */
 export function findNextSet(session: Session): SetLocation | null {
   const order = getSetOrder(session);
-  const logTimes = order.map(({ set }) => set.loggedAt);
-  const lastIndex = logTimes.lastIndexOf(Math.max(...logTimes.map((loggedAt) => loggedAt ?? 0)));
-  return [...order.slice(lastIndex + 1), ...order].find(({ set }) => !isLogged(set)) ?? null;
+  const lastIndex = findLastLoggedIndex(order);
+  return [...order.slice(lastIndex + 1), ...order].find(isSetDue) ?? null;
 }
 
 /** Returns the rest after `setId`; 0 while its round has a later pending set. */

@@ -1,4 +1,4 @@
-import type { CardioEntry } from '@tracker/core';
+import { MAX_CARDIO_ENTRIES_PER_SESSION, type CardioEntry } from '@tracker/core';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState, type ReactNode } from 'react';
 import { DividedList } from '../../ui/layout';
@@ -6,9 +6,6 @@ import { ListRow } from '../../ui/list';
 import { CardioEntryRow } from '../cardio/cardio-entry-row';
 import { CardioEntrySheet } from '../cardio/cardio-entry-sheet';
 import type { SessionEditor } from './session-editor';
-
-/** The limit of `sessionSchema`. */
-const MAX_ENTRY_COUNT = 100;
 
 export function CardioEntries({
   entries,
@@ -30,7 +27,7 @@ export function CardioEntries({
         {entries.map((entry) => (
           <CardioEntryRow key={entry.id} entry={entry} onPress={() => setOpenEntry(entry)} />
         ))}
-        {entries.length < MAX_ENTRY_COUNT && (
+        {entries.length < MAX_CARDIO_ENTRIES_PER_SESSION && (
           <ListRow icon={HeartPulse} title="Add cardio" hasChevron onPress={() => setOpenEntry('new')} />
         )}
       </DividedList>

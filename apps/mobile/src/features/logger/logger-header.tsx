@@ -73,7 +73,7 @@ export function LoggerHeader({ session, onFinish }: { session: Session; onFinish
         <IconButton icon={ChevronDown} iconSize={24} label="Minimize workout" onPress={goBack} />
         <Column fill>
           <SessionTitle session={session} />
-          {!isLargeText && <WorkoutStatus session={session} />}
+          {!isLargeText && <WorkoutStatus session={session} showsVolume />}
         </Column>
         <Button label="Finish" variant="secondary" size="small" onPress={onFinish} />
       </Row>

@@ -8,6 +8,7 @@ import {
 } from '@tracker/core';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { useActiveSession } from '../../data/hooks';
 import { useServices } from '../../platform/services-context';
 import { useKeepAwake } from '../../platform/use-keep-awake';
@@ -90,5 +91,10 @@ function Logger({ session }: { session: Session }): ReactNode {
 export function LoggerScreen(): ReactNode {
   const session = useActiveSession((state) => state.session);
   useLeaveWhenSessionEnds('strength');
-  return session?.kind === 'strength' && <Logger session={session} />;
+  if (session?.kind !== 'strength') return null;
+  return (
+    <LayoutAnimationConfig skipEntering>
+      <Logger session={session} />
+    </LayoutAnimationConfig>
+  );
 }

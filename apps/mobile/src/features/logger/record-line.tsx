@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
+import { useEntrance } from '../../ui/motion';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { describeRecord } from '../records/describe-record';
 
 export function RecordLine({ record, unit }: { record: BrokenRecord; unit: WeightUnit }): ReactNode {
+  const entrance = useEntrance(ZoomIn.duration(320));
   const description = describeRecord(record, unit);
   return (
     <Row
@@ -18,7 +20,7 @@ export function RecordLine({ record, unit }: { record: BrokenRecord; unit: Weigh
       wrap
       style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 }}
     >
-      <Animated.View entering={ZoomIn.duration(320)}>
+      <Animated.View entering={entrance}>
         <Badge icon={Trophy} tone="recordFill" label={RECORD_SCOPE_LABELS[record.scope]} />
       </Animated.View>
       <Text variant="footnote" color="record">

@@ -1,71 +1,32 @@
 import {
+  findLastLoggedSet,
   findNextSet,
   formatDuration,
-  getRemainingRestSec,
   isBlankSet,
   REST_STEP_SEC,
-  type RestTimer,
   type Session,
   type SetLocation,
 } from '@tracker/core';
-import Timer from 'lucide-react-native/icons/timer';
-import { useEffect, useRef, type ReactNode } from 'react';
-import Animated, {
-  SlideInDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useActiveSession, useLoadContext } from '../../data/hooks';
-import { useServices } from '../../platform/services-context';
-import { useNow } from '../../platform/use-clock';
 import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
-import { ProgressRing } from '../../ui/progress';
+import { useEntrance } from '../../ui/motion';
 import { useBottomPadding } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/typography';
 import { attemptSave } from '../../ui/toast';
+import { RestCountdown } from './rest-countdown';
 import { formatFullSet, getSetName } from './set-labels';
 import { useWorkout } from './use-workout';
 
-const TICK_INTERVAL_MS = 250;
-
-function Countdown({ timer }: { timer: RestTimer }): ReactNode {
-  const { haptics } = useServices();
-  const remainingSec = getRemainingRestSec(timer, useNow(TICK_INTERVAL_MS));
-  const isOver = remainingSec === 0;
-  const wasOverRef = useRef(isOver);
-  const ringScale = useSharedValue(1);
-  const ringStyle = useAnimatedStyle(() => ({ transform: [{ scale: ringScale.get() }] }));
-  useEffect(() => {
-    if (!isOver || wasOverRef.current) return;
-    haptics.playEffect('success');
-    ringScale.set(withRepeat(withTiming(1.15, { duration: 250 }), 4, true));
-  }, [isOver, haptics, ringScale]);
-
-  return (
-    <Row gap={12}>
-      <Animated.View style={ringStyle}>
-        <ProgressRing size={46} strokeWidth={5} fraction={isOver ? 1 : remainingSec / timer.durationSec}>
-          <Icon icon={Timer} size={18} color="accent" />
-        </ProgressRing>
-      </Animated.View>
-      <Text role="timer" variant="display4" color={isOver ? 'accent' : 'textPrimary'}>
-        {formatDuration(remainingSec)}
-      </Text>
-    </Row>
-  );
-}
-
-function NextSet({ location }: { location: SetLocation }): ReactNode {
+function NextSet({ session, location }: { session: Session; location: SetLocation }): ReactNode {
   const { block, set } = location;
   const context = useLoadContext(block.exerciseId);
-  const isSameExercise = block.supersetGroup === null && block.sets[0] !== set;
+  const isSameExercise = findLastLoggedSet(session)?.block === block;
   return (
     <Text variant="footnote" color="textSecondary" align="right" fill>
       Next: {isSameExercise ? getSetName(location) : context.exercise.name}
@@ -79,6 +40,7 @@ export function RestTimerDock({ session }: { session: Session }): ReactNode {
   const workout = useWorkout();
   const paddingBottom = useBottomPadding();
   const isLargeText = useIsLargeText();
+  const entrance = useEntrance(SlideInDown.duration(220));
   const timer = useActiveSession((state) => state.restTimer);
   if (!timer) return null;
 
@@ -90,9 +52,9 @@ export function RestTimerDock({ session }: { session: Session }): ReactNode {
     </Text>
   );
   return (
-    <Animated.View entering={SlideInDown.duration(220)} style={[styles.dock, { paddingBottom }]}>
+    <Animated.View entering={entrance} style={[styles.dock, { paddingBottom }]}>
       <Row justify="space-between" gap={8} wrap>
-        <Countdown key={timer.endsAt} timer={timer} />
+        <RestCountdown timer={timer} size="large" />
         {isLargeText && restLabel}
         <Row gap={6} style={isLargeText && styles.fullWidth}>
           <Button
@@ -124,7 +86,7 @@ export function RestTimerDock({ session }: { session: Session }): ReactNode {
       {!isLargeText && (
         <Row gap={12} align="flex-start">
           {restLabel}
-          {next && <NextSet location={next} />}
+          {next && <NextSet session={session} location={next} />}
         </Row>
       )}
     </Animated.View>

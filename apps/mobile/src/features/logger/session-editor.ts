@@ -1,9 +1,12 @@
 import {
   formatInteger,
   getAllSets,
+  isBlankSet,
+  isLogged,
   MAX_SETS_PER_SESSION,
   type Session,
   type SetChanges,
+  type SetEntry,
 } from '@tracker/core';
 import { useMemo } from 'react';
 import { attemptSave, showToast } from '../../ui/toast';
@@ -20,6 +23,11 @@ export interface SessionEditor {
   /** Also updates the pending sets that depend on the changed values. */
   updateSet(setId: string, changes: SetChanges): void;
   logSet(setId: string, changes?: SetChanges): void;
+}
+
+/** Returns true when `set` is logged or, in a past session, has a value that saving will log. */
+export function isPerformedSet(set: SetEntry, mode: EditorMode): boolean {
+  return isLogged(set) || (mode === 'past' && (set.kg > 0 || !isBlankSet(set)));
 }
 
 /** Returns the updated session, or tells the user and returns `session` when the result has too many sets. */

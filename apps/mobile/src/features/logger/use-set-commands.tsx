@@ -12,7 +12,7 @@ import {
 } from '@tracker/core';
 import { useState, type ReactNode } from 'react';
 import { showToast } from '../../ui/toast';
-import type { SessionEditor } from './session-editor';
+import { isPerformedSet, type SessionEditor } from './session-editor';
 import { findMissingField, type SetField } from './set-fields';
 import { getSetName } from './set-labels';
 import { SetSheet } from './set-sheet/set-sheet';
@@ -45,8 +45,7 @@ export function useSetCommands(
 ): { commands: SetCommands; setSheet: ReactNode } {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [confirmedKg, setConfirmedKg] = useState(0);
-  // Saving a past session logs all of its sets.
-  const isPerformed = (set: SetEntry): boolean => isLogged(set) || (editor.mode === 'past' && set.kg > 0);
+  const isPerformed = (set: SetEntry): boolean => isPerformedSet(set, editor.mode);
 
   function commitWrite({ setId, changes, shouldLog }: SetWrite): void {
     if (shouldLog) editor.logSet(setId, changes);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useActiveSession } from '../../data/hooks';
@@ -8,14 +9,18 @@ import { Text } from '../../ui/text';
 import { RADII } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 import { getSessionIcon } from '../history/session-icon';
+import { RestCountdown } from '../logger/rest-countdown';
 import { WorkoutStatus } from '../logger/workout-status';
-import { openActiveSession } from './open-active-session';
 import { RecordingStatus } from '../recorder/recording-status';
+import { openActiveSession } from './open-active-session';
 
 /** The minimized session, shown above the tabs. */
 export function ActiveSessionBar(): ReactNode {
   const styles = useStyles();
   const session = useActiveSession((state) => state.session);
+  const restTimer = useActiveSession((state) => state.restTimer);
+  // Under the open logger, a second countdown would repeat the haptic at the end of the rest.
+  const isFocused = useIsFocused();
   if (!session) return null;
   return (
     <Pressable
@@ -30,6 +35,7 @@ export function ActiveSessionBar(): ReactNode {
         </Text>
         {session.kind === 'cardio' ? <RecordingStatus /> : <WorkoutStatus session={session} />}
       </Column>
+      {restTimer && isFocused && <RestCountdown timer={restTimer} size="small" />}
       <Icon icon={ChevronUp} color="accent" />
     </Pressable>
   );

@@ -2,7 +2,6 @@ import {
   formatCount,
   getBlockWarmups,
   getSupersetPartners,
-  isLogged,
   type ExerciseBlock,
   type Session,
 } from '@tracker/core';
@@ -20,7 +19,7 @@ import { useCatalog, useLoadContext, useProfile } from '../../../data/hooks';
 import { ConfirmSheet } from '../../../ui/sheets/confirm-sheet';
 import { MenuSheet, type MenuItem } from '../../../ui/sheets/menu-sheet';
 import { formatRest, RestSheet } from '../../../ui/sheets/rest-sheet';
-import type { SessionEditor } from '../session-editor';
+import { isPerformedSet, type SessionEditor } from '../session-editor';
 import { hasField } from '../set-fields';
 import { SupersetLetter } from '../superset-letter';
 import { ReorderSheet } from './reorder-sheet';
@@ -50,7 +49,7 @@ export function ExerciseMenu({
   const context = useLoadContext(block.exerciseId);
   const commands = useBlockCommands(block, context, editor);
   const { exercise, unit } = context;
-  const loggedCount = block.sets.filter(isLogged).length;
+  const loggedCount = block.sets.filter((set) => isPerformedSet(set, editor.mode)).length;
   const partners = getSupersetPartners(session, block);
   const supersetCandidates = session.blocks.filter((other) => other !== block && !partners.includes(other));
 

@@ -19,7 +19,7 @@ import { useServices } from '../../../platform/services-context';
 import { attemptSave } from '../../../ui/toast';
 import { openExercisePicker } from '../../exercises/picker-request';
 import { swapExercise } from '../add-exercises';
-import type { SessionEditor } from '../session-editor';
+import { isPerformedSet, type SessionEditor } from '../session-editor';
 import { hasSameFields } from '../set-fields';
 
 export interface BlockCommands {
@@ -75,11 +75,12 @@ export function useBlockCommands(
       // With no set left to perform, a swap corrects which exercise the logged sets belong to.
       const isCorrection =
         editor.mode === 'past'
-          ? block.sets.some(isLogged)
+          ? block.sets.some((set) => isPerformedSet(set, editor.mode))
           : block.sets.length > 0 && block.sets.every(isLogged);
       openExercisePicker({
         title: 'Swap exercise',
         isMultiple: false,
+        similarTo: context.exercise,
         isAllowed: (exercise) =>
           exercise.id !== exerciseId && (!isCorrection || hasSameFields(exercise, context.exercise)),
         onSelect: ({ exerciseIds: [newExerciseId = exerciseId] }) =>

@@ -1,24 +1,46 @@
-import { getSetNumber, isWorkingSet, type LoadContext } from '@tracker/core';
+import { getSetNumber, isWorkingSet, type LoadContext, type SetValues } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Row } from '../../../ui/layout';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Column, Row } from '../../../ui/layout';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
+import type { ColorName } from '../../../ui/theme/colors';
 import { RADII, TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { createStyles } from '../../../ui/theme/theme';
 import { formatField, getFieldHeader, type SetField } from '../set-fields';
 import { formatCompactSet, getTarget, SET_TYPE_MARKS } from '../set-labels';
 import { isLoggedState, type RowLayoutProps } from './row-layout';
 
+/** The window width, at 100% text size, that fits the previous set beside the target. */
+const MIN_WIDTH_FOR_TWO_COLUMNS = 385;
+
 const columns = StyleSheet.create({
   control: { width: TOUCH_TARGET },
-  text: { flex: 1 },
   weight: { width: 64 },
   reps: { width: TOUCH_TARGET },
   time: { width: 68 },
   distance: { width: 64 },
   RPE: { width: TOUCH_TARGET },
 });
+
+/** The previous set and, when there is one, the target: side by side, or stacked on a narrow screen. */
+function ReferenceColumns({ previous, target }: { previous: ReactNode; target: ReactNode }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  if (!target || width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS) {
+    return (
+      <Column fill>
+        {previous}
+        {target}
+      </Column>
+    );
+  }
+  return (
+    <>
+      <Column fill>{previous}</Column>
+      <Column fill>{target}</Column>
+    </>
+  );
+}
 
 interface TableHeaderProps {
   context: LoadContext;
@@ -28,7 +50,7 @@ interface TableHeaderProps {
 
 export function TableHeader({ context, fields, hasTargets }: TableHeaderProps): ReactNode {
   const styles = useStyles();
-  const renderHeader = (label: string, style: ViewStyle): ReactNode => (
+  const renderHeader = (label: string, style?: ViewStyle): ReactNode => (
     <View key={label} style={style}>
       <Text variant="label" color="textTertiary" align="center">
         {label}
@@ -38,8 +60,7 @@ export function TableHeader({ context, fields, hasTargets }: TableHeaderProps): 
   return (
     <Row aria-hidden style={[styles.row, styles.header]}>
       {renderHeader('Set', columns.control)}
-      {renderHeader('Previous', columns.text)}
-      {hasTargets && renderHeader('Target', columns.text)}
+      <ReferenceColumns previous={renderHeader('Previous')} target={hasTargets && renderHeader('Target')} />
       {fields.map((field) => renderHeader(getFieldHeader(field, context), columns[field]))}
       <View style={columns.control} />
     </Row>
@@ -58,6 +79,12 @@ export function TableRow(props: TableRowProps): ReactNode {
   const styles = useStyles();
   const mark = SET_TYPE_MARKS[set.type];
   const numberColor = state === 'next' ? 'accent' : 'textPrimary';
+
+  const renderReference = (values: SetValues | null, color: ColorName): ReactNode => (
+    <Text variant="tableValueSmall" color={color} align="center">
+      {formatCompactSet(values, context)}
+    </Text>
+  );
 
   function renderCell(field: SetField, index: number): ReactNode {
     const value = formatField(field, set, context);
@@ -102,14 +129,10 @@ export function TableRow(props: TableRowProps): ReactNode {
           {mark?.letter ?? getSetNumber(location)}
         </Text>
       </Pressable>
-      <Text variant="tableValueSmall" color="textTertiary" align="center" fill>
-        {formatCompactSet(previousSet, context)}
-      </Text>
-      {hasTargets && (
-        <Text variant="tableValueSmall" color="textSecondary" align="center" fill>
-          {formatCompactSet(getTarget(set), context)}
-        </Text>
-      )}
+      <ReferenceColumns
+        previous={renderReference(previousSet, 'textTertiary')}
+        target={hasTargets && renderReference(getTarget(set), 'textSecondary')}
+      />
       {fields.map(renderCell)}
       {action}
     </Row>

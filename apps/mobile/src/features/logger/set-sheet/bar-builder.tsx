@@ -73,7 +73,7 @@ export function BarBuilder({ draft, context, hint }: WeightEditorProps): ReactNo
           style={{ height: drawingHeight, marginHorizontal: -SCREEN_MARGIN }}
         />
       )}
-      <Column aria-live="polite" align="center" style={{ minHeight: 36 }}>
+      <Column aria-live="polite" align="center" style={{ minHeight: 36, paddingBottom: 8 }}>
         {warning === null ? hint : <Badge icon={CircleAlert} tone="warning" label={warning} />}
       </Column>
       {!isKeyboardOpen && (

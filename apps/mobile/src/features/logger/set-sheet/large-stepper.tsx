@@ -1,8 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
 import { IconButton } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
+import { useFeedbackAnimation } from '../../../ui/motion';
 import { useSelectionFeedback } from '../../../ui/selection-feedback';
 import type { StepDirection } from '../../../ui/stepper';
 
@@ -17,9 +19,11 @@ interface LargeStepperProps {
 /** Round step buttons on both sides of the sheet's main value. */
 export function LargeStepper({ label, canDecrease, onStep, children }: LargeStepperProps): ReactNode {
   const playFeedback = useSelectionFeedback();
+  const { animatedStyle, playAnimation } = useFeedbackAnimation('fade');
 
   function stepValue(direction: StepDirection): void {
     playFeedback();
+    playAnimation();
     onStep(direction);
   }
 
@@ -32,9 +36,11 @@ export function LargeStepper({ label, canDecrease, onStep, children }: LargeStep
         isDisabled={!canDecrease}
         onPress={() => stepValue(-1)}
       />
-      <Row fill wrap gap={8} justify="center">
-        {children}
-      </Row>
+      <Animated.View style={[{ flex: 1 }, animatedStyle]}>
+        <Row wrap gap={8} justify="center">
+          {children}
+        </Row>
+      </Animated.View>
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}

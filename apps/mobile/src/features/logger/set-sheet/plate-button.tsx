@@ -1,12 +1,8 @@
 import type { WeightUnit } from '@tracker/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useFeedbackAnimation } from '../../../ui/motion';
 import { PlateDisc } from '../../../ui/plates/plate-disc';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
@@ -14,7 +10,6 @@ import { RADII, SCREEN_MARGIN, TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { createStyles } from '../../../ui/theme/theme';
 
 const PLATES_PER_ROW = 7;
-const SHAKE_OFFSETS = [-6, 6, -4, 0];
 
 interface PlateButtonProps {
   weight: number;
@@ -34,17 +29,15 @@ export function PlateButton({
 }: PlateButtonProps): ReactNode {
   const styles = useStyles();
   const maxSize = Math.min(54, (useWindowDimensions().width - 2 * SCREEN_MARGIN) / PLATES_PER_ROW);
-  const offset = useSharedValue(0);
-  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const { animatedStyle, playAnimation } = useFeedbackAnimation('shake');
 
   function handlePress(): void {
-    if (!onAdd())
-      offset.set(withSequence(...SHAKE_OFFSETS.map((value) => withTiming(value, { duration: 50 }))));
+    if (!onAdd()) playAnimation();
   }
 
   return (
     <Pressable aria-label={`Add ${weight} ${unit} plate`} onPress={handlePress} style={styles.target}>
-      <Animated.View style={shakeStyle}>
+      <Animated.View style={animatedStyle}>
         <View style={!isInInventory && styles.unavailable}>
           <PlateDisc weight={weight} unit={unit} maxSize={maxSize} />
         </View>

@@ -44,7 +44,7 @@ export interface SetFormProps {
   context: LoadContext;
   progress: ExerciseProgress;
   mode: EditorMode;
-  /** The field that gets the keyboard, unless the exercise is loaded with plates. */
+  /** The field that gets the keyboard. The weight of a bar gets the plates instead. */
   initialField: SetField;
   /** Exposes the current values, or null while a field is invalid. */
   valuesRef: Ref<DraftValues | null>;
@@ -80,9 +80,10 @@ export function SetForm({
   );
 
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  // A bar logged with 0 reps is a missed attempt; any other blank set is an oversight unless it is marked as a failure.
-  const isIncomplete =
-    mode !== 'routine' && !usesBar && draft.values.type !== 'failure' && isBlankSet(draft.values);
+  // A blank set is an oversight, unless it is marked as a failure or its 0 reps are deliberate.
+  const isMissedAttempt =
+    draft.values.type === 'failure' || (usesBar && (draft.hasEnteredReps || isLogged(set)));
+  const isIncomplete = mode !== 'routine' && !isMissedAttempt && isBlankSet(draft.values);
   const incompleteError = hasSubmitted && isIncomplete ? INCOMPLETE_ERRORS[context.exercise.tracking] : null;
 
   function submitValues(): void {
@@ -118,7 +119,7 @@ export function SetForm({
       <ErrorText message={draft.error ?? incompleteError} />
       {areOptionsOpen && <SetOptions type={draft.values.type} onChange={changeType} onDelete={onDelete} />}
       <Row gap={8} style={areOptionsOpen && styles.hidden}>
-        {hasReps && <RepsStepper draft={draft} autoFocus={!usesBar && initialField === 'reps'} />}
+        {hasReps && <RepsStepper draft={draft} autoFocus={initialField === 'reps'} />}
         {hasDistance && (
           <WeightStepper draft={draft} unit={context.unit} autoFocus={initialField === 'weight'} />
         )}

@@ -3,11 +3,9 @@ import {
   formatWeight,
   getDisplayWeight,
   getLoadIncrement,
-  MAX_SET_DURATION_SEC,
   parseLoad,
   parseReps,
   parseSetDistance,
-  parseWholeCount,
   roundToDecimals,
   type LoadContext,
   type ParsedNumber,
@@ -16,6 +14,7 @@ import {
 import { useState } from 'react';
 import { useNumberField, type NumberField } from '../../../ui/number-input';
 import type { StepDirection } from '../../../ui/stepper';
+import { useDurationFields } from './use-duration-fields';
 
 export type DraftValues = Pick<SetEntry, 'type' | 'kg' | 'reps' | 'rpe' | 'durationSec' | 'distanceM'>;
 
@@ -27,6 +26,8 @@ export interface SetDraft {
   secondsField: NumberField;
   distanceField: NumberField;
   error: string | null;
+  /** True after the user typed or stepped the reps. */
+  hasEnteredReps: boolean;
   /** Changes values from a control other than the text fields. */
   changeValues: (changes: Partial<DraftValues>) => void;
   /** Changes the weight by one increment of the exercise's equipment. */
@@ -36,9 +37,10 @@ export interface SetDraft {
 /** Each value keeps its stored precision until the user changes it. */
 export function useSetDraft(set: SetEntry, { exercise, unit }: LoadContext): SetDraft {
   const { type, kg, reps, rpe, durationSec, distanceM } = set;
-  const [values, setValues] = useState<DraftValues>({ type, kg, reps, rpe, durationSec, distanceM });
+  const [enteredValues, setEnteredValues] = useState<Partial<DraftValues>>({});
+  const values: DraftValues = { type, kg, reps, rpe, durationSec, distanceM, ...enteredValues };
   const mergeValues = (changes: Partial<DraftValues>): void =>
-    setValues((current) => ({ ...current, ...changes }));
+    setEnteredValues((current) => ({ ...current, ...changes }));
 
   const isWeightOptional = exercise.tracking !== 'weightReps';
   const parseWeight = (text: string): ParsedNumber =>
@@ -53,20 +55,8 @@ export function useSetDraft(set: SetEntry, { exercise, unit }: LoadContext): Set
     (value) => mergeValues({ distanceM: value }),
   );
 
-  const totalSec = Math.round(values.durationSec ?? 0);
-  const minutes = Math.floor(totalSec / 60);
-  const seconds = totalSec % 60;
-  const minutesField = useNumberField(
-    String(minutes),
-    (text) => parseWholeCount(text || '0', 'minutes', MAX_SET_DURATION_SEC / 60),
-    (value) => mergeValues({ durationSec: value * 60 + seconds }),
-  );
-  const secondsField = useNumberField(
-    String(seconds).padStart(2, '0'),
-    (text) => parseWholeCount(text || '0', 'seconds', MAX_SET_DURATION_SEC),
-    // 60 or more is the whole duration: typing 75 gives 1 min 15 sec.
-    (value) =>
-      value < 60 ? mergeValues({ durationSec: minutes * 60 + value }) : changeValues({ durationSec: value }),
+  const { minutesField, secondsField } = useDurationFields(values.durationSec ?? 0, (value) =>
+    mergeValues({ durationSec: value }),
   );
 
   function changeValues(changes: Partial<DraftValues>): void {
@@ -87,6 +77,7 @@ export function useSetDraft(set: SetEntry, { exercise, unit }: LoadContext): Set
     minutesField,
     secondsField,
     distanceField,
+    hasEnteredReps: enteredValues.reps !== undefined,
     changeValues,
     stepWeight(direction) {
       const weight =
