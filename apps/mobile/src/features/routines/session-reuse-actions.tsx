@@ -27,13 +27,15 @@ export function SessionReuseActions({ session }: { session: Session }): ReactNod
   const routines = useRoutines();
   const startWorkout = useStartWorkout();
   const [isNaming, setIsNaming] = useState(false);
-  if (session.blocks.length === 0) return null;
+  // A skipped exercise stays in the session when it has a note.
+  const blocks = session.blocks.filter(({ sets }) => sets.length > 0);
+  if (blocks.length === 0) return null;
 
   const { title, routineId } = session;
   const sourceRoutine = routines.find(({ id }) => id === routineId);
 
   function saveRoutine(name: string): void {
-    const routine = createRoutine({ id: createId(), name, setsUpdatedAt: session.startedAt }, session.blocks);
+    const routine = createRoutine({ id: createId(), name, setsUpdatedAt: session.startedAt }, blocks);
     if (!attemptSave(() => documents.saveBody('routine', routine))) return;
     setIsNaming(false);
     showToast(`“${name}” is in your routines.`, { label: 'View', onPress: () => router.push('/routines') });
@@ -42,14 +44,14 @@ export function SessionReuseActions({ session }: { session: Session }): ReactNod
   return (
     <>
       <DividedList>
-        {sourceRoutine && differsFromRoutine(session.blocks, sourceRoutine) && (
-          <UpdateRoutineRow routine={sourceRoutine} session={session} />
+        {sourceRoutine && differsFromRoutine(blocks, sourceRoutine) && (
+          <UpdateRoutineRow routine={sourceRoutine} session={{ ...session, blocks }} />
         )}
         <ListRow
           icon={Repeat}
           title="Repeat workout"
           hasChevron
-          onPress={() => startWorkout({ title, routineId, blocks: session.blocks.map(toRoutineBlock) })}
+          onPress={() => startWorkout({ title, routineId, blocks: blocks.map(toRoutineBlock) })}
         />
         <ListRow icon={BookmarkPlus} title="Save as routine" hasChevron onPress={() => setIsNaming(true)} />
       </DividedList>
