@@ -57,6 +57,21 @@ describe('preview', () => {
     expect(app.activeSession!.blocks[0].exerciseId).toBe('hack-squat');
   });
 
+  it('asks for the starting weight of a custom exercise', async () => {
+    const app = await openPreview();
+    await tapControl(/Back squat/);
+    await tapControl('Swap exercise');
+    await tapControl(/^Create/);
+    await fillField('Exercise name', 'Anderson squat');
+    await tapControl('Save exercise');
+    await tapControl(/Anderson squat/);
+    await tapControl('Set a weight');
+    await fillField('Weight in kg', '60');
+    await tapControl('Use this weight');
+    await tapControl('Start workout');
+    expect(getFirstWorkingSets(app)[0]).toMatchObject({ kg: 60, targetKg: 60 });
+  });
+
   it('eases the plan when readiness drops', async () => {
     const app = await openPreview();
     act(() => saveShortSleep(app));

@@ -4,7 +4,7 @@ import type { Experience } from '../profile';
 import { getMeanRpe, MAX_RPE, RPE_STEP, type DayType, type SetValues } from '../sessions';
 import { BACKOFF_FACTOR, DAY_PRESCRIPTIONS, getE1rmFraction, getEpleyFactor } from './day-types';
 import { convertToEffectiveKg, type LiftContext } from './effective-load';
-import { hasMissedReps, TOO_EASY_RPE } from './effort';
+import { hasMissedReps, isTooHard, TOO_EASY_RPE } from './effort';
 import { getAdjustedSetKg } from './in-session';
 
 const LARGE_RPE_DIFFERENCE = 2;
@@ -37,6 +37,7 @@ export const loadCauseSchema = z.enum([
   'choseLighter',
   'feltEasy',
   'feltHard',
+  'hardSet',
   'onTarget',
   'missedReps',
   'completedReps',
@@ -65,7 +66,7 @@ function getRpeDifference({ sets, dayType }: MainLiftResult): number | null {
 /** The adaptation table: the first matching rule applies. `previous` describes the value before the session. */
 export function getEffortAdjustment(
   result: MainLiftResult,
-  previous: { isCalibrating: boolean; cause: LoadCause },
+  previous: { isCalibrating: boolean; isReturning: boolean; cause: LoadCause },
   experience: Experience,
 ): Adjustment {
   const difference = getRpeDifference(result);
@@ -84,6 +85,8 @@ export function getEffortAdjustment(
     const isRepeated = previous.cause === 'feltEasy' || previous.cause === 'record';
     return { factor: 1 + (isRepeated ? REPEATED_EASY_STEP : STEP), cause: 'feltEasy' };
   }
+  if (previous.isReturning && result.sets.some(isTooHard))
+    return { factor: 1 - STEP_PER_RPE * Math.max(1, difference), cause: 'hardSet' };
 
   const factor = 1 + (experience === 'beginner' ? BEGINNER_GAIN : 0) - STEP_PER_RPE * difference;
   if (Math.abs(difference) < RPE_STEP) return { factor, cause: 'onTarget' };

@@ -106,7 +106,13 @@ export const BODY_PART_RULES: Record<BodyPart, BodyPartRule> = {
   },
   arm: { label: 'arm', muscles: ['biceps', 'triceps', 'forearms'], patterns: ['press', 'pull'] },
   elbow: { label: 'elbow', muscles: ['biceps', 'triceps', 'forearms'], patterns: ['press', 'pull'] },
-  wrist: { label: 'wrist', muscles: ['forearms', 'triceps'], patterns: ['press'], isAlsoLoadedBy: usesBar },
+  wrist: {
+    label: 'wrist',
+    muscles: ['forearms', 'triceps'],
+    patterns: ['press'],
+    isAlsoLoadedBy: (exercise) =>
+      usesBar(exercise) || exercise.equipment === 'dumbbell' || exercise.equipment === 'kettlebell',
+  },
   abs: { label: 'abs', muscles: ['abs', 'obliques', 'lowerBack'] },
   hip: { label: 'hip', muscles: ['glutes', 'abductors', 'adductors'], patterns: ['squat', 'hinge'] },
   groin: {

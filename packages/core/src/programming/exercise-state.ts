@@ -9,14 +9,14 @@ import {
 } from '../profile';
 import { isWorkingSet, kgSchema, repsSchema, type DayType, type SessionSummary } from '../sessions';
 import { createScopeFilter } from '../records';
-import type { LocalDate } from '../time';
+import { localDateSchema, type LocalDate } from '../time';
 import { loadCauseSchema } from './adaptation';
 import { convertToEffectiveKg } from './effective-load';
 import { hasMissedReps, isTooHard, TOO_EASY_RPE } from './effort';
 import { countWholeWeeks } from './layoff';
 import { LIFT_RATIOS } from './lift-ratios';
 import { findAssistedPair } from './templates';
-import { getMainLiftResult, WorkingE1rmReplay, type LiftPerformance } from './working-e1rm';
+import { getMainLiftResult, getProvenE1rm, WorkingE1rmReplay, type LiftPerformance } from './working-e1rm';
 
 const LEVEL_FACTORS: Record<Experience, number> = { beginner: 0.6, intermediate: 1, advanced: 1.4 };
 const NON_MALE_FACTOR = 0.6;
@@ -29,6 +29,8 @@ const lastTopSetSchema = z.object({
   ageWeeks: z.int().nonnegative(),
 });
 export type LastTopSet = z.infer<typeof lastTopSetSchema>;
+
+const bestSetSchema = z.object({ kg: kgSchema, reps: repsSchema, localDate: localDateSchema });
 
 /** Everything that the generator needs from the history of one exercise. */
 export const exerciseStateSchema = z.object({
@@ -44,7 +46,11 @@ export const exerciseStateSchema = z.object({
     })
     .nullable(),
   lastTopSet: lastTopSetSchema.nullable(),
-  /** The first load lifted in the last normal session of the coming day type. */
+  /** The set of the last 12 weeks that shows the most strength. */
+  bestSet: bestSetSchema.nullable(),
+  /** Whole weeks since the last session, a back-off included. */
+  idleWeekCount: z.int().nonnegative(),
+  /** The heaviest load lifted in the last normal session of the coming day type. */
   lastDayTypeKg: kgSchema.nullable(),
 });
 export type ExerciseState = z.infer<typeof exerciseStateSchema>;
@@ -127,6 +133,20 @@ function getTopSet(performance: LiftPerformance, bodyweightKg: number, today: Lo
   };
 }
 
+function findBestSet(performances: readonly LiftPerformance[]): ExerciseState['bestSet'] {
+  let bestSet: ExerciseState['bestSet'] = null;
+  let bestE1rmKg = 0;
+  for (const { session, sets, context } of performances) {
+    for (const set of sets) {
+      const e1rmKg = getProvenE1rm(set, context);
+      if (e1rmKg <= bestE1rmKg) continue;
+      bestSet = { kg: set.kg, reps: set.reps, localDate: session.localDate };
+      bestE1rmKg = e1rmKg;
+    }
+  }
+  return bestSet;
+}
+
 export function getExerciseState(
   exerciseId: string,
   performances: readonly LiftPerformance[],
@@ -141,14 +161,18 @@ export function getExerciseState(
   for (const performance of performances) replay.addPerformance(performance);
 
   const isCurrent = createScopeFilter('current', today);
+  const currentPerformances = performances.filter(({ session }) => isCurrent(session.localDate));
   const normalPerformances = performances.filter(({ session }) => !session.isBackoff);
   const lastNormal = normalPerformances.at(-1);
   const lastOfDayType = normalPerformances.findLast(({ session }) => session.dayType === dayType);
+  const lastResult = lastOfDayType && getMainLiftResult(lastOfDayType);
   return {
     exerciseId,
-    sessionCount: performances.filter(({ session }) => isCurrent(session.localDate)).length,
+    sessionCount: currentPerformances.length,
     workingE1rm: replay.getWorkingE1rm(today),
     lastTopSet: lastNormal ? getTopSet(lastNormal, setup.profile.bodyweightKg, today) : null,
-    lastDayTypeKg: (lastOfDayType && getMainLiftResult(lastOfDayType))?.sets[0]?.kg ?? null,
+    bestSet: findBestSet(currentPerformances),
+    idleWeekCount: countWholeWeeks(performances.at(-1)?.session.localDate ?? today, today),
+    lastDayTypeKg: lastResult ? Math.max(...lastResult.sets.map(({ kg }) => kg)) : null,
   };
 }

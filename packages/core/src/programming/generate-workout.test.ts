@@ -10,6 +10,7 @@ import {
   isPlateLoaded,
 } from '../exercises';
 import { getBarTotal } from '../plates';
+import { getAllSets } from '../sessions';
 import { addDays } from '../time';
 import { getDisplayWeight } from '../units';
 import { bodyPartSchema, loadsBodyPart, trainingGoalSchema } from './constraints';
@@ -92,14 +93,15 @@ function checkPlans(lifterArbitrary, checkPlan) {
 }
 
 it('prescribes only loads that the equipment can make', () => {
-  checkPlans(lifters, (plan, { profile: { unit }, settings }) => {
+  checkPlans(lifters, (plan, { profile: { unit }, settings, sessions }) => {
+    const liftedKgs = sessions.flatMap(getAllSets).map(({ kg }) => kg);
     for (const { exerciseId, warmupSets, sets } of plan.exercises) {
       const exercise = BUNDLED_CATALOG.getExercise(exerciseId);
       const context = { exercise, unit, inventory: settings.inventories[unit] };
       for (const { kg } of [...warmupSets, ...sets]) {
         const weight = getDisplayWeight(kg, unit);
         if (isPlateLoaded(exercise)) expect(getBarTotal(getLoadedBar(kg, context))).toBe(weight);
-        else expect(weight % getLoadIncrement(exercise.equipment, unit)).toBe(0);
+        else if (!liftedKgs.includes(kg)) expect(weight % getLoadIncrement(exercise.equipment, unit)).toBe(0);
       }
     }
   });

@@ -72,11 +72,16 @@ export function applyExerciseEdits(
   request: WorkoutRequest,
 ): WorkoutPlan {
   const context = createPlanContext(request);
+  const keptIds = plan.exercises
+    .map(({ exerciseId }) => exerciseId)
+    .filter((id) => edits[id]?.replacementId === undefined);
   const editedExercises = plan.exercises.map((planned) => {
     const edit = edits[planned.exerciseId];
     if (!edit) return planned;
     const { replacementId, chosenKg } = edit;
     if (replacementId === undefined) return { ...planned, chosenKg };
+    // A plan generated after the swap can hold the replacement already.
+    if (keptIds.includes(replacementId)) return planned;
     const replacement = prescribeExercise(context.getExercise(replacementId), planned.role, context);
     const restSec = context.constraints.timeLimitMin === null ? replacement.restSec : planned.restSec;
     return { ...replacement, chosenKg, restSec, sets: replacement.sets.slice(0, planned.sets.length) };

@@ -38,6 +38,8 @@ export function getState(exerciseId: string, context: PlanContext): ExerciseStat
     sessionCount: 0,
     workingE1rm: e1rmKg === null ? null : { e1rmKg, restSec, isCalibrating: true, cause: 'estimate' },
     lastTopSet: null,
+    bestSet: null,
+    idleWeekCount: 0,
     lastDayTypeKg: null,
   };
 }

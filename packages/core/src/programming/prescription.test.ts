@@ -4,7 +4,8 @@ import { buildLiftSession, buildSession, NOW, TODAY } from '../../test/builders'
 import { buildRecordSession, findPlanned, followPlans, generatePlan } from '../../test/plan-builders';
 import { createCardioEntry } from '../cardio';
 import { createExercise, createExerciseCatalog } from '../exercises';
-import { addDays, HOUR_MS } from '../time';
+import { DEFAULT_SETTINGS } from '../profile';
+import { addDays, formatLocalDate, HOUR_MS } from '../time';
 import { convertToKg } from '../units';
 
 const PREVIOUS_DAY_TYPES = { volume: 'intensity', medium: 'volume', intensity: 'medium' };
@@ -87,6 +88,50 @@ describe('main lifts', () => {
   });
 });
 
+describe('the reason for a main lift’s load', () => {
+  it('names the set that it is based on', () => {
+    const localDate = addDays(TODAY, -3);
+    const sessions = [
+      buildLiftSession(
+        'back-squat',
+        [
+          { kg: 100, reps: 5 },
+          { kg: 105, reps: 1 },
+        ],
+        { localDate },
+      ),
+    ];
+    expect(planSquat({ sessions }).reason).toBe(
+      `Based on your best recent set, 100 kg × 5 on ${formatLocalDate(localDate, 'd MMM')}.`,
+    );
+  });
+
+  it('names the length of a layoff', () => {
+    expect(planSquat({ sessions: [buildRecordSession('back-squat', 100, 36)] }).reason).toContain(
+      'after 5 weeks',
+    );
+  });
+});
+
+describe('a lifter who is stronger than 100 kg of bar and plates', () => {
+  const inventory = {
+    bars: [20],
+    defaultBar: 20,
+    plates: [20, 10, 5, 2.5].map((weight) => ({ weight, pairCount: weight === 2.5 ? 2 : 1 })),
+  };
+  const settings = { ...DEFAULT_SETTINGS, inventories: { ...DEFAULT_SETTINGS.inventories, kg: inventory } };
+  const { plans } = followPlans(4, { settings, sessions: [buildRecordSession('back-squat', 160, 6)] });
+  const squats = plans.map((plan) => findPlanned(plan, 'back-squat'));
+
+  it('keeps the full bar on every day type', () => {
+    expect(squats.map(({ sets }) => sets[0].kg)).toEqual([100, 100, 100, 100]);
+  });
+
+  it('is told that the plates limit the load', () => {
+    expect(squats[3].reason).toContain('The most that your bars and plates can make');
+  });
+});
+
 describe('pull-ups at 80 kg bodyweight', () => {
   function planPull(set, profile = {}) {
     const { exerciseId, sets } = generatePlan({ sessions: [buildLiftSession('pull-up', [set])], profile })
@@ -124,6 +169,8 @@ describe('rep progression', () => {
   it.each([
     ['adds a rep', { kg: 30, reps: 9 }, { kg: 30, reps: 10 }],
     ['adds an increment after 12 reps', { kg: 30, reps: 12 }, { kg: 32.5, reps: 8 }],
+    ['keeps a lifted load between two increments', { kg: 32, reps: 9 }, { kg: 32, reps: 10 }],
+    ['rounds a load logged in pounds', { kg: convertToKg(70, 'lb'), reps: 9 }, { kg: 30, reps: 10 }],
     ['holds after missed reps', { kg: 30, reps: 9, targetReps: 10 }, { kg: 30, reps: 9 }],
     ['lowers a load that stopped short of 8 reps', { kg: 30, reps: 6 }, { kg: 27.5, reps: 8 }],
   ])('%s', (_title, set, expected) => {

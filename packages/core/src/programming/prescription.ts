@@ -9,7 +9,8 @@ import { BACKOFF_FACTOR, DAY_PRESCRIPTIONS } from './day-types';
 import { roundToSetKg, scaleSetKg, type LiftContext } from './effective-load';
 import { findExerciseSettings } from './exercise-state';
 import { GOAL_RULES } from './goals';
-import { explainMainLoad, getMainLiftTarget, type SetTarget } from './main-lift';
+import { explainMainLoad } from './load-reason';
+import { getMainLiftTarget, type SetTarget } from './main-lift';
 import type { ExerciseRole, PlannedExercise } from './plan';
 import { getLiftContext, getState, type PlanContext } from './plan-context';
 import {
@@ -21,7 +22,8 @@ import {
 
 const ACCESSORY_SET_COUNT = 3;
 const ACCESSORY_RPE = 8;
-const MAX_ACCESSORY_REST_SEC = 90;
+/** For accessories and exercises without a load. */
+const MAX_LIGHT_REST_SEC = 90;
 const MIN_GOAL_REST_SEC = 60;
 const MIN_WARMUP_COUNT = 2;
 const LIGHT_WARMUP_STEPS = [
@@ -46,7 +48,7 @@ function getNormalTarget(
   const { dayType } = context;
   const { e1rmKg, cause, isCalibrating } = state.workingE1rm;
   const { kg, reps } = getMainLiftTarget(e1rmKg, dayType, lift);
-  const reason = explainMainLoad({ cause, kg, dayType, lastDayTypeKg: state.lastDayTypeKg }, lift);
+  const reason = explainMainLoad({ cause, kg, reps, dayType }, state, lift);
   return { kg, reps, reason, isCalibrating };
 }
 
@@ -56,13 +58,13 @@ function applyBackoff(target: ExplainedTarget, lift: LiftContext): ExplainedTarg
   const isWeighted = lift.exercise.tracking === 'weightReps';
   if (kg !== target.kg) {
     const reason = isWeighted
-      ? `Your usual ${formatWeight(target.kg, lift.unit)} ${lift.unit} less 10%, rounded to a weight you can load.`
-      : 'Easier than your usual load, to help you recover.';
+      ? `The normal ${formatWeight(target.kg, lift.unit)} ${lift.unit} less 10%, rounded down to a weight you can load.`
+      : 'Easier than the normal load, to help you recover.';
     return { ...target, kg, reason };
   }
   const reps = isWeighted ? target.reps : Math.max(1, Math.floor(BACKOFF_FACTOR * target.reps));
   return reps < target.reps
-    ? { ...target, reps, reason: `Down from your usual ${target.reps} reps, to help you recover.` }
+    ? { ...target, reps, reason: `Down from the normal ${target.reps} reps, to help you recover.` }
     : { ...target, reason: 'This is already the lightest load, so only the sets are eased.' };
 }
 
@@ -70,9 +72,9 @@ function getRestSec(exercise: Exercise, role: ExerciseRole, context: PlanContext
   const { defaultRestSec } = context.settings;
   const ownRestSec = findExerciseSettings(exercise.id, context)?.restSec;
   const restSec =
-    role === 'main'
+    role === 'main' && getRecordKind(exercise) === 'e1rm'
       ? (getState(exercise.id, context).workingE1rm?.restSec ?? ownRestSec ?? defaultRestSec)
-      : (ownRestSec ?? Math.min(defaultRestSec, MAX_ACCESSORY_REST_SEC));
+      : (ownRestSec ?? Math.min(defaultRestSec, MAX_LIGHT_REST_SEC));
   const { goal } = context.constraints;
   if (goal === null || restSec === 0) return restSec;
   return clamp(restSec + GOAL_RULES[goal].restChangeSec, Math.min(restSec, MIN_GOAL_REST_SEC), MAX_REST_SEC);

@@ -1,16 +1,18 @@
 // Accessories add reps from 8 to 12, then one load increment. Exercises without a load only add reps.
-import { MAX_REPS } from '../limits';
+import { isPlateLoaded } from '../exercises';
 import { clamp } from '../math';
 import type { Experience } from '../profile';
-import { formatCount } from '../units';
+import { convertToKg, formatCount, getDisplayWeight } from '../units';
 import { getEpleyFactor } from './day-types';
 import { convertToEffectiveKg, getIncrementKg, roundToSetKg, type LiftContext } from './effective-load';
 import type { ExerciseState, LastTopSet } from './exercise-state';
 import { getLayoffFactor } from './layoff';
+import { ESTIMATE_REASON, explainLayoff } from './load-reason';
 import type { SetTarget } from './main-lift';
 
 export const MIN_ACCESSORY_REPS = 8;
 const MAX_ACCESSORY_REPS = 12;
+const MAX_UNLOADED_REPS = 30;
 const FIRST_ACCESSORY_E1RM_FRACTION = 0.7;
 const FIRST_UNLOADED_REPS: Record<Experience, number> = { beginner: 8, intermediate: 10, advanced: 12 };
 
@@ -27,12 +29,16 @@ function progressReps({ reps: lastReps, effort }: LastTopSet, maxReps: number): 
   }
   const reps = Math.min(maxReps, lastReps + (effort === 'easy' ? 2 : 1));
   if (reps <= lastReps) return { reps, reason: 'No increase today: your equipment has no next step up.' };
-  const clause = effort === 'easy' ? 'last time felt easy' : `you made ${lastReps} last time`;
+  const clause = effort === 'easy' ? 'last time felt easy' : `you made sets of ${lastReps} last time`;
   return { reps, reason: `Up ${formatCount(reps - lastReps, 'rep')}: ${clause}.` };
 }
 
-function explainLayoff({ ageWeeks }: LastTopSet): string {
-  return `Eased because your last full session of it was ${ageWeeks} weeks ago.`;
+/** A dumbbell or machine weight that was lifted exists, even between the usual increments. */
+function repeatLoad({ effectiveKg }: LastTopSet, context: LiftContext): number {
+  const { exercise, unit } = context;
+  const isFixedWeight = exercise.tracking === 'weightReps' && !isPlateLoaded(exercise) && effectiveKg > 0;
+  const isLoggedInUnit = convertToKg(getDisplayWeight(effectiveKg, unit), unit) === effectiveKg;
+  return isFixedWeight && isLoggedInUnit ? effectiveKg : roundToSetKg(effectiveKg, context);
 }
 
 export function getUnloadedTarget(
@@ -52,9 +58,15 @@ export function getUnloadedTarget(
     return {
       kg,
       reps: Math.max(1, Math.floor(lastTopSet.reps * layoffFactor)),
-      reason: explainLayoff(lastTopSet),
+      reason: explainLayoff(lastTopSet.ageWeeks),
     };
-  return { kg, ...progressReps(lastTopSet, MAX_REPS) };
+  if (lastTopSet.reps >= MAX_UNLOADED_REPS)
+    return {
+      kg,
+      reps: lastTopSet.reps,
+      reason: 'More reps would add little; add weight or swap it for a harder exercise.',
+    };
+  return { kg, ...progressReps(lastTopSet, MAX_UNLOADED_REPS) };
 }
 
 /** Returns null when there is neither history nor an estimate. */
@@ -68,23 +80,21 @@ export function getAccessoryTarget(
 
   if (!lastTopSet) {
     if (!workingE1rm) return null;
-    const reason = 'A first estimate from your bodyweight and experience.';
     return {
-      ...restartRange(FIRST_ACCESSORY_E1RM_FRACTION * workingE1rm.e1rmKg, reason),
+      ...restartRange(FIRST_ACCESSORY_E1RM_FRACTION * workingE1rm.e1rmKg, ESTIMATE_REASON),
       isCalibrating: true,
     };
   }
   const { effectiveKg, reps, effort, ageWeeks } = lastTopSet;
   const repsFactor = Math.min(1, getEpleyFactor(reps) / getEpleyFactor(MIN_ACCESSORY_REPS));
   const layoffFactor = getLayoffFactor(ageWeeks);
-  if (layoffFactor < 1)
-    return restartRange(effectiveKg * repsFactor * layoffFactor, explainLayoff(lastTopSet));
+  if (layoffFactor < 1) return restartRange(effectiveKg * repsFactor * layoffFactor, explainLayoff(ageWeeks));
   if (repsFactor < 1) {
     const reason = `Set for ${MIN_ACCESSORY_REPS} reps: your heaviest load last time stopped at ${reps}.`;
     return restartRange(effectiveKg * repsFactor, reason);
   }
 
-  const kg = roundToSetKg(effectiveKg, context);
+  const kg = repeatLoad(lastTopSet, context);
   if (reps >= MAX_ACCESSORY_REPS && (effort === 'easy' || effort === 'normal')) {
     const heavier = restartRange(
       effectiveKg + getIncrementKg(context),

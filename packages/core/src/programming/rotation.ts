@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { Sport } from '../cardio';
-import type { GetExercise } from '../exercises';
+import type { Exercise, GetExercise } from '../exercises';
 import type { History } from '../history';
 import { sum } from '../math';
 import { LOW_READINESS } from '../score/readiness';
-import { getAllSets, getMeanRpe, type DayType } from '../sessions';
+import { getAllSets, getMeanRpe, type DayType, type SessionSummary } from '../sessions';
 import { addDays, DAY_MS, type LocalDate } from '../time';
 import { DAY_PRESCRIPTIONS } from './day-types';
 import { isLegLift, type PlanFocus } from './templates';
@@ -27,12 +27,30 @@ export function getNextDayType(history: History): DayType {
   return lastDayType === undefined || lastDayType === 'none' ? 'volume' : DAY_PRESCRIPTIONS[lastDayType].next;
 }
 
-/** Two halves against three day types: every main lift meets every day type within six sessions. */
-export function getNextFocus(history: History, daysPerWeek: number, getExercise: GetExercise): PlanFocus {
-  if (daysPerWeek < MIN_SPLIT_DAYS_PER_WEEK) return 'full';
-  const lifts = (history.sessions.findLast(({ dayType }) => dayType !== 'none')?.blocks ?? [])
+function listMainLifts({ blocks }: SessionSummary, getExercise: GetExercise): Exercise[] {
+  return blocks
     .map(({ exerciseId }) => getExercise(exerciseId))
     .filter(({ pattern }) => pattern !== 'accessory');
+}
+
+/**
+ * Two halves against three day types: every main lift meets every day type within six sessions.
+ * A manual session counts only until the end of the next day, while its half of the body recovers.
+ */
+export function getNextFocus(
+  history: History,
+  daysPerWeek: number,
+  today: LocalDate,
+  getExercise: GetExercise,
+): PlanFocus {
+  if (daysPerWeek < MIN_SPLIT_DAYS_PER_WEEK) return 'full';
+  const yesterday = addDays(today, -1);
+  const lastSession = history.sessions.findLast(
+    (session) =>
+      (session.dayType !== 'none' || session.localDate >= yesterday) &&
+      listMainLifts(session, getExercise).length > 0,
+  );
+  const lifts = lastSession ? listMainLifts(lastSession, getExercise) : [];
   return lifts.filter(isLegLift).length > lifts.length / 2 ? 'upper' : 'lower';
 }
 

@@ -60,6 +60,16 @@ describe('exercise selection', () => {
     );
   });
 
+  it('prefers the barbell lift of two that are logged equally often', () => {
+    const sessions = [buildRecordSession('leg-press', 250), buildRecordSession('low-bar-squat', 150)];
+    expect(listExerciseIds(generatePlan({ sessions }))[0]).toBe('low-bar-squat');
+  });
+
+  it('trains the upper body on the day after a manual leg session', () => {
+    const sessions = [buildRecordSession('back-squat', 100, 1)];
+    expect(generatePlan({ sessions, profile: { daysPerWeek: 4 } }).focus).toBe('upper');
+  });
+
   it('returns to the usual lifts after a day with other equipment', () => {
     const { sessions } = followPlans(1, {
       sessions: followPlans(3).sessions,
@@ -132,6 +142,12 @@ describe('training constraints', () => {
     ]);
   });
 
+  it('keeps all four patterns within 30 minutes', () => {
+    expect(listExerciseIds(generatePlan({ constraints: { timeLimitMin: 30 } }))).toEqual(
+      listExerciseIds(generatePlan(), 'main'),
+    );
+  });
+
   it('keeps a preferred exercise within a short time limit', () => {
     const plan = generatePlan({ constraints: { preferredExerciseIds: ['deadlift'], timeLimitMin: 20 } });
     expect(listExerciseIds(plan)).toContain('deadlift');
@@ -191,6 +207,13 @@ describe('applyExerciseEdits', () => {
       usualKg: 95,
       sets: Array(3).fill({ kg: 85, reps: 9 }),
     });
+  });
+
+  it('ignores a replacement that the plan already holds', () => {
+    const plan = generateWorkout(request);
+    expect(applyExerciseEdits(plan, { 'back-squat': { replacementId: 'bench-press' } }, request)).toEqual(
+      plan,
+    );
   });
 
   it('warms up to a chosen load', () => {

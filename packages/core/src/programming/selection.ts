@@ -1,5 +1,6 @@
-import type { Exercise, Muscle } from '../exercises';
+import { isPlateLoaded, type Exercise, type Muscle } from '../exercises';
 import { getRecordKind } from '../records';
+import { selectProgressionStep } from './bodyweight-progressions';
 import { DAY_PRESCRIPTIONS } from './day-types';
 import { getStateId } from './exercise-state';
 import { GOAL_RULES } from './goals';
@@ -37,10 +38,13 @@ function selectVariant(exercise: Exercise, context: PlanContext): Exercise {
 
 /** Returns the exercise to plan for `candidate`, after swaps, or null when it cannot be planned. */
 function resolveCandidate(candidate: Exercise, context: PlanContext): Exercise | null {
-  const swap = context.constraints.swaps.findLast(({ fromId }) => fromId === candidate.id);
+  const step = selectProgressionStep(candidate, context);
+  const swap = context.constraints.swaps.findLast(
+    ({ fromId }) => fromId === candidate.id || fromId === step.id,
+  );
   const exercise = swap ? context.getExercise(swap.toId) : candidate;
   const isRequested = swap !== undefined || context.constraints.preferredExerciseIds.includes(exercise.id);
-  const options = [...(isRequested ? [exercise] : []), selectVariant(exercise, context)];
+  const options = [isRequested ? exercise : selectVariant(step, context), selectVariant(exercise, context)];
   return (
     options.find((option) => isExerciseAllowed(option, context) && !isMinimumLoadTooHeavy(option, context)) ??
     null
@@ -49,7 +53,8 @@ function resolveCandidate(candidate: Exercise, context: PlanContext): Exercise |
 
 /**
  * Chooses among `defaultIds` and the lifter's own exercises that pass `isSuitable`: preferred ones first, then pinned
- * ones, then those that take a load, then the most logged. A planned lift gets logged, so it stays selected.
+ * ones, then those that take a load, then the most logged, a barbell lift winning a tie. A planned lift gets
+ * logged, so it stays selected.
  */
 function chooseExercise(
   defaultIds: readonly string[],
@@ -66,6 +71,7 @@ function chooseExercise(
     ({ id }) => context.pinnedIds.includes(id),
     (exercise) => exercise.pattern !== 'accessory' && getRecordKind(exercise) === 'e1rm',
     ({ id }) => getState(id, context).sessionCount,
+    (exercise) => isPlateLoaded(exercise) && getState(exercise.id, context).sessionCount > 0,
   ];
   const ownExercises = [...preferredExerciseIds, ...context.pinnedIds, ...loggedIds].map(context.getExercise);
   return [...defaultIds.map(context.getExercise), ...ownExercises.filter(isSuitable)]

@@ -96,6 +96,20 @@ describe('calibration', () => {
     expect(replaySquat([session])).toMatchObject({ e1rmKg: expect.closeTo(55 / 0.7), isCalibrating: true });
   });
 
+  it('ends after 30 unrated sessions', () => {
+    const sessions = Array.from({ length: 31 }, (_, index) =>
+      buildGeneratedSession([{}], { ageDays: index + 1 }),
+    );
+    expect(replaySquat(sessions).isCalibrating).toBe(false);
+  });
+
+  it('is skipped after a manual set of more than 12 reps, which counts as 12', () => {
+    expect(replaySquat([buildLiftSession('back-squat', [{ kg: 100, reps: 15 }])])).toMatchObject({
+      e1rmKg: expect.closeTo(140),
+      isCalibrating: false,
+    });
+  });
+
   it('follows an unrated load change without a limit', () => {
     expect(replaySquat([buildGeneratedSession([{ kg: 30, targetKg: 60 }])]).e1rmKg).toBeCloseTo(
       80 * 0.5 * 1.04,
@@ -110,6 +124,13 @@ describe('layoffs', () => {
     [56, 89.5],
   ])('%d days off leave %d of 100 kg', (ageDays, expected) => {
     expect(replaySquat([buildRecordSession('back-squat', 100, ageDays)]).e1rmKg).toBeCloseTo(expected);
+  });
+
+  it('takes 1% off after a comeback with one set that was too hard', () => {
+    const comeback = buildGeneratedSession([9.5, 6.5].map((rpe) => ({ kg: 67.5, targetKg: 67.5, rpe })));
+    expect(replaySquat([buildRecordSession('back-squat', 100, 57), comeback]).e1rmKg).toBeCloseTo(
+      89.5 * 0.99,
+    );
   });
 
   it('applies once per gap', () => {

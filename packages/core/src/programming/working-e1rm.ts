@@ -2,7 +2,7 @@
 // never stored, and never shown as a one-rep max.
 import { clamp } from '../math';
 import type { Experience } from '../profile';
-import { createScopeFilter, getSetE1rm } from '../records';
+import { createScopeFilter, getSetE1rm, MAX_E1RM_REPS } from '../records';
 import type { SessionSummary, SetValues } from '../sessions';
 import type { LocalDate } from '../time';
 import {
@@ -14,12 +14,16 @@ import {
   type MainLiftResult,
 } from './adaptation';
 import { DAY_PRESCRIPTIONS } from './day-types';
-import { convertToEffectiveKg, getIncrementKg, type LiftContext } from './effective-load';
+import { convertToEffectiveKg, getIncrementKg, roundToSetKg, type LiftContext } from './effective-load';
 import { isPrescribedSet } from './effort';
 import { countWholeWeeks, getLayoffFactor } from './layoff';
 
 /** The length of the current record scope. */
 const EXPIRY_WEEKS = 12;
+/** Without a limit, calibration would resume when the last rated session is no longer replayed. */
+const MAX_CALIBRATION_SESSION_COUNT = 30;
+/** For this many sessions after a layoff, one set that was too hard lowers the value. */
+const RETURN_SESSION_COUNT = 6;
 
 export interface WorkingE1rm {
   e1rmKg: number;
@@ -53,6 +57,11 @@ export function getMainLiftResult({ session, sets }: LiftPerformance): MainLiftR
   return mainSets.length > 0 ? { dayType, isBackoff, sets: mainSets } : null;
 }
 
+/** A set too long for a record still proves `MAX_E1RM_REPS` reps. Returns 0 for a set without a load. */
+export function getProvenE1rm(set: SetValues, { exercise, bodyweightKg }: LiftContext): number {
+  return getSetE1rm({ kg: set.kg, reps: Math.min(set.reps, MAX_E1RM_REPS) }, exercise, bodyweightKg) ?? 0;
+}
+
 /**
  * Limits `e1rmKg` to the range that gives the session's first suggested load. The value is outside it only when
  * the replay's inputs changed since: without this, editing the experience level would rescale every past step.
@@ -61,6 +70,7 @@ function reconcileWithTarget(e1rmKg: number, result: MainLiftResult, context: Li
   const [set] = result.sets;
   const { reps, e1rmFraction } = DAY_PRESCRIPTIONS[result.dayType];
   if (result.isBackoff || set?.targetReps !== reps) return e1rmKg;
+  if (roundToSetKg(e1rmFraction * e1rmKg, context) === set.targetKg) return e1rmKg;
   const targetKg = convertToEffectiveKg(set.targetKg ?? set.kg, context);
   const minKg = Math.min(targetKg, convertToEffectiveKg(set.kg, context));
   return clamp(e1rmKg, minKg / e1rmFraction, (targetKg + getIncrementKg(context)) / e1rmFraction);
@@ -70,6 +80,8 @@ function reconcileWithTarget(e1rmKg: number, result: MainLiftResult, context: Li
 export class WorkingE1rmReplay {
   private latest: { value: WorkingE1rm; date: LocalDate } | null = null;
   private lastMainLiftDate: LocalDate | null = null;
+  private calibrationSessionCount = 0;
+  private sessionCountSinceLayoff = Infinity;
   private readonly sessionBests: { e1rmKg: number; date: LocalDate }[] = [];
 
   constructor(private readonly options: ReplayOptions) {}
@@ -92,14 +104,11 @@ export class WorkingE1rmReplay {
   addPerformance(performance: LiftPerformance): void {
     const { sets, context } = performance;
     const date = performance.session.localDate;
-    const bestKg = Math.max(
-      0,
-      ...sets.map((set) => getSetE1rm(set, context.exercise, context.bodyweightKg) ?? 0),
-    );
+    const bestKg = Math.max(0, ...sets.map((set) => getProvenE1rm(set, context)));
     const previous = this.getWorkingE1rm(date) ?? this.createValue(bestKg, 'estimate');
     const result = getMainLiftResult(performance);
     const isFirstRecord = !result && previous.isCalibrating && !this.hasRecentMainLift(date);
-    if (isFirstRecord && bestKg === 0) return;
+    if (previous.e1rmKg === 0 || (isFirstRecord && bestKg === 0)) return;
 
     let value: WorkingE1rm = result
       ? this.applyResult(previous, result, context)
@@ -131,12 +140,20 @@ export class WorkingE1rmReplay {
   }
 
   private applyResult(previous: WorkingE1rm, result: MainLiftResult, context: LiftContext): WorkingE1rm {
-    const { isCalibrating } = previous;
+    this.sessionCountSinceLayoff = previous.cause === 'layoff' ? 1 : this.sessionCountSinceLayoff + 1;
+    this.calibrationSessionCount = previous.isCalibrating ? this.calibrationSessionCount + 1 : 0;
+    const isCalibrating =
+      previous.isCalibrating && this.calibrationSessionCount <= MAX_CALIBRATION_SESSION_COUNT;
     const calibration = isCalibrating ? getCalibration(result, context) : null;
     if (calibration) return { ...previous, ...calibration };
 
     const loadChange = getLoadChangeAdjustment(result, isCalibrating, context);
-    const effort = getEffortAdjustment(result, previous, this.options.experience);
+    const isReturning = this.sessionCountSinceLayoff <= RETURN_SESSION_COUNT;
+    const effort = getEffortAdjustment(
+      result,
+      { cause: previous.cause, isCalibrating, isReturning },
+      this.options.experience,
+    );
     return {
       e1rmKg:
         reconcileWithTarget(previous.e1rmKg, result, context) * (loadChange?.factor ?? 1) * effort.factor,

@@ -112,7 +112,7 @@ export function buildWorkoutRequest(
     (constraints.isFatigued ? 'reportedFatigue' : null);
   return {
     dayType,
-    focus: getNextFocus(history, constraints.daysPerWeek ?? profile.daysPerWeek, catalog.getExercise),
+    focus: getNextFocus(history, constraints.daysPerWeek ?? profile.daysPerWeek, today, catalog.getExercise),
     backoffCause: isBackoffDeclined ? null : backoffCause,
     profile,
     settings,

@@ -1,14 +1,4 @@
-import {
-  DAY_PRESCRIPTIONS,
-  estimatePlanDurationSec,
-  formatMinutes,
-  getPlannedKg,
-  getPlanTitle,
-  SESSION_TEMPLATES,
-  type GetExercise,
-  type PlannedExercise,
-  type WorkoutPlan,
-} from '@tracker/core';
+import { getPlannedKg, getPlanTitle, type PlannedExercise, type WorkoutPlan } from '@tracker/core';
 import { router } from 'expo-router';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -20,26 +10,13 @@ import { Card, Column, Row } from '../../ui/layout';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
 import { Text } from '../../ui/text';
 import { BACKOFF_TITLES } from './backoff-banner';
+import { describePlanDuration, describePlanScheme } from './describe-plan';
 import { PlanNotes } from './plan-notes';
 import { LockedPlanState, RestDayState } from './plan-states';
 import { PlannedLoad } from './planned-load';
 import { RotationIndicator } from './rotation-indicator';
 import { usePlan } from './use-plan';
 import { useStartPlan } from './use-start-plan';
-
-/** Returns `4 × 5–6 at 77% · about 55 min`. The day's scheme is shown only where weights follow it. */
-function describePlan(plan: WorkoutPlan, getExercise: GetExercise): string {
-  const { repRange, e1rmFraction } = DAY_PRESCRIPTIONS[plan.dayType];
-  const setCounts = plan.exercises
-    .filter(({ role, exerciseId }) => role === 'main' && getExercise(exerciseId).tracking === 'weightReps')
-    .map(({ sets }) => sets.length);
-  const intensity = plan.backoffCause ? '' : ` at ${Math.round(e1rmFraction * 100)}%`;
-  const scheme =
-    setCounts.length > 0
-      ? `${Math.max(...setCounts)} × ${repRange}${intensity}`
-      : SESSION_TEMPLATES[plan.focus].label;
-  return `${scheme} · about ${formatMinutes(estimatePlanDurationSec(plan))}`;
-}
 
 function PlanSummaryRow({ planned }: { planned: PlannedExercise }): ReactNode {
   const context = useLoadContext(planned.exerciseId);
@@ -70,7 +47,7 @@ export function PlanSummary({ plan, isFallback }: { plan: WorkoutPlan; isFallbac
             {getPlanTitle(plan)}
           </Text>
           <Text variant="footnote" color="textSecondary">
-            {describePlan(plan, getExercise)}
+            {describePlanScheme(plan, getExercise)} · {describePlanDuration(plan)}
           </Text>
         </Column>
         <RotationIndicator dayType={plan.dayType} />

@@ -1,7 +1,5 @@
 import {
-  estimatePlanDurationSec,
   formatCount,
-  formatMinutes,
   getPlanTitle,
   hasBackoffStreak,
   SESSION_TEMPLATES,
@@ -25,6 +23,7 @@ import { showToast } from '../../ui/toast';
 import { useEntitlement } from '../billing/use-entitlement';
 import { openActiveSession } from '../start/open-active-session';
 import { BackoffBanner } from './backoff-banner';
+import { describePlanDuration } from './describe-plan';
 import { PlanNotes } from './plan-notes';
 import { LockedPlanState, RestDayState } from './plan-states';
 import { PlannedExerciseRow } from './planned-exercise-row';
@@ -42,7 +41,7 @@ function describeTotals(plan: WorkoutPlan): string {
       ? formatCount(plan.exercises.length, 'exercise')
       : SESSION_TEMPLATES[plan.focus].label,
     formatCount(sum(plan.exercises.map(({ sets }) => sets.length)), 'set'),
-    `about ${formatMinutes(estimatePlanDurationSec(plan))}`,
+    describePlanDuration(plan),
   ].join(' · ');
 }
 

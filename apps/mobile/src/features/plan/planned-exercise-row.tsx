@@ -22,7 +22,7 @@ import { MenuSheet, type MenuItem } from '../../ui/sheets/menu-sheet';
 import { Text } from '../../ui/text';
 import { openExercisePicker } from '../exercises/picker-request';
 import { LoadSheet } from './load-sheet';
-import { formatPlannedWeight, PlannedLoad } from './planned-load';
+import { formatPlannedWeight, needsStartingLoad, PlannedLoad } from './planned-load';
 
 function describeSets({ sets, restSec }: PlannedExercise): string {
   const [{ reps, rpe } = { reps: 0, rpe: 0 }] = sets;
@@ -114,7 +114,11 @@ export function PlannedExerciseRow({
   }
 
   const menuItems: MenuItem[] = [
-    { title: 'Change weight', icon: Weight, onPress: () => setOpenSheet('load') },
+    {
+      title: needsStartingLoad(planned) ? 'Set a weight' : 'Change weight',
+      icon: Weight,
+      onPress: () => setOpenSheet('load'),
+    },
     { title: 'Swap exercise', icon: ArrowLeftRight, onPress: swapExercise },
     ...(edit ? [{ title: 'Undo my changes', icon: Undo2, onPress: () => onEdit(undefined) }] : []),
   ];

@@ -10,6 +10,10 @@ export function formatPlannedWeight(kg: number, { exercise, unit }: LoadContext)
   return `${exercise.tracking === 'assisted' ? '−' : '+'}${formatWeight(kg, unit)}`;
 }
 
+export function needsStartingLoad({ needsLoad, chosenKg }: PlannedExercise): boolean {
+  return needsLoad && chosenKg === undefined;
+}
+
 interface PlannedLoadProps {
   planned: PlannedExercise;
   context: LoadContext;
@@ -19,7 +23,7 @@ interface PlannedLoadProps {
 /** The number that leads a planned exercise: its load, or its reps when it has no load. */
 export function PlannedLoad({ planned, context, variant }: PlannedLoadProps): ReactNode {
   const kg = getPlannedKg(planned);
-  if (planned.needsLoad && planned.chosenKg === undefined)
+  if (needsStartingLoad(planned))
     return (
       <Text variant="bodyStrong" color="accent">
         Set a weight

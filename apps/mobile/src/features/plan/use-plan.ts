@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   applyExerciseEdits,
   buildWorkoutRequest,
@@ -12,6 +12,7 @@ import {
 } from '@tracker/core';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Account } from '../../data/account/account';
 import { useAccount } from '../../data/account/account-context';
 import { ApiError } from '../../data/api-client';
 import { attemptSave } from '../../ui/toast';
@@ -31,27 +32,29 @@ export interface TodayPlan {
   retryRequest: () => void;
 }
 
-/** The data is null when the server refuses the account's entitlement. */
-function useServerPlan(request: WorkoutRequest, isEnabled: boolean): UseQueryResult<WorkoutPlan | null> {
-  const { api, queryClient } = useAccount();
+/** Returns null when the server refuses the account's entitlement. */
+async function fetchPlan(
+  { api, queryClient }: Account,
+  request: WorkoutRequest,
+): Promise<WorkoutPlan | null> {
+  try {
+    return await api.callEndpoint(generateWorkoutEndpoint, request, { timeoutMs: WORKOUT_MODEL_TIMEOUT_MS });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.status === 403)) throw error;
+    void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+    return null;
+  }
+}
+
+function useServerPlan(request: WorkoutRequest | null): UseQueryResult<WorkoutPlan | null> {
+  const account = useAccount();
   const planStore = usePlanStore();
   const query = useQuery({
     queryKey: ['plan', request],
-    async queryFn() {
-      try {
-        return await api.callEndpoint(generateWorkoutEndpoint, request, {
-          timeoutMs: WORKOUT_MODEL_TIMEOUT_MS,
-        });
-      } catch (error) {
-        if (!(error instanceof ApiError && error.status === 403)) throw error;
-        void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
-        return null;
-      }
-    },
+    queryFn: request ? () => fetchPlan(account, request) : skipToken,
     // A plan depends only on its request, but a purchase ends a refusal.
     staleTime: ({ state }) => (state.data ? Infinity : 0),
     gcTime: HOUR_MS,
-    enabled: isEnabled,
   });
   const lastPlan = query.data;
   useEffect(() => {
@@ -70,25 +73,25 @@ export function usePlan(): TodayPlan | null {
   const { variation, isBackoffDeclined, exerciseEdits } = usePlanChoices().choices;
   const lastPlan = useStore(usePlanStore(), (state) => state.lastPlan);
   const request = useMemo(
-    () => buildWorkoutRequest(lifter, { variation, isBackoffDeclined }),
-    [lifter, variation, isBackoffDeclined],
+    () => (isEntitled ? buildWorkoutRequest(lifter, { variation, isBackoffDeclined }) : null),
+    [isEntitled, lifter, variation, isBackoffDeclined],
   );
-  const { data: serverPlan, errorUpdateCount, isFetching, refetch } = useServerPlan(request, isEntitled);
+  const { data: serverPlan, errorUpdateCount, isFetching, refetch } = useServerPlan(request);
   // Unlike `isError`, the count stays above 0 during a retry.
   const isFallback = !serverPlan && errorUpdateCount > 0;
 
-  const generatedPlan = useMemo(
-    () => serverPlan ?? (isFallback ? generateFallbackWorkout(request, lastPlan) : generateWorkout(request)),
-    [serverPlan, isFallback, request, lastPlan],
-  );
+  const generatedPlan = useMemo(() => {
+    if (!request) return null;
+    return serverPlan ?? (isFallback ? generateFallbackWorkout(request, lastPlan) : generateWorkout(request));
+  }, [serverPlan, isFallback, request, lastPlan]);
   const plan = useMemo(() => {
-    if (!generatedPlan.exercises.some(({ exerciseId }) => exerciseEdits[exerciseId])) return generatedPlan;
+    if (!generatedPlan?.exercises.some(({ exerciseId }) => exerciseEdits[exerciseId])) return generatedPlan;
     const extraExerciseIds = Object.values(exerciseEdits).flatMap((edit) => edit?.replacementId ?? []);
     const editRequest = buildWorkoutRequest(lifter, { variation, isBackoffDeclined, extraExerciseIds });
     return applyExerciseEdits(generatedPlan, exerciseEdits, editRequest);
   }, [generatedPlan, exerciseEdits, lifter, variation, isBackoffDeclined]);
 
   const isRefused = serverPlan === null && !isFetching;
-  if (!isEntitled || isRefused) return null;
+  if (!plan || !generatedPlan || isRefused) return null;
   return { plan, generatedPlan, isFallback, isFetching, retryRequest: () => void refetch() };
 }
