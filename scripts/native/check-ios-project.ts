@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import plistModule from '@expo/plist';
+import type * as PlistModule from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
 import { assertIncludesAll } from './assert-includes';
 
+// An ES import would not unwrap this CommonJS package's default export.
+const { parse: parsePlist } = (createRequire(import.meta.url)('@expo/plist') as typeof PlistModule).default;
 const { Target, XcodeUtils } = configPlugins.IOSConfig;
 
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
@@ -42,9 +45,7 @@ function readTarget(appDirectory: string, targetName: string): XcodeTarget {
   };
   const getSetting = (name: string): string => XcodeUtils.unquote(configuration.buildSettings[name] ?? '');
   const readPlist = (settingName: string): Plist =>
-    plistModule.default.parse(
-      readFileSync(join(appDirectory, 'ios', getSetting(settingName)), 'utf8'),
-    ) as Plist;
+    parsePlist(readFileSync(join(appDirectory, 'ios', getSetting(settingName)), 'utf8')) as Plist;
   return {
     getSetting,
     infoPlist: readPlist('INFOPLIST_FILE'),

@@ -40,7 +40,6 @@ export interface FakeServices extends Omit<Services, 'config' | 'network' | 'app
   speechSynthesizer: ReturnType<typeof createFakeSpeechSynthesizer>;
   bluetooth: ReturnType<typeof createFakeBluetooth>;
   purchaseGateway: ReturnType<typeof createFakePurchaseGateway>;
-  fileExchange: ReturnType<typeof createFakeFileExchange>;
   healthStore: ReturnType<typeof createFakeHealthStore>;
   speechRecognizer: ReturnType<typeof createFakeSpeechRecognizer>;
   notifications: ReturnType<typeof createFakeNotifications>;

@@ -67,6 +67,7 @@ describe('starting from the watch', () => {
     await advanceTime();
     await watch.startOption('Legs');
     expect(watch.upcomingSets).toMatchObject([{ exerciseName: 'Back squat', weight: 90, reps: 5 }]);
+    expect(app.activeState.session!.routineId).toBe(fields.id);
   });
 
   it('offers the empty bar for a lift without history', async () => {

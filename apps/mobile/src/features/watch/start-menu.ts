@@ -12,6 +12,7 @@ import {
   sportSchema,
   toRoutineBlock,
   type RoutineBlock,
+  type Session,
   type WatchMenu,
   type WatchOption,
 } from '@tracker/core';
@@ -50,9 +51,9 @@ function listPlanItems(account: Account, services: Services): MenuItem[] {
 function listStrengthItems({ store }: Account, services: Services): MenuItem[] {
   const { documents } = store;
   const workout = new Workout(store, services);
-  const startBlocks = (title: string, blocks: readonly RoutineBlock[]): void =>
+  const startBlocks = (fields: Pick<Session, 'title' | 'routineId'>, blocks: readonly RoutineBlock[]): void =>
     workout.startSession({
-      title,
+      ...fields,
       blocks: blocks.map((block) => createPendingBlock(block, documents, services.createId)),
     });
 
@@ -63,7 +64,8 @@ function listStrengthItems({ store }: Account, services: Services): MenuItem[] {
       title: routine.name,
       detail: formatCount(routine.blocks.length, 'exercise'),
     },
-    startSession: () => startBlocks(routine.name, getPrefilledBlocks(documents, routine)),
+    startSession: () =>
+      startBlocks({ title: routine.name, routineId: routine.id }, getPrefilledBlocks(documents, routine)),
   }));
 
   const lastSession = documents.getHistory().sessions.findLast(({ kind }) => kind === 'strength');
@@ -72,8 +74,10 @@ function listStrengthItems({ store }: Account, services: Services): MenuItem[] {
     const detail = `${title} · ${formatRelativeDate(localDate, getToday(services.clock))}`;
     items.push({
       option: { id: `repeat:${id}`, title: 'Repeat last', detail },
-      startSession: () =>
-        startBlocks(title, documents.readBody('session', id)?.blocks.map(toRoutineBlock) ?? []),
+      startSession() {
+        const session = documents.readBody('session', id);
+        if (session) startBlocks({ title, routineId: session.routineId }, session.blocks.map(toRoutineBlock));
+      },
     });
   }
   items.push({
