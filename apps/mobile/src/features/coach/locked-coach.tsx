@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
-import { Screen, ScreenTitle } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { PaywallBenefits } from '../billing/paywall-pitch';
 import { useEntitlement } from '../billing/use-entitlement';
@@ -31,6 +31,11 @@ export function LockedCoach(): ReactNode {
   );
   return (
     <Screen header={<CoachHeader />} footer={footer} gap={20}>
+      <Text color="textSecondary">
+        {canStartTrial
+          ? 'Say it once. Coach remembers your injuries, equipment and goals, and builds each workout around them.'
+          : 'You have no active trial or subscription. Logging, records and history stay free.'}
+      </Text>
       <Card gap={16}>
         <Text variant="overline" color="textTertiary">
           Example
@@ -41,11 +46,6 @@ export function LockedCoach(): ReactNode {
           <PlanNotes notes={['Easy on your knee', 'Fits 30 minutes']} />
         </CoachRow>
       </Card>
-      <ScreenTitle title={canStartTrial ? 'Say it once.' : 'Pick up where you left off.'}>
-        {canStartTrial
-          ? 'Coach remembers your injuries, equipment and goals, and builds each workout around them.'
-          : 'You have no active trial or subscription. Logging, records and history stay free.'}
-      </ScreenTitle>
       <PaywallBenefits />
     </Screen>
   );

@@ -7,21 +7,26 @@ const LISTED_KINDS = ['BODY', 'EXERCISE', 'EQUIPMENT', 'WEEKDAY'];
 
 export const CLAUSE_PATTERNS = {
   conjunction: `^(and|but|also|then|because|plus|though|although|however|otherwise)
-    | ^(so|since|as|cause) (i|my|can|could|no|let|do|what|just|keep|make|give|skip|go|take|it|you|we|only|swap|nothing|leave|drop|bring|put|add|build|avoid|remove|forget|replace|use|stick|focus|need|plan|clear|delete|cut|change|switch|EQUIPMENT|NUMBER)`,
+    | ^(so|since|as|cause) (i|my|can|could|no|let|do|what|just|keep|make|give|skip|go|take|it|you|we|only
+    |swap|nothing|leave|drop|bring|put|add|build|avoid|remove|forget|replace|use|stick|focus|need|plan
+    |clear|delete|cut|change|switch|EQUIPMENT|NUMBER)`,
   /** Dictated text has no punctuation, so these openings also start a clause. */
-  opening: `^(what|why|how|i (am|have|only|just|want|need|can|do|would|hate|love|like|prefer|feel|slept|got|think|hurt)
-    | (can|could) (you|we|i) | (give|make|build|show|tell|write) me | let us | am i | swap | replace | skip | forget | generate
-    | my (left|right)? (BODY|goal) (is|are|feel|hurt|still|do|has) | only (have|got) | it is)`,
+  opening: `^(what|why|how|i (am|have|only|just|want|need|can|do|would|hate|love|like|prefer|feel|slept|got
+    |think|hurt) | (can|could) (you|we|i) | (give|make|build|show|tell|write) me | let us | am i | swap
+    | replace | skip | forget | generate | my (left|right)? (BODY|goal) (is|are|feel|hurt|still|do|has)
+    | only (have|got) | it is)`,
   /** A clause cannot end with one of these. */
-  unfinished: `(do|did|does|can|could|should|would|will|am|is|are|was|have|has|what|that|if|when|where|how|why|whether|to|not|you|we|i|us|me
-    |about|of|on|with|for|than|like|just|all|everything|anything|whatever|thing|stuff|think|know|see|explain|wonder|idea|sure|understand
-    |remember|forget|delete|erase|ignore|clear|remove|disregard|scratch|mind|said|say|mention|most|heaviest|best|fastest|weight|much|since|until|while|last|time|reason|never|curious|else|something|nothing|been|keep|stop|quit|exercise)$`,
+  unfinished: `(do|did|does|can|could|should|would|will|am|is|are|was|have|has|what|that|if|when|where|how
+    |why|whether|to|not|you|we|i|us|me|about|of|on|with|for|than|like|just|all|everything|anything|whatever
+    |thing|stuff|think|know|see|explain|wonder|idea|sure|understand|remember|forget|delete|erase|ignore
+    |clear|remove|disregard|scratch|mind|said|say|mention|most|heaviest|best|fastest|weight|much|since
+    |until|while|last|time|reason|never|curious|else|something|nothing|been|keep|stop|quit|exercise)$`,
   /** After an exercise, an opinion of another one: "love deadlifts hate lunges". */
   nextOpinion: '^EXERCISE (love|like|hate|more|less|fewer|no more?|add|keep|drop|prefer) EXERCISE',
   /** Fragments that belong to the next clause, and to the previous one. */
   prefix: '^(instead of|rather than|in place of) ~ EXERCISE today?$',
-  suffix:
-    '^(why|how come|why is that|what gives|what happened|explain|gone|all (good|better)|healed|fixed|sorted)$',
+  suffix: `^(why|how come|why is that|what gives|what happened|explain|gone|all (good|better)|healed|fixed
+      |sorted)$`,
   questionOpening: '^(what|which|how (many|much)?) _$',
   listItems: `^(my|left|right|both|${LISTED_KINDS.join('|')})+$`,
   subjectAndVerb: '^my? (left|right)? _ (is|are|feel|hurt|still|for)',

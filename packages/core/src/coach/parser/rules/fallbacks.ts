@@ -17,21 +17,28 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
     ],
     exceptions: [
       INQUIRY,
-      'big|bigger|small|smaller|tiny|skinny|huge|grow|strong|stronger|weak|lag|pump|look|long|short|cold|sweaty|show|fine|good|great|ok|happy',
+      `big|bigger|small|smaller|tiny|skinny|huge|grow|strong|stronger|weak|lag|pump|look|long|short|cold
+        |sweaty|show|fine|good|great|ok|happy`,
       `${NOT} ~ (hurt|sore|injured|bad)`,
     ],
   },
   {
     type: 'excludeExercise',
     patterns: [
-      'EXERCISE & no (thank|way|more|$) | nope | nah | never again | not (today|happening|again|for me|fan|anymore) | die | hell | hate | rather not | hard pass | yuck | gross | overrated | give EXERCISE (miss|rest) | break from | gone$ | out$ | skip | remove | bye | (can|will|do) not (do|want|like) (it|them|those) | avoid | ditch | waste | pointless',
+      `EXERCISE & no (thank|way|more|$) | nope | nah | never again
+        | not (today|happening|again|for me|fan|anymore) | die | hell | hate | rather not | hard pass
+        | yuck | gross | overrated | give EXERCISE (miss|rest) | break from | gone$ | out$ | skip | remove
+        | bye | (can|will|do) not (do|want|like) (it|them|those) | avoid | ditch | waste | pointless`,
     ],
     exceptions: [INQUIRY, PAST, `${NOT} hate`],
   },
   {
     type: 'preferExercise',
     patterns: [
-      'EXERCISE & agree with me | EXERCISE (guy|girl|gal|person|fan|lover|addict) | love | enjoy | yes | more of | staple | must | (keep|add|include|put) (it|them|those) | feel (great|good|amazing) | get enough | main (lift|EXERCISE) | nothing beats | happy | happier | fun | would be (nice|great|good) | prefer',
+      `EXERCISE & agree with me | EXERCISE (guy|girl|gal|person|fan|lover|addict) | love | enjoy | yes
+        | more of | staple | must | (keep|add|include|put) (it|them|those) | feel (great|good|amazing)
+        | get enough | main (lift|EXERCISE) | nothing beats | happy | happier | fun
+        | would be (nice|great|good) | prefer`,
     ],
     exceptions: [INQUIRY, PAST],
   },
@@ -75,7 +82,8 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
     type: 'askProgress',
     patterns: [
       'how (is|are|has|have) ... my ~ (EXERCISE|lifts|training)',
-      `${ASKING} & EXERCISE|lifts|strength|numbers|volume|training & lately|recently|so far|since|over time|(past|last) ~ (week|month|year)|history`,
+      `${ASKING} & EXERCISE|lifts|strength|numbers|volume|training
+        & lately|recently|so far|since|over time|(past|last) ~ (week|month|year)|history`,
     ],
     exceptions: [],
   },

@@ -17,9 +17,11 @@ export const LOAD =
   '(weight|weights|load|heavy|heavier|light|lighter|kg|kilo|lb|pound|rep|set|deload|number|numbers)';
 
 /** A question about training in general, which states no fact about the lifter. */
-export const INQUIRY = `${OPENING} (what|how|why|which|who|when (is|do|did|should|can)|is|are|does|did (i|you|my)|do (i|you)|should i|am i|have i|will (i|it|this|my))
-  & !(how|what) about | what if | why not | why do not | is (it|that) (possible|ok) | is there | what (can|should) (i|we) do`;
+export const INQUIRY = `${OPENING} (what|how|why|which|who|when (is|do|did|should|can)|is|are|does|did (i
+  |you|my)|do (i|you)|should i|am i|have i|will (i|it|this|my)) & !(how|what) about | what if | why not
+  | why do not | is (it|that) (possible|ok) | is there | what (can|should) (i|we) do`;
 
 /** Any request for information. */
-export const ASKING = `(what|how|why|which|where|when|show|tell|list|check|see|know|explain|remind|give me|pull up|look up|curious|wonder
-  |${OPENING} ((is|are|am|has|have|did|do|does|was) (i|you|we|my|it|this|that|there|today|tomorrow|EXERCISE|any)|any))`;
+export const ASKING = `(what|how|why|which|where|when|show|tell|list|check|see|know|explain|remind|give me
+  |pull up|look up|curious|wonder|${OPENING} ((is|are|am|has|have|did|do|does|was) (i|you|we|my|it|this
+  |that|there|today|tomorrow|EXERCISE|any)|any))`;

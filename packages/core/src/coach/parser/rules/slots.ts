@@ -6,8 +6,10 @@ import { GEAR, GOAL_PATTERNS, OUT_OF_USE } from './setup';
 
 /** In order of precedence. */
 export const PERIOD_PATTERNS: Record<Extract<FactPeriod, string>, WordPattern> = {
-  lasting: `from (now|today|tomorrow|next) | starting | as of today | going forward | always | usually | normally | generally | typically | never | ever | anymore | permanently | forever
-    | for good | in future | (every|each|per) (day|time|session|workout) | sessions | workouts | minute (each|day) | these day`,
+  lasting: `from (now|today|tomorrow|next) | starting | as of today | going forward | always | usually
+    | normally | generally | typically | never | ever | anymore | permanently | forever | for good
+    | in future | (every|each|per) (day|time|session|workout) | sessions | workouts | minute (each|day)
+    | these day`,
   nextWeek: 'next week & !(for|until|till) next week',
   thisWeek: '(this|all|rest of) (week|weekend) | (until|till) next week',
   today: 'today | tonight | this (morning|afternoon|evening|session|workout|time|once)',
@@ -29,29 +31,32 @@ export const FACT_KIND_PATTERNS: Record<FactKind, WordPattern> = {
 export const SLOT_CUES = {
   /** The stated time is when the injury began, not when it ends. */
   onset: `(been|had|since|started|ago|${ACUTE_INJURY})`,
-  temporaryEquipment: `hotel|travel|travelling|trip|holiday|vacation|closed|shut|here|with me|right now|${OUT_OF_USE}`,
-  beforeMissingEquipment: `(${NOT}|sold|lost|except|rid of|hogging|lack) (have|got|own|any|access|to|my|more|longer|use|or|nor|all|even|EQUIPMENT)*$`,
+  temporaryEquipment: `hotel|travel|travelling|trip|holiday|vacation|closed|shut|here|with me|right now
+    |${OUT_OF_USE}`,
+  beforeMissingEquipment: `(${NOT}|sold|lost|except|rid of|hogging|lack) (have|got|own|any|access|to|my
+    |more|longer|use|or|nor|all|even|EQUIPMENT)*$`,
   afterMissingEquipment: `^EQUIPMENT* (is|are)? all? ${OUT_OF_USE}`,
-  addedEquipment:
-    'bought|added|picked up|new|now|too|as well|arrived|again|just got|fixed & !only|nothing|all i|right now|for now',
+  addedEquipment: `bought|added|picked up|new|now|too|as well|arrived|again|just got|fixed
+      & !only|nothing|all i|right now|for now`,
   /** The exercise after it is the one that the lifter does not want. */
   beforeRejectedExercise: '(instead of|(place|lieu) of|than|over|EXERCISE to|not) (do|my|EXERCISE)*$',
-  replacementFirst:
-    '(instead of|(place|lieu) of|rather than|to replace) ~ EXERCISE & EXERCISE ~ (instead|place|lieu|rather|replace)',
+  replacementFirst: `(instead of|(place|lieu) of|rather than|to replace) ~ EXERCISE
+      & EXERCISE ~ (instead|place|lieu|rather|replace)`,
   substitutedFirst:
     '(sub|swap) in EXERCISE | EXERCISE in for | (substitute|sub) EXERCISE for | EXERCISE not EXERCISE',
-  onlyReplacement:
-    '(it|them|that|this|those|one) out? (for|with|to) EXERCISE | (switch|change|swap) to EXERCISE | EXERCISE ~ (instead|place)',
-  rejectedOption:
-    '^_ (not|instead of|rather than|over) & !^(do|can|is|am|will|have|should|nothing|go) | over NUMBER | not (more|longer|over)',
+  onlyReplacement: `(it|them|that|this|those|one) out? (for|with|to) EXERCISE | (switch|change|swap) to EXERCISE
+      | EXERCISE ~ (instead|place)`,
+  rejectedOption: `^_ (not|instead of|rather than|over) & !^(do|can|is|am|will|have|should|nothing|go) | over NUMBER
+      | not (more|longer|over)`,
   usualGym: 'back|regular|normal|usual & !full',
   unavailableDays: `${NOT}|off|rest day|WEEKDAY (is|are) out & !more than`,
   alternativeWorkout: 'different|another|other|else|regenerate|reroll|redo|refresh',
   workoutFocus: 'BODY|leg|push|pull|upper|lower & !my ~ BODY',
   pronoun: '(it|them|those|these|that|this|instead) & !this (week|month|year|morning)',
   latestMemory: '(that|it|this|last|just said) & !about | that (i|my)',
-  everything:
-    'everything | (it|them) all | all (of|my|your)* (memory|notes|you) | slate | start (over|fresh|from) | (clear|wipe|reset|erase|delete|purge) (your|my)? (whole|entire)? (memory|notes)$ | (know|remember) about me & !about (my|that|this)',
+  everything: `everything | (it|them) all | all (of|my|your)* (memory|notes|you) | slate | start (over|fresh|from)
+      | (clear|wipe|reset|erase|delete|purge) (your|my)? (whole|entire)? (memory|notes)$
+      | (know|remember) about me & !about (my|that|this)`,
   beforePeriodUnit: '(for (about|another|next)? NUMBER?|next NUMBER)$',
   lastWeekday: '(until|till) next? WEEKDAY',
   weekdayRange: 'WEEKDAY (to|through|thru) WEEKDAY',
@@ -66,7 +71,8 @@ export const NAMED_SCHEDULES: readonly (readonly [WordPattern, number])[] = [
 ];
 
 function createFragmentPattern(content: WordPattern): WordPattern {
-  return `^(ok|no|(what|how) about|make (it|that)|it is|in|on|for|my|about|around|like|just|only|left|right)* (${content})+ (too|as well|instead|today)?$`;
+  return `^(ok|no|(what|how) about|make (it|that)|it is|in|on|for|my|about|around|like|just|only|left
+    |right)* (${content})+ (too|as well|instead|today)?$`;
 }
 
 const EXERCISE_FRAGMENT = createFragmentPattern('EXERCISE');
