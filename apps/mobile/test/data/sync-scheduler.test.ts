@@ -36,6 +36,15 @@ describe('SyncScheduler', () => {
     expect(getDelays().at(-1)).toBe(5000);
   });
 
+  it('does not postpone a run for a later write', async () => {
+    const syncDocuments = vi.fn(() => Promise.resolve());
+    const scheduler = new SyncScheduler(syncDocuments);
+    scheduler.syncNow();
+    scheduler.syncAfterWrite();
+    await vi.advanceTimersByTimeAsync(0);
+    expect(syncDocuments).toHaveBeenCalledTimes(1);
+  });
+
   it('syncs a burst of writes once', async () => {
     const syncDocuments = vi.fn(() => Promise.resolve());
     const scheduler = new SyncScheduler(syncDocuments);

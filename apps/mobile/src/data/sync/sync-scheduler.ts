@@ -17,6 +17,8 @@ export interface SyncStatus {
 export class SyncScheduler {
   readonly status = createStore<SyncStatus>(() => ({ isSyncing: false, isOffline: false }));
   private timer: ReturnType<typeof setTimeout> | undefined;
+  /** The delay that `timer` was set with; Infinity when no run is scheduled. */
+  private scheduledDelayMs = Infinity;
   private failureCount = 0;
   private isRerunRequested = false;
   private isStopped = false;
@@ -45,11 +47,15 @@ export class SyncScheduler {
       this.isRerunRequested = true;
       return;
     }
+    // Otherwise a stream of writes would postpone the run without limit.
+    if (delayMs > 0 && delayMs >= this.scheduledDelayMs) return;
     clearTimeout(this.timer);
+    this.scheduledDelayMs = delayMs;
     this.timer = setTimeout(() => void this.runSync(), delayMs);
   }
 
   private async runSync(): Promise<void> {
+    this.scheduledDelayMs = Infinity;
     this.isRerunRequested = false;
     this.status.setState({ isSyncing: true });
     try {
