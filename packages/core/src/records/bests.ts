@@ -88,8 +88,18 @@ export function addSetsToBests(
   exercise: Exercise,
   session: RecordSession,
 ): boolean {
+  const isIndependentOfBodyweight = exercise.tracking === 'weightReps';
   let isChanged = false;
   for (const set of sets) {
+    // Most sets are no heavier than an earlier set of at least their reps, and can then beat nothing.
+    const earlierSet = bests.repMaxes[set.reps - 1]?.set;
+    if (
+      isIndependentOfBodyweight &&
+      earlierSet &&
+      earlierSet.reps <= MAX_E1RM_REPS &&
+      set.kg <= earlierSet.kg
+    )
+      continue;
     if (addSetToBests(bests, set, exercise, session)) isChanged = true;
   }
   return isChanged;

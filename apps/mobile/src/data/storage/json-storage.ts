@@ -15,9 +15,13 @@ export interface JsonMap<TValue> {
   listIds(): string[];
 }
 
+function readJson(store: KeyValueStore, key: string): unknown {
+  return JSON.parse(store.getString(key) ?? 'null');
+}
+
 export function createJsonValue<TValue>(store: KeyValueStore, key: string): JsonValue<TValue> {
   return {
-    get: () => JSON.parse(store.getString(key) ?? 'null') as TValue | null,
+    get: () => readJson(store, key) as TValue | null,
     set: (value) => store.set(key, JSON.stringify(value)),
     remove: () => store.remove(key),
   };
@@ -25,11 +29,10 @@ export function createJsonValue<TValue>(store: KeyValueStore, key: string): Json
 
 export function createJsonMap<TValue>(store: KeyValueStore, name: string): JsonMap<TValue> {
   const prefix = `${name}/`;
-  const getValue = (id: string): JsonValue<TValue> => createJsonValue(store, prefix + id);
   return {
-    get: (id) => getValue(id).get(),
-    set: (id, value) => getValue(id).set(value),
-    remove: (id) => getValue(id).remove(),
+    get: (id) => readJson(store, prefix + id) as TValue | null,
+    set: (id, value) => store.set(prefix + id, JSON.stringify(value)),
+    remove: (id) => store.remove(prefix + id),
     listIds: () =>
       store
         .getAllKeys()

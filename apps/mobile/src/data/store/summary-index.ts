@@ -31,7 +31,10 @@ export class SummaryIndex {
   }
 
   getHistory(): History {
-    this.history ??= new History([...this.months.values()].flat().sort(compareSessions));
+    // `concat` copies whole arrays, which is several times as fast as `flat`.
+    this.history ??= new History(
+      new Array<SessionSummary>().concat(...this.months.values()).sort(compareSessions),
+    );
     return this.history;
   }
 
