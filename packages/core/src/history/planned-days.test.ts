@@ -30,8 +30,12 @@ describe('listPlannedDates', () => {
     expect(listPlannedDates(buildLifts(MON, THU), THU, 3)).toEqual([SAT]);
   });
 
-  it('drops rest days when the week is running out', () => {
-    expect(listPlannedDates([], SAT, 3)).toEqual([SAT, SUN]);
+  it('drops a rest day of a split when the week is running out', () => {
+    expect(listPlannedDates([], FRI, 4)).toEqual([FRI, SAT, SUN]);
+  });
+
+  it('never plans full-body sessions on consecutive days', () => {
+    expect(listPlannedDates([], FRI, 3)).toEqual([FRI, SUN]);
   });
 
   it('counts two sessions on one date as one day', () => {

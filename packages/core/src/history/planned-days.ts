@@ -5,8 +5,8 @@ import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../time
 const MAX_FULL_BODY_DAYS_PER_WEEK = 3;
 
 /**
- * Returns the dates from `today` to Sunday that complete `daysPerWeek` days of lifting,
- * with rest days as far as the week allows.
+ * Returns the dates from `today` to Sunday that complete `daysPerWeek` days of lifting.
+ * A split gives up rest days to fit the week; full-body sessions never do.
  */
 export function listPlannedDates(
   sessions: readonly SessionSummary[],
@@ -20,12 +20,13 @@ export function listPlannedDates(
       .filter(({ kind, localDate }) => kind === 'strength' && localDate >= weekStart)
       .map(({ localDate }) => localDate),
   );
-  const restOffsets = daysPerWeek <= MAX_FULL_BODY_DAYS_PER_WEEK ? [-1] : [-1, -2];
+  const isFullBody = daysPerWeek <= MAX_FULL_BODY_DAYS_PER_WEEK;
+  const restOffsets = isFullBody ? [-1] : [-1, -2];
   const plannedDates: LocalDate[] = [];
   for (let date = today; date < nextWeekStart && liftingDates.size < daysPerWeek; date = addDays(date, 1)) {
     const needsRest = restOffsets.every((offset) => liftingDates.has(addDays(date, offset)));
     const hasSpareDay = countDaysBetween(date, nextWeekStart) > daysPerWeek - liftingDates.size;
-    if (liftingDates.has(date) || (needsRest && hasSpareDay)) continue;
+    if (liftingDates.has(date) || (needsRest && (isFullBody || hasSpareDay))) continue;
     liftingDates.add(date);
     plannedDates.push(date);
   }

@@ -19,7 +19,11 @@ export const AEROBIC_METHOD_LABELS: Record<AerobicMethod, string> = {
 };
 
 function describeActivity({ measures }: Score): string {
-  const minutes = formatCount(Math.round(measures.activeMinutes ?? 0), 'active minute');
+  const activeMinutes = measures.activeMinutes ?? 0;
+  const isUnderOneMinute = activeMinutes > 0 && activeMinutes < 1;
+  const minutes = isUnderOneMinute
+    ? 'Under a minute'
+    : formatCount(Math.round(activeMinutes), 'active minute');
   return `${minutes} in ${ACTIVITY_WINDOW_DAYS} days, goal ${ACTIVE_MINUTES_GOAL}`;
 }
 

@@ -2,6 +2,7 @@ import { TRIAL_DAYS } from '@tracker/core';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useActiveSession } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -17,12 +18,15 @@ import { EmptyBarIllustration } from './empty-bar-illustration';
 const EMPTY_TITLE = 'No sessions yet — start your first';
 /** With four main lifts. */
 const PLAN_CARD_HEIGHT = 312;
+/** On a shorter screen, the illustration would push Start workout below the tab bar. */
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
 /** The ways to train today: the subscriber's plan, or a manual start beside the offer to generate one. */
 export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
   const { isEntitled, canStartTrial, isLoading } = useEntitlement();
   const { openStartSheet, startSheet } = useStartSheet();
   const hasActiveSession = useActiveSession((state) => state.session !== null);
+  const { height } = useWindowDimensions();
   if (hasActiveSession) return <Button label="Resume workout" onPress={openStartSheet} />;
 
   const startAction = { label: 'Start workout', onPress: openStartSheet };
@@ -41,7 +45,7 @@ export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
       {isNewUser ? (
         <Card>
           <EmptyState
-            illustration={<EmptyBarIllustration />}
+            illustration={height >= MIN_ILLUSTRATED_HEIGHT && <EmptyBarIllustration />}
             title={EMPTY_TITLE}
             message="Lift, run, ride, row or swim. Logging, records and history are always free."
             action={startAction}

@@ -4,6 +4,7 @@ import { Row } from '../../ui/layout';
 import { Section } from '../../ui/list';
 import { SelectableCard, SelectionMark } from '../../ui/selectable';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import type { ProfileForm } from './use-profile-form';
 
 const SELECTABLE_EQUIPMENT: Equipment[] = [
@@ -18,6 +19,8 @@ const SELECTABLE_EQUIPMENT: Equipment[] = [
 ];
 
 export function EquipmentFields({ form: { draft, updateDraft } }: { form: ProfileForm }): ReactNode {
+  const isLargeText = useIsLargeText();
+
   function toggleEquipment(item: Equipment): void {
     const others = draft.equipment.filter((selected) => selected !== item);
     updateDraft({ equipment: draft.equipment.includes(item) ? others : [...others, item] });
@@ -33,7 +36,7 @@ export function EquipmentFields({ form: { draft, updateDraft } }: { form: Profil
             label={EQUIPMENT_LABELS[item]}
             isSelected={draft.equipment.includes(item)}
             onPress={() => toggleEquipment(item)}
-            style={{ flexBasis: '45%', flexGrow: 1 }}
+            style={{ flexBasis: isLargeText ? '100%' : '45%', flexGrow: 1 }}
           >
             <Row gap={8} style={{ minHeight: 48 }}>
               <Text variant="title3" fill>

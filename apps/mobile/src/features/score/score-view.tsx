@@ -58,11 +58,15 @@ function TotalAndTrend({ score, change }: ScoreState): ReactNode {
 function ComponentList({ score, change }: ScoreState): ReactNode {
   const [openComponent, setOpenComponent] = useState<ScoreComponent | null>(null);
   const basis = score.total === null ? null : describeScoreBasis(score.values);
+  const isLargeText = useIsLargeText();
   // A first score has nothing to be a gain over.
   const markedChange = change?.delta === null ? null : change;
   return (
     <Column>
-      <Section title={basis === null ? 'What makes your score' : `${basis} parts`} detail="Points" />
+      <Section
+        title={basis === null ? 'What makes your score' : `${basis} parts`}
+        detail={isLargeText ? undefined : 'Points'}
+      />
       {SCORE_COMPONENTS.map((component) => (
         <ComponentBar
           key={component}
