@@ -64,8 +64,7 @@ describe('preview', () => {
     await tapControl(/^Create/);
     await fillField('Exercise name', 'Anderson squat');
     await tapControl('Save exercise');
-    await tapControl(/Anderson squat/);
-    await tapControl('Set a weight');
+    await tapControl('Choose weight');
     await fillField('Weight in kg', '60');
     await tapControl('Use this weight');
     await tapControl('Start workout');

@@ -1,7 +1,6 @@
 import {
   DAY_PRESCRIPTIONS,
   estimatePlanDurationSec,
-  formatMinutes,
   SESSION_TEMPLATES,
   type GetExercise,
   type WorkoutPlan,
@@ -19,5 +18,5 @@ export function describePlanScheme(plan: WorkoutPlan, getExercise: GetExercise):
 }
 
 export function describePlanDuration(plan: WorkoutPlan): string {
-  return `about ${formatMinutes(estimatePlanDurationSec(plan))}`;
+  return `about ${Math.round(estimatePlanDurationSec(plan) / 60)} min`;
 }

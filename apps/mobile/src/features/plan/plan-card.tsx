@@ -13,7 +13,7 @@ import { BACKOFF_TITLES } from './backoff-banner';
 import { describePlanDuration, describePlanScheme } from './describe-plan';
 import { PlanNotes } from './plan-notes';
 import { LockedPlanState, RestDayState } from './plan-states';
-import { PlannedLoad } from './planned-load';
+import { needsStartingLoad, PlannedLoad } from './planned-load';
 import { RotationIndicator } from './rotation-indicator';
 import { usePlan } from './use-plan';
 import { useStartPlan } from './use-start-plan';
@@ -93,7 +93,8 @@ export function PlanCard(): ReactNode {
     );
 
   function startWorkout(): void {
-    if (startPlan(plan)) router.push('/workout');
+    if (plan.exercises.some(needsStartingLoad)) router.push('/plan');
+    else if (startPlan(plan)) router.push('/workout');
   }
 
   return (

@@ -27,9 +27,9 @@ import { describePlanDuration } from './describe-plan';
 import { PlanNotes } from './plan-notes';
 import { LockedPlanState, RestDayState } from './plan-states';
 import { PlannedExerciseRow } from './planned-exercise-row';
+import { StartPlanButton } from './start-plan-button';
 import { usePlan, type TodayPlan } from './use-plan';
 import { usePlanChoices } from './use-plan-choices';
-import { useStartPlan } from './use-start-plan';
 
 function openCoach(): void {
   router.dismissTo('/coach');
@@ -78,7 +78,7 @@ function PlanBanners({ plan, isFallback, isFetching, retryRequest }: TodayPlan):
 }
 
 function PlanExercises({ plan, generatedPlan }: TodayPlan): ReactNode {
-  const { choices, updateChoices } = usePlanChoices();
+  const { choices, editExercise } = usePlanChoices();
   const plannedIds = plan.exercises.map(({ exerciseId }) => exerciseId);
   return (
     <DividedList>
@@ -90,9 +90,7 @@ function PlanExercises({ plan, generatedPlan }: TodayPlan): ReactNode {
             planned={planned}
             plannedIds={plannedIds}
             edit={choices.exerciseEdits[generatedId]}
-            onEdit={(edit) =>
-              updateChoices({ exerciseEdits: { ...choices.exerciseEdits, [generatedId]: edit } })
-            }
+            onEdit={(edit) => editExercise(generatedId, edit)}
           />
         );
       })}
@@ -100,14 +98,8 @@ function PlanExercises({ plan, generatedPlan }: TodayPlan): ReactNode {
   );
 }
 
-function PlanActions({ plan }: { plan: WorkoutPlan }): ReactNode {
-  const startPlan = useStartPlan();
+function PlanActions(todayPlan: TodayPlan): ReactNode {
   const activeKind = useActiveSession((state) => state.session?.kind);
-
-  function startWorkout(): void {
-    if (startPlan(plan)) router.replace('/workout');
-  }
-
   return (
     <>
       {activeKind && (
@@ -120,7 +112,7 @@ function PlanActions({ plan }: { plan: WorkoutPlan }): ReactNode {
         {activeKind ? (
           <Button fill label="Resume session" onPress={() => openActiveSession({ kind: activeKind })} />
         ) : (
-          <Button fill label="Start workout" onPress={startWorkout} />
+          <StartPlanButton {...todayPlan} />
         )}
       </Row>
     </>
@@ -160,7 +152,7 @@ export function PlanScreen(): ReactNode {
     </ScreenHeader>
   );
   return (
-    <Screen header={header} gap={12} footer={<PlanActions plan={plan} />}>
+    <Screen header={header} gap={12} footer={<PlanActions {...todayPlan} />}>
       <ScreenTitle title={getPlanTitle(plan)}>{describeTotals(plan)}</ScreenTitle>
       <PlanNotes notes={plan.notes} />
       <PlanBanners {...todayPlan} />
