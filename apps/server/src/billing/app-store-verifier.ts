@@ -9,10 +9,9 @@ import {
 } from '@apple/app-store-server-library';
 import { findBillingPlan } from '@tracker/core';
 import { z } from 'zod';
+import { commaSeparatedSchema } from '../config';
 import type { AppStoreEventBody } from './event-endpoints';
 import type { ReceiptVerifier, Renewal, StoreEvent, VerifiedPurchase } from './receipt-verifier';
-
-const commaSeparatedSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 
 export const appStoreConfigSchema = z.object({
   APPLE_BUNDLE_ID: z.string(),

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@tracker/core';
 import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from 'jose';
 import ky from 'ky';
 import { z } from 'zod';
+import { privateKeySchema } from '../config';
 
 const PUBLISHER_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
@@ -9,11 +10,7 @@ const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 export const googlePlayConfigSchema = z.object({
   GOOGLE_PLAY_PACKAGE_NAME: z.string(),
   GOOGLE_PLAY_CLIENT_EMAIL: z.email(),
-  /** Google's key file writes line breaks as `\n`. */
-  GOOGLE_PLAY_PRIVATE_KEY: z
-    .string()
-    .startsWith('-----BEGIN PRIVATE KEY-----')
-    .transform((key) => key.replaceAll('\\n', '\n')),
+  GOOGLE_PLAY_PRIVATE_KEY: privateKeySchema,
   /** The service account and the audience of the Pub/Sub push subscription. */
   GOOGLE_PLAY_PUSH_EMAIL: z.email(),
   GOOGLE_PLAY_PUSH_AUDIENCE: z.string(),
