@@ -83,6 +83,18 @@ describe('the JSON export', () => {
     });
   });
 
+  it('holds what only this device stores', async () => {
+    const app = await launchSettings({
+      prepareApp: ({ server }) => server.setHandler(exportAccountEndpoint, () => ({})),
+    });
+    app.account.store.storage.deviceState.set('importMappings', '{"frog hop":"back-squat"}');
+    await tapControl(/^Export all data/);
+
+    expect(JSON.parse(app.fakes.fileExchange.sharedFiles[0].text).device).toMatchObject({
+      importMappings: { 'frog hop': 'back-squat' },
+    });
+  });
+
   it('offers a file that is marked as partial when offline', async () => {
     const app = await launchSettings();
     await app.setOnline(false);

@@ -7,6 +7,8 @@ export interface AccountExport {
   user: { id: string; email: string | null };
   /** The response of `exportAccountEndpoint`, or null when the server was not reached. */
   serverData: Record<string, unknown> | null;
+  /** What only this device stores, such as its paired sensors, by storage key. */
+  deviceData: Record<string, unknown>;
   /** Includes tombstones. */
   readDocuments: (type: DocumentType) => Iterable<SyncDocument>;
 }
@@ -16,6 +18,7 @@ export function* generateAccountJson({
   exportedAt,
   user,
   serverData,
+  deviceData,
   readDocuments,
 }: AccountExport): Generator<string> {
   const fields = {
@@ -24,6 +27,7 @@ export function* generateAccountJson({
     isComplete: serverData !== null,
     user,
     server: serverData,
+    device: deviceData,
   };
   yield '{\n';
   for (const [name, value] of Object.entries(fields)) yield `"${name}": ${JSON.stringify(value)},\n`;

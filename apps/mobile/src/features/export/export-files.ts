@@ -9,6 +9,7 @@ import {
   type Track,
 } from '@tracker/core';
 import type { Account } from '../../data/account/account';
+import { createJsonValue } from '../../data/storage/json-storage';
 import type { DocumentStore } from '../../data/store/document-store';
 import type { LocalStore } from '../../data/store/local-store';
 import { getCatalog, getProfile } from '../../data/store/selectors';
@@ -35,6 +36,12 @@ function* readDocuments(
   }
 }
 
+function readDeviceData({ storage: { deviceState } }: LocalStore): Record<string, unknown> {
+  return Object.fromEntries(
+    deviceState.getAllKeys().map((key) => [key, createJsonValue(deviceState, key).get()]),
+  );
+}
+
 export function createCsvFile(documents: DocumentStore, clock: Clock): OutgoingFile {
   return {
     name: `strength-tracker-workouts-${getToday(clock)}.csv`,
@@ -59,6 +66,7 @@ export function createJsonFile(
       exportedAt: clock.getNow(),
       user: { id: userId, email },
       serverData,
+      deviceData: readDeviceData(store),
       readDocuments: (type) => readDocuments(store, type),
     }),
   };
