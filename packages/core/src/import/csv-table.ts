@@ -78,6 +78,20 @@ function parseInChunks(
   });
 }
 
+function addRow({ rows }: CsvTable, row: CsvRow): void {
+  if (row.cells.some((cell) => cell.trim() !== '')) rows.push(row);
+}
+
+/** A stray quotation mark joins later lines to its row. Parsing each of `lines` alone recovers the others. */
+function addLinesSeparately(table: CsvTable, lines: readonly string[], firstLine: number): void {
+  for (const [index, lineText] of lines.entries()) {
+    const line = firstLine + index;
+    const { data, errors } = Papa.parse<string[]>(lineText, { delimiter: table.header.delimiter });
+    if (errors.length === 0) addRow(table, { line, cells: data[0] ?? [] });
+    else table.malformedRows.push({ line, reason: 'A stray quotation mark makes this row unreadable.' });
+  }
+}
+
 /** A last row that is shorter than every other was cut off, possibly in the middle of a number. */
 function removeTruncatedRow({ header, rows, malformedRows }: CsvTable): void {
   const shortRow = rows.find(({ cells }) => cells.length < header.columnCount);
@@ -96,16 +110,17 @@ export async function readCsvTable(fileText: string, reportProgress: ReportProgr
   if (isMisdecoded(text)) throw new CsvFileError(ENCODING_MESSAGE);
 
   const table: CsvTable = { header, rows: [], malformedRows: [] };
+  let lines: string[] | undefined;
   let line = header.line + 1;
   await parseInChunks(text.slice(header.endIndex), header.delimiter, async ({ data, errors, meta }) => {
     const misquotedIndexes = new Set(errors.map((error) => error.row));
     data.forEach((cells, index) => {
       const lastLine = line + countLineBreaks(cells);
       if (misquotedIndexes.has(index)) {
-        const extent = lastLine > line ? `lines ${line} to ${lastLine}` : 'this row';
-        table.malformedRows.push({ line, reason: `A stray quotation mark makes ${extent} unreadable.` });
-      } else if (cells.some((cell) => cell.trim() !== '')) {
-        table.rows.push({ line, cells });
+        lines ??= text.split('\n');
+        addLinesSeparately(table, lines.slice(line - 1, lastLine), line);
+      } else {
+        addRow(table, { line, cells });
       }
       line = lastLine + 1;
     });

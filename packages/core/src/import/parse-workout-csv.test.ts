@@ -131,11 +131,16 @@ describe('skipped rows', () => {
     expect(skippedRows).toMatchObject([{ line: 1803 }]);
   });
 
-  it('names every line that a stray quotation mark affects', async () => {
-    const { skippedRows } = await parseCsv(CSV.replace('Push', '"Push'));
-    expect(skippedRows).toEqual([
-      { line: 2, reason: 'A stray quotation mark makes lines 2 to 3 unreadable.' },
-    ]);
+  it.each([2, 5000])('skips only the row with a stray quotation mark, of %d rows', async (setCount) => {
+    const rows = Array.from(
+      { length: setCount },
+      (_, index) => `${2000 + (index % 20)}-03-01,Curl,Biceps,20,21`,
+    );
+    const text = ['Date,Exercise,Category,Weight (kgs),Reps', ...rows].join('\n');
+    const { workouts, skippedRows } = await parseCsv(text.replace('Curl', '"21s" Curl'));
+
+    expect(skippedRows).toEqual([{ line: 2, reason: 'A stray quotation mark makes this row unreadable.' }]);
+    expect(workouts.flatMap(({ sets }) => sets)).toHaveLength(setCount - 1);
   });
 
   it('skips a last row that was cut off', async () => {
