@@ -1,7 +1,9 @@
-import { convertToKg, MAX_IMPORT_BYTES } from '@tracker/core';
-import { buildLiftSession } from '@tracker/core/test';
+import { convertToKg, HOUR_MS, MAX_IMPORT_BYTES } from '@tracker/core';
+import { buildDocument, buildLiftSession, NOW } from '@tracker/core/test';
 import { act, screen } from '@testing-library/react-native';
 import { buildHevyCsv, buildStrongCsv, generateHevyCsv } from '../../../../packages/core/test/csv-builders';
+import { importCsv } from '../../../../packages/core/test/import-builders';
+import { buildHealthRide } from '../../../../packages/core/test/integration-builders';
 import { deleteSession } from '../../src/features/session/session-deletion';
 import { launchApp, type TestApp } from '../test-app';
 import { advanceTime, fillField, tapControl } from '../user-actions';
@@ -126,6 +128,68 @@ describe('an imported history', () => {
 
     await app.setOnline(true);
     expect(screen.getByText('Synced to your account')).toBeOnTheScreen();
+  });
+});
+
+describe('a file that another device imported while this one was offline', () => {
+  async function importOnBothDevices(otherDeviceEdits = {}) {
+    const version = { updatedAt: NOW - HOUR_MS };
+    const { sessions, customExercises } = await importCsv(TWO_WORKOUTS, { now: version.updatedAt });
+    const pulledDocuments = [
+      buildDocument('exercise', customExercises[0], version),
+      ...sessions.map((session) => buildDocument('session', { ...session, ...otherDeviceEdits }, version)),
+    ];
+    const app = await launchImport();
+    await app.setOnline(false);
+    await importFile(app, TWO_WORKOUTS);
+    act(() => app.documents.applyServerDocuments(pulledDocuments));
+    return app;
+  }
+
+  it('is in the account once', async () => {
+    const app = await importOnBothDevices();
+
+    expect(getSessions(app)).toHaveLength(2);
+    expect(app.documents.listBodies('exercise')).toHaveLength(1);
+  });
+
+  it('keeps the edits made there', async () => {
+    const app = await importOnBothDevices({ title: 'Renamed' });
+    expect(getSessions(app)).toMatchObject([{ title: 'Renamed' }, { title: 'Renamed' }]);
+  });
+});
+
+describe('a ride that the health store already delivered', () => {
+  const ride = buildHealthRide({ avgHr: 140 });
+  const text = buildStrongCsv([
+    {},
+    { Date: '2026-10-20 07:00:00', 'Exercise Name': 'Cycling', Weight: 0, Reps: 0, Seconds: 3600 },
+  ]);
+
+  async function importBesideRide() {
+    const app = await launchImport({ sessions: [ride] });
+    await chooseFile(app, text);
+    await tapControl('Continue');
+    await confirmImport();
+    return app;
+  }
+
+  it('keeps its values and gains the source id of the file', async () => {
+    const app = await importBesideRide();
+
+    expect(getSessions(app)).toHaveLength(2);
+    expect(app.documents.getBody('session', ride.id)).toEqual({
+      ...ride,
+      sourceIds: [...ride.sourceIds, expect.stringMatching(/^strong:/)],
+    });
+  });
+
+  it('is as before once the import is undone', async () => {
+    const app = await importBesideRide();
+    await tapControl(/^Undo import/);
+    await tapControl('Remove 1 workout');
+
+    expect(app.documents.getBody('session', ride.id)).toEqual(ride);
   });
 });
 

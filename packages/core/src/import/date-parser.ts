@@ -10,7 +10,7 @@ const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
 /** Spreadsheets count days from this date. */
 const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 const DEFAULT_TIME_OF_DAY_MS = 12 * HOUR_MS;
-const MIN_YEAR = 1971;
+export const MIN_YEAR = 1971;
 
 type DateOrder = 'dayFirst' | 'monthFirst';
 

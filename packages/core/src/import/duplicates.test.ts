@@ -75,6 +75,13 @@ describe('a FitNotes day that has grown since the last export', () => {
     expect(sessions).toMatchObject([{ blocks: [{ exerciseId: 'back-squat' }] }]);
   });
 
+  it('adds a second run of the same duration', async () => {
+    const run = '\n2026-03-01,Running,Cardio,,,5,km,0:30:00';
+    const text = `Date,Exercise,Category,Weight (kgs),Reps,Distance,Distance Unit,Time${run}`;
+    const { sessions } = await importCsv(text);
+    expect((await importCsv(text + run, { sessions })).sessions).toHaveLength(1);
+  });
+
   it('adds them only once', async () => {
     const { sessions } = await importCsv(morningCsv);
     sessions.push(...(await importCsv(eveningCsv, { sessions })).sessions);
@@ -97,6 +104,29 @@ it.each([
   const text = buildStrongCsv([{ 'Exercise Name': 'Running', Weight: 0, Reps: 0, Seconds: 3600 }]);
 
   expect((await importCsv(text, { sessions: [recorded] })).sessions).toHaveLength(sessionCount);
+});
+
+describe('the ids of an import', () => {
+  const text = buildHevyCsv([{ exercise_title: 'Frog Hop' }]);
+
+  async function listIds(options: Parameters<typeof importCsv>[1] = {}) {
+    const { sessions, customExercises } = await importCsv(text, options);
+    return [sessions[0].id, customExercises[0].id];
+  }
+
+  it('are the same at another time and in another time zone', async () => {
+    expect(await listIds({ now: NOW + 1, getUtcOffsetMin: () => 120 })).toEqual(await listIds());
+  });
+
+  it('skip those of tombstones', async () => {
+    const usedIds = await listIds();
+    expect(new Set([...usedIds, ...(await listIds({ usedIds }))]).size).toBe(4);
+  });
+
+  it('differ for two workouts with one start', async () => {
+    const { sessions } = await importCsv(buildHevyCsv([{ title: 'Push' }, { title: 'Pull' }]));
+    expect(sessions[0].id).not.toBe(sessions[1].id);
+  });
 });
 
 describe('listPastImports', () => {

@@ -1,6 +1,5 @@
-import { isSameWorkout, type WorkoutIdentity } from '../integrations';
 import type { SessionSummary } from '../sessions';
-import { DAY_MS, SECOND_MS } from '../time';
+import { SECOND_MS } from '../time';
 import type { CsvFormat } from './imported-workout';
 import { findKnownWorkouts } from './known-workouts';
 import { hashSets, parseCsvSourceIds, type WorkoutKey } from './source-ids';
@@ -14,34 +13,6 @@ export interface StoredSessions {
 
 function formatKey({ startMinute, fingerprint }: WorkoutKey): string {
   return `${startMinute}:${fingerprint}`;
-}
-
-/** Fitbod copies runs and rides from the health store, so cardio workouts are matched as health store copies are. */
-function removeRecordedCardio(
-  drafts: readonly WorkoutDraft[],
-  sessions: readonly SessionSummary[],
-): WorkoutDraft[] {
-  const sessionsByDay = new Map<number, SessionSummary[]>();
-  for (const session of sessions.filter(({ kind, cardio }) => kind === 'cardio' && cardio.length > 0)) {
-    const day = Math.floor(session.startedAt / DAY_MS);
-    sessionsByDay.set(day, [...(sessionsByDay.get(day) ?? []), session]);
-  }
-  return drafts.filter(({ startedAt, endedAt, sets, cardioRows }) => {
-    if (sets.length > 0) return true;
-    const cardio = cardioRows.map(({ activity }) => activity);
-    const copy: WorkoutIdentity = {
-      kind: 'cardio',
-      source: 'health',
-      sourceIds: [],
-      startedAt,
-      endedAt,
-      cardio,
-    };
-    const day = Math.floor(startedAt / DAY_MS);
-    return ![day - 1, day, day + 1].some((nearbyDay) =>
-      sessionsByDay.get(nearbyDay)?.some((session) => isSameWorkout(copy, session)),
-    );
-  });
 }
 
 /** An exported session is stored under its own id, or as a copy that shares a source or its start and title. */
@@ -99,10 +70,9 @@ export function selectNewDrafts(
     sources,
     format === 'hevy',
   );
-  const newDrafts = drafts.flatMap((draft) => {
+  return drafts.flatMap((draft) => {
     if (!knownKeys.has(draft.key)) return draft;
     // A FitNotes workout is a whole day, which can continue after an export.
     return format === 'fitnotes' ? selectAppendedRows(draft, sourceKeys) : [];
   });
-  return removeRecordedCardio(newDrafts, sessions);
 }

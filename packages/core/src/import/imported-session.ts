@@ -3,11 +3,12 @@ import { MAX_NOTE_LENGTH } from '../limits';
 import { createBlock, createSession, createSet, type ExerciseBlock, type Session } from '../sessions';
 import { toLocalDate, type LocalDate } from '../time';
 import type { ImportedSet } from './imported-workout';
-import { getMatchedExercise, type ImportPlan } from './plan-import';
+import { getMatchedExercise, type ImportPlan, type PlannedDraft } from './plan-import';
 import { formatCsvSourceId } from './source-ids';
 import type { CardioRow, WorkoutDraft } from './workout-draft';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const STRENGTH_TITLE = 'Strength';
 const MAX_SOURCE_ID_COUNT = 20;
 
 export interface DraftSessionContext {
@@ -84,22 +85,30 @@ function getSessionKind({ sets, cardioRows, exportedFields }: WorkoutDraft): Ses
   return exportedFields?.kind ?? (sets.length === 0 ? 'cardio' : 'strength');
 }
 
-/** Returns the completed session for `draft`, which is one of `plan.drafts`. */
+/** Fitbod and FitNotes have no workout names, and Fitbod lists each yoga class or elliptical session on its own. */
+function getDefaultTitle({ sets, cardioRows: [cardioRow] }: WorkoutDraft): string {
+  const [firstSet] = sets;
+  if (!firstSet) return cardioRow ? getCardioTitle(cardioRow.activity) : STRENGTH_TITLE;
+  const isOneActivity = sets.every(
+    ({ reps, exerciseName }) => reps === 0 && exerciseName === firstSet.exerciseName,
+  );
+  return isOneActivity ? firstSet.exerciseName : STRENGTH_TITLE;
+}
+
+/** Returns the completed session for `draft`, which is one of the drafts of `plan`. */
 export function createSessionFromDraft(
-  draft: WorkoutDraft,
+  draft: PlannedDraft,
   plan: ImportPlan,
   context: DraftSessionContext,
 ): Session {
   const { startedAt, endedAt, utcOffsetMin, exportedFields } = draft;
   const { createId, getBodyweightKg, importedAt } = context;
-  const cardio = draft.cardioRows.map((row) => createEntry(row, createId()));
-  const mainEntry = draft.sets.length === 0 ? cardio[0] : undefined;
   const sourceId = formatCsvSourceId({ ...draft.key, format: plan.format, importedAt });
   return createSession({
-    id: createId(),
+    id: draft.sessionId,
     status: 'completed',
     source: 'import',
-    title: draft.title || (mainEntry ? getCardioTitle(mainEntry) : 'Strength'),
+    title: draft.title || getDefaultTitle(draft),
     notes: getSessionNotes(draft),
     startedAt,
     endedAt,
@@ -110,6 +119,6 @@ export function createSessionFromDraft(
     bodyweightKg: exportedFields?.bodyweightKg ?? getBodyweightKg(toLocalDate(startedAt, utcOffsetMin)),
     sourceIds: [sourceId, ...(exportedFields?.sourceIds ?? [])].slice(0, MAX_SOURCE_ID_COUNT),
     blocks: createBlocks(draft, plan, context),
-    cardio,
+    cardio: draft.cardioRows.map((row) => createEntry(row, createId())),
   });
 }

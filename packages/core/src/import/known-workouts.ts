@@ -1,25 +1,13 @@
+import { groupItems } from './group-items';
 import type { WorkoutKey } from './source-ids';
 
 /** Time zones differ by multiples of 15 minutes. */
 const SHIFT_STEP_MIN = 15;
 const DAY_MIN = 24 * 60;
 
-function groupKeys<TGroup>(
-  keys: readonly WorkoutKey[],
-  getGroup: (key: WorkoutKey) => TGroup,
-): Map<TGroup, WorkoutKey[]> {
-  const groups = new Map<TGroup, WorkoutKey[]>();
-  for (const key of keys) {
-    const group = groups.get(getGroup(key)) ?? [];
-    group.push(key);
-    groups.set(getGroup(key), group);
-  }
-  return groups;
-}
-
 /** Returns the time zone differences between `keys` and the `knownKeys` with the same sets, most frequent first. */
 function listShiftsMin(keys: readonly WorkoutKey[], knownKeys: readonly WorkoutKey[]): number[] {
-  const knownByFingerprint = groupKeys(knownKeys, (key) => key.fingerprint);
+  const knownByFingerprint = groupItems(knownKeys, (key) => key.fingerprint);
   const counts = new Map<number, number>();
   for (const { fingerprint, startMinute } of keys) {
     for (const known of knownByFingerprint.get(fingerprint) ?? []) {
@@ -42,7 +30,7 @@ export function findKnownWorkouts(
   knownKeys: readonly WorkoutKey[],
   canShift: boolean,
 ): Set<WorkoutKey> {
-  const unclaimedByStart = groupKeys(knownKeys, (key) => key.startMinute);
+  const unclaimedByStart = groupItems(knownKeys, (key) => key.startMinute);
   const matchedKeys = new Set<WorkoutKey>();
   const confirmedShiftsMin = new Set<number>();
 

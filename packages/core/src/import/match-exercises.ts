@@ -6,6 +6,7 @@ import {
 } from '../exercises';
 import { normalizeName } from '../exercises/name-words';
 import { MAX_NAME_LENGTH } from '../limits';
+import type { ImportIdAllocator } from './document-ids';
 import type { ImportedSet } from './imported-workout';
 import { inferExercise } from './infer-exercise';
 import { memoizeByText } from './memoize';
@@ -32,21 +33,12 @@ export interface ExerciseMatches {
 export interface MatchContext {
   exercises: readonly Exercise[];
   mappings: ExerciseMappings;
-  /** Returns a random UUID. */
-  createId: () => string;
 }
 
 interface NameGroup {
   key: string;
   spellings: [string, ...string[]];
   sets: ImportedSet[];
-}
-
-const IMPORTED_ID_PREFIX = 'imported-';
-
-/** True for a custom exercise that an import created. */
-export function isImportedExercise({ id }: Exercise): boolean {
-  return id.startsWith(IMPORTED_ID_PREFIX);
 }
 
 function isTimed({ tracking }: Exercise): boolean {
@@ -94,7 +86,8 @@ function resolveGroup(
 
 export function matchExercises(
   sets: readonly ImportedSet[],
-  { exercises, mappings, createId }: MatchContext,
+  { exercises, mappings }: MatchContext,
+  ids: ImportIdAllocator,
 ): ExerciseMatches {
   const matchName = createExerciseMatcher(exercises);
   const exercisesByName = new Map<string, Exercise>();
@@ -102,7 +95,7 @@ export function matchExercises(
   for (const group of groupSetsByName(sets)) {
     let exercise = resolveGroup(group, exercises, matchName);
     if (exercise.id === '') {
-      const customExercise = { ...exercise, id: IMPORTED_ID_PREFIX + createId() };
+      const customExercise = { ...exercise, id: ids.allocateExerciseId(group.key) };
       const mappedExercise = exercises.find(({ id }) => id === mappings[group.key]) ?? null;
       unmatchedExercises.push({
         key: group.key,

@@ -167,9 +167,17 @@ describe('times', () => {
     expect(sessions[0].endedAt - sessions[0].startedAt).toBe(HOUR_MS);
   });
 
-  it.each(['234h', '0s', ''])('estimates the active minutes for the duration "%s"', async (Duration) => {
-    const { sessions } = await importRows(Array(12).fill({ Duration }));
-    expect(getActiveMinutes(sessions.map(summarizeSession))).toBe(30);
+  it.each(['234h', '3h 50m', '0s', ''])(
+    'estimates the active minutes for the duration "%s"',
+    async (Duration) => {
+      const { sessions } = await importRows(Array(12).fill({ Duration }));
+      expect(getActiveMinutes(sessions.map(summarizeSession))).toBe(30);
+    },
+  );
+
+  it('keeps the duration of a long workout with many sets', async () => {
+    const { sessions } = await importRows(Array(20).fill({ Duration: '3h' }));
+    expect(sessions[0].endedAt - sessions[0].startedAt).toBe(3 * HOUR_MS);
   });
 
   it('skips a workout in the future', async () => {
@@ -230,4 +238,11 @@ describe('arbitrary rows', () => {
     assertForImports(({ plan }, rowCount) => {
       expect(countDraftRows(plan.drafts) + plan.skippedRows.length).toBe(rowCount);
     }));
+});
+
+it('names an untitled workout of one timed activity after it', async () => {
+  const { sessions } = await importRows([
+    { 'Workout Name': '', 'Exercise Name': 'Yoga', Weight: 0, Reps: 0, Seconds: 1800 },
+  ]);
+  expect(sessions).toMatchObject([{ title: 'Yoga' }]);
 });

@@ -27,15 +27,17 @@ export interface PastImport extends Pick<CsvSource, 'format' | 'importedAt'> {
   sessionIds: string[];
 }
 
-/** The result is stored in source ids, so the formula must not change. It does not depend on units or language. */
+/** The result is stored in ids, so the formula must not change. */
+export function hashIntegers(integers: readonly number[]): string {
+  return (integers.reduce((hash, integer) => Math.imul(hash, 65_599) + integer, 0) >>> 0).toString(36);
+}
+
+/** Ignores the exercise names, which Hevy translates to the language of the export. */
 export function hashSets(sets: readonly ImportedSet[]): string {
-  let hash = 0;
-  for (const { kg, reps, durationSec } of sets) {
-    hash = Math.imul(hash, 1009) + Math.round(kg);
-    hash = Math.imul(hash, 1009) + reps;
-    hash = Math.imul(hash, 1009) + Math.round(durationSec ?? 0);
-  }
-  return (hash >>> 0).toString(36);
+  const integers: number[] = [];
+  for (const { kg, reps, durationSec } of sets)
+    integers.push(Math.round(kg), reps, Math.round(durationSec ?? 0));
+  return hashIntegers(integers);
 }
 
 export function getWorkoutKey(workout: ImportedWorkout, format: CsvFormat): WorkoutKey {
@@ -50,24 +52,29 @@ export function formatCsvSourceId({ format, startMinute, fingerprint, importedAt
   return `${format}:${startMinute}:${fingerprint}:${importedAt}`;
 }
 
-/** Omits the ids of other providers. */
-export function parseCsvSourceIds(sourceIds: readonly string[]): CsvSource[] {
-  return sourceIds.flatMap((sourceId) => {
-    const [, format, startMinute, fingerprint = '', importedAt] = SOURCE_ID_PATTERN.exec(sourceId) ?? [];
-    if (!format) return [];
-    return {
-      format: format as CsvFormat,
-      startMinute: Number(startMinute),
-      fingerprint,
-      importedAt: Number(importedAt),
-    };
-  });
+function parseCsvSourceId(sourceId: string): CsvSource | null {
+  const [, format, startMinute, fingerprint = '', importedAt] = SOURCE_ID_PATTERN.exec(sourceId) ?? [];
+  if (!format) return null;
+  return {
+    format: format as CsvFormat,
+    startMinute: Number(startMinute),
+    fingerprint,
+    importedAt: Number(importedAt),
+  };
 }
 
+/** Omits the ids of other providers. */
+export function parseCsvSourceIds(sourceIds: readonly string[]): CsvSource[] {
+  return sourceIds.flatMap((sourceId) => parseCsvSourceId(sourceId) ?? []);
+}
+
+type SessionSources = Pick<Session, 'id' | 'source' | 'sourceIds'>;
+
 /** Groups `sessions` by the import that added them, newest import first. */
-export function listPastImports(sessions: readonly Pick<Session, 'id' | 'sourceIds'>[]): PastImport[] {
+export function listPastImports(sessions: readonly SessionSources[]): PastImport[] {
   const imports = new Map<number, PastImport>();
-  for (const { id, sourceIds } of sessions) {
+  // A session from another source has a CSV source id when a copy was merged into it.
+  for (const { id, sourceIds } of sessions.filter((session) => session.source === 'import')) {
     // A session from this app's export also keeps the source ids of its earlier imports.
     const [source] = parseCsvSourceIds(sourceIds).sort((a, b) => b.importedAt - a.importedAt);
     if (!source) continue;
@@ -80,9 +87,19 @@ export function listPastImports(sessions: readonly Pick<Session, 'id' | 'sourceI
 }
 
 /** Returns the ids of the `sessions` that the import at `importedAt` added. */
-export function listImportedIds(
+export function listImportedIds(sessions: readonly SessionSources[], importedAt: number): string[] {
+  return listPastImports(sessions).find((entry) => entry.importedAt === importedAt)?.sessionIds ?? [];
+}
+
+/** Returns the remaining source ids of each of `sessions` that has one from the import at `importedAt`. */
+export function removeImportSourceIds(
   sessions: readonly Pick<Session, 'id' | 'sourceIds'>[],
   importedAt: number,
-): string[] {
-  return listPastImports(sessions).find((entry) => entry.importedAt === importedAt)?.sessionIds ?? [];
+): Pick<Session, 'id' | 'sourceIds'>[] {
+  return sessions.flatMap(({ id, sourceIds }) => {
+    const remainingIds = sourceIds.filter(
+      (sourceId) => parseCsvSourceId(sourceId)?.importedAt !== importedAt,
+    );
+    return remainingIds.length < sourceIds.length ? { id, sourceIds: remainingIds } : [];
+  });
 }

@@ -1,14 +1,13 @@
 import { isPossibleSpeed, type CardioActivity } from '../cardio';
+import { MAX_CARDIO_ENTRIES_PER_SESSION } from '../limits';
 import { DAY_MS } from '../time';
 import { findCardioActivity } from './cardio-names';
+import { MIN_YEAR } from './date-parser';
 import type { ImportedSet, ImportedWorkout, ParsedWorkoutCsv, SkippedRow } from './imported-workout';
 import { memoizeByText } from './memoize';
 import type { RowDetails } from './row-details';
 import { getWorkoutKey, type WorkoutKey } from './source-ids';
 import { resolveWorkoutTime, type GetUtcOffsetMin, type WorkoutTime } from './workout-time';
-
-const MAX_CARDIO_ENTRIES = 100;
-const MIN_YEAR = 1971;
 
 export interface CardioRow {
   set: ImportedSet;
@@ -35,8 +34,8 @@ function getDateError({ start }: ImportedWorkout, now: number): string | null {
 }
 
 function getCardioError({ set, activity: { sport } }: CardioRow, entryCount: number): string | null {
-  if (entryCount >= MAX_CARDIO_ENTRIES)
-    return `A workout holds at most ${MAX_CARDIO_ENTRIES} cardio entries.`;
+  if (entryCount >= MAX_CARDIO_ENTRIES_PER_SESSION)
+    return `A workout holds at most ${MAX_CARDIO_ENTRIES_PER_SESSION} cardio entries.`;
   const { exerciseName, distanceM, durationSec, details } = set;
   if (details || !distanceM || !durationSec || isPossibleSpeed(sport, distanceM, durationSec)) return null;
   return `${exerciseName}: that is too far to ${sport} in this time.`;

@@ -1,11 +1,12 @@
 import { sum } from '../math';
 import { sessionSchema } from '../sessions';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
-import type { CsvFormat, ImportedWorkout } from './imported-workout';
+import type { CsvFormat, ImportedSet, ImportedWorkout } from './imported-workout';
 
 /** Includes the rest after the set. */
 const ESTIMATED_SET_SEC = 150;
-/** A workout that lasts this much longer than its timed rows had a forgotten Finish. */
+const MAX_SET_SEC = 300;
+const MAX_IDLE_SEC = 2 * 3600;
 const MAX_UNTIMED_SEC = 4 * 3600;
 /** Bounds a duration that was edited in this app's export, so that `endedAt` stays a valid timestamp. */
 const MAX_EXPORTED_SEC = (365 * DAY_MS) / SECOND_MS;
@@ -37,14 +38,20 @@ function resolveStart(
   return { startedAt: wallClockMs - utcOffsetMin * MINUTE_MS, utcOffsetMin };
 }
 
+/** A workout that lasts longer than this beyond its timed rows had a forgotten Finish. */
+function getMaxUntimedSec(untimedSets: readonly ImportedSet[]): number {
+  if (untimedSets.some((set) => set.distanceM)) return MAX_UNTIMED_SEC;
+  return Math.min(MAX_IDLE_SEC + untimedSets.length * MAX_SET_SEC, MAX_UNTIMED_SEC);
+}
+
 /** Estimates the duration from the sets when `statedSec` is missing or implausible. */
 function getPlausibleDurationSec({ sets }: ImportedWorkout, statedSec: number | null): number {
   const timedSec = sum(sets.map((set) => set.durationSec ?? 0));
-  if (statedSec !== null && statedSec > 0 && statedSec - timedSec <= MAX_UNTIMED_SEC) {
+  const untimedSets = sets.filter((set) => set.durationSec === null);
+  if (statedSec !== null && statedSec > 0 && statedSec - timedSec <= getMaxUntimedSec(untimedSets)) {
     return Math.max(statedSec, timedSec);
   }
-  const untimedSetCount = sets.filter((set) => set.durationSec === null).length;
-  return timedSec + Math.min(untimedSetCount * ESTIMATED_SET_SEC, MAX_UNTIMED_SEC);
+  return timedSec + Math.min(untimedSets.length * ESTIMATED_SET_SEC, MAX_UNTIMED_SEC);
 }
 
 export function resolveWorkoutTime(

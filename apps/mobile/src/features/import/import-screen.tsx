@@ -2,10 +2,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { Button, TextButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Screen, ScreenHeader } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { IntroStep } from './intro-step';
 import { PlanSteps } from './plan-steps';
 import { ProgressStep } from './progress-step';
+import { StepHeader } from './step-header';
 import { UnitsStep } from './units-step';
 import { useImportFile } from './use-import-file';
 
@@ -38,7 +39,7 @@ export function ImportScreen(): ReactNode {
     case 'error':
       return (
         <Screen
-          header={<ScreenHeader title={state.fileName ?? undefined} onBack={closeFile} />}
+          header={<StepHeader title={state.fileName ?? undefined} onBack={closeFile} />}
           footer={
             <>
               <Button label="Choose another file" onPress={chooseFile} />

@@ -1,19 +1,18 @@
 import {
   countDraftRows,
   createSessionFromDraft,
-  isImportedExercise,
-  listImportedIds,
+  mergeWorkoutCopies,
   planImport,
   type DraftSessionContext,
+  type Exercise,
   type ExerciseMappings,
   type ImportPlan,
   type ParsedWorkoutCsv,
-  type PastImport,
+  type PlannedDraft,
   type Session,
-  type WorkoutDraft,
 } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
-import type { LocalStore } from '../../data/store/local-store';
+import type { Clock } from '../../platform/clock';
 import { getCatalog, getExerciseRestSec } from '../../data/store/selectors';
 import type { Services } from '../../platform/services';
 import { listSessionTombstones } from '../integrations/session-tombstones';
@@ -25,21 +24,21 @@ export function createImportPlan(
   documents: DocumentStore,
   parsed: ParsedWorkoutCsv,
   mappings: ExerciseMappings,
-  { clock, createId }: Pick<Services, 'clock' | 'createId'>,
+  clock: Clock,
 ): ImportPlan {
   return planImport(parsed, {
     exercises: getCatalog(documents).exercises,
     sessions: documents.getHistory().sessions,
     deletedSourceIds: listSessionTombstones(documents).flatMap(({ sourceIds }) => sourceIds),
+    usedIds: [...documents.listIds('session'), ...documents.listIds('exercise')],
     mappings,
-    createId,
     now: clock.getNow(),
     getUtcOffsetMin: (timestamp) => Math.round(clock.getUtcOffsetMin(timestamp)),
   });
 }
 
-function* generateBatches(drafts: readonly WorkoutDraft[]): Generator<WorkoutDraft[]> {
-  let batch: WorkoutDraft[] = [];
+function* generateBatches(drafts: readonly PlannedDraft[]): Generator<PlannedDraft[]> {
+  let batch: PlannedDraft[] = [];
   let rowCount = 0;
   for (const draft of drafts) {
     batch.push(draft);
@@ -52,17 +51,45 @@ function* generateBatches(drafts: readonly WorkoutDraft[]): Generator<WorkoutDra
   if (batch.length > 0) yield batch;
 }
 
-function getUsedExerciseIds(workouts: readonly { blocks: readonly { exerciseId: string }[] }[]): Set<string> {
+export function getUsedExerciseIds(
+  workouts: readonly { blocks: readonly { exerciseId: string }[] }[],
+): Set<string> {
   return new Set(workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId)));
 }
 
+/**
+ * Another device that imports the same file writes the same ids. A document that sync has delivered stays, and
+ * the earliest `changedAt` lets an edit made there win against this copy.
+ */
+function addDocuments(
+  documents: DocumentStore,
+  type: 'session' | 'exercise',
+  bodies: readonly (Session | Exercise)[],
+): void {
+  const changes = bodies
+    .filter(({ id }) => !documents.readDocument(type, id))
+    .map((body) => ({ id: body.id, type, isDeleted: false, body, changedAt: 0 }));
+  if (changes.length > 0) documents.applyLocalChanges(changes);
+}
+
 /** Saves a custom exercise with its first session, so that a stopped import leaves no unused ones. */
-function saveNewExercises(documents: DocumentStore, plan: ImportPlan, sessions: readonly Session[]): void {
+function addSessions(documents: DocumentStore, plan: ImportPlan, sessions: readonly Session[]): void {
   const usedIds = getUsedExerciseIds(sessions);
   const exercises = plan.unmatchedExercises
     .map(({ customExercise }) => customExercise)
-    .filter(({ id }) => usedIds.has(id) && !documents.getBody('exercise', id));
-  if (exercises.length > 0) documents.saveBodies('exercise', exercises);
+    .filter(({ id }) => usedIds.has(id));
+  addDocuments(documents, 'exercise', exercises);
+  addDocuments(documents, 'session', sessions);
+}
+
+/** Each of `copies` has the id of the stored session that it is merged into. */
+function mergeCopies(documents: DocumentStore, copies: readonly Session[]): void {
+  const mergedById = new Map<string, Session>();
+  for (const copy of copies) {
+    const stored = mergedById.get(copy.id) ?? documents.readBody('session', copy.id);
+    if (stored) mergedById.set(copy.id, mergeWorkoutCopies(stored, copy));
+  }
+  documents.saveBodies('session', [...mergedById.values()]);
 }
 
 interface SaveOptions extends Pick<Services, 'createId'> {
@@ -83,33 +110,14 @@ export async function saveImportPlan(
     getBodyweightKg: (date) => getBodyweightOnDate(documents, date),
     getRestSec: (exerciseId) => getExerciseRestSec(documents, exerciseId),
   };
+  const createSessions = (drafts: readonly PlannedDraft[]): Session[] =>
+    drafts.map((draft) => createSessionFromDraft(draft, plan, context));
+
   let savedCount = 0;
   for (const batch of generateBatches(plan.drafts)) {
     await onProgress(savedCount);
-    const sessions = batch.map((draft) => createSessionFromDraft(draft, plan, context));
-    saveNewExercises(documents, plan, sessions);
-    documents.saveBodies('session', sessions);
+    addSessions(documents, plan, createSessions(batch));
     savedCount += batch.length;
   }
-}
-
-/** Leaves no source ids, not even in the tombstones of sessions deleted earlier, so the file can be imported again. */
-export function undoImport(
-  { documents, activeSession }: LocalStore,
-  { importedAt, sessionIds }: PastImport,
-): void {
-  const deletedIds = listImportedIds(listSessionTombstones(documents), importedAt);
-  documents.deleteDocuments(
-    'session',
-    [...sessionIds, ...deletedIds].map((id) => ({ id })),
-  );
-  const usedIds = getUsedExerciseIds([
-    ...documents.getHistory().sessions,
-    ...documents.listBodies('routine'),
-    activeSession.getSession() ?? { blocks: [] },
-  ]);
-  const unusedExercises = documents
-    .listBodies('exercise')
-    .filter((exercise) => isImportedExercise(exercise) && !usedIds.has(exercise.id));
-  documents.deleteDocuments('exercise', unusedExercises);
+  if (plan.copyDrafts.length > 0) mergeCopies(documents, createSessions(plan.copyDrafts));
 }

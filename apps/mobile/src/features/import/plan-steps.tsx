@@ -7,7 +7,7 @@ import { useImportPlan } from './use-import-plan';
 
 /** The steps that follow reading a file: preview, progress and result. */
 export function PlanSteps(props: FileProps): ReactNode {
-  const { state, importedAt, mapExercise, startImport, stopImport } = useImportPlan(props.parsedFile.parsed);
+  const { state, mapExercise, startImport, stopImport } = useImportPlan(props.parsedFile.parsed);
   const { plan } = state;
   switch (state.status) {
     case 'preview':
@@ -31,13 +31,6 @@ export function PlanSteps(props: FileProps): ReactNode {
         />
       );
     case 'done':
-      return (
-        <ResultStep
-          format={plan.format}
-          importedAt={importedAt}
-          skippedRows={plan.skippedRows}
-          onUndone={props.onBack}
-        />
-      );
+      return <ResultStep plan={plan} onUndone={props.onBack} />;
   }
 }

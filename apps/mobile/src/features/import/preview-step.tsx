@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { useHasPulled } from '../../data/hooks';
 import { Button } from '../../ui/button';
 import { ListCard, ListRow } from '../../ui/list';
-import { Screen, ScreenHeader, ScreenTitle } from '../../ui/screen';
+import { Screen, ScreenTitle } from '../../ui/screen';
 import { ImportTotals } from './import-totals';
 import { PreviewBanner } from './preview-banner';
 import { SkippedRows } from './skipped-rows';
+import { StepHeader } from './step-header';
 import { UnmatchedExercises } from './unmatched-exercises';
 import type { ParsedFile } from './use-import-file';
 import type { Interruption } from './use-import-plan';
@@ -86,7 +87,7 @@ export function PreviewStep(props: PreviewStepProps): ReactNode {
       <Button label="Choose another file" onPress={onChooseFile} />
     );
   return (
-    <Screen header={<ScreenHeader onBack={onBack} />} footer={footer}>
+    <Screen header={<StepHeader onBack={onBack} />} footer={footer}>
       <PreviewTitle plan={plan} />
       <PreviewBanner hasPulled={hasPulled} interruption={interruption} />
       {drafts.length > 0 && (

@@ -1,11 +1,11 @@
 import {
   CSV_FORMAT_LABELS,
   getAllSets,
-  listImportedIds,
+  listPastImports,
   sum,
-  type CsvFormat,
+  type ImportPlan,
+  type PastImport,
   type SessionSummary,
-  type SkippedRow,
 } from '@tracker/core';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -23,24 +23,28 @@ import { SkippedRows } from './skipped-rows';
 import { UndoImportSheet } from './undo-import-sheet';
 import { UploadStatusRow } from './upload-status-row';
 
-function useImportedSessions(importedAt: number): SessionSummary[] {
+interface SavedImport {
+  /** Undefined once the import is undone. */
+  pastImport: PastImport | undefined;
+  sessions: SessionSummary[];
+}
+
+/** Looks the import up by its session ids: sync can replace its time with that of another device's import. */
+function useSavedImport({ drafts }: ImportPlan): SavedImport {
   const { sessions } = useHistory();
   return useMemo(() => {
-    const ids = new Set(listImportedIds(sessions, importedAt));
-    return sessions.filter(({ id }) => ids.has(id));
-  }, [sessions, importedAt]);
+    const plannedIds = new Set(drafts.map(({ sessionId }) => sessionId));
+    const pastImport = listPastImports(sessions).find(({ sessionIds }) =>
+      sessionIds.some((id) => plannedIds.has(id)),
+    );
+    const importedIds = new Set(pastImport?.sessionIds);
+    return { pastImport, sessions: sessions.filter(({ id }) => importedIds.has(id)) };
+  }, [sessions, drafts]);
 }
 
-interface ResultStepProps {
-  format: CsvFormat;
-  importedAt: number;
-  skippedRows: readonly SkippedRow[];
-  onUndone: () => void;
-}
-
-export function ResultStep({ format, importedAt, skippedRows, onUndone }: ResultStepProps): ReactNode {
-  const sessions = useImportedSessions(importedAt);
-  const sessionIds = sessions.map(({ id }) => id);
+export function ResultStep({ plan, onUndone }: { plan: ImportPlan; onUndone: () => void }): ReactNode {
+  const { format, skippedRows } = plan;
+  const { pastImport, sessions } = useSavedImport(plan);
   const [isUndoOpen, setIsUndoOpen] = useState(false);
   return (
     <Screen
@@ -60,7 +64,7 @@ export function ResultStep({ format, importedAt, skippedRows, onUndone }: Result
         }
       />
       <ListCard>
-        <UploadStatusRow sessionIds={sessionIds} />
+        <UploadStatusRow sessionIds={pastImport?.sessionIds ?? []} />
         {skippedRows.length > 0 && <SkippedRows rows={skippedRows} />}
         <ListRow
           icon={Undo2}
@@ -70,12 +74,8 @@ export function ResultStep({ format, importedAt, skippedRows, onUndone }: Result
           onPress={() => setIsUndoOpen(true)}
         />
       </ListCard>
-      {isUndoOpen && (
-        <UndoImportSheet
-          pastImport={{ format, importedAt, sessionIds }}
-          onClose={() => setIsUndoOpen(false)}
-          onUndone={onUndone}
-        />
+      {isUndoOpen && pastImport && (
+        <UndoImportSheet pastImport={pastImport} onClose={() => setIsUndoOpen(false)} onUndone={onUndone} />
       )}
     </Screen>
   );

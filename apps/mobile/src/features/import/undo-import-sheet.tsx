@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../data/account/account-context';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { attemptSave, showToast } from '../../ui/toast';
-import { undoImport } from './import-store';
+import { undoImport } from './undo-import';
 
 interface UndoImportSheetProps {
   pastImport: PastImport;
@@ -17,7 +17,7 @@ export function UndoImportSheet({ pastImport, onClose, onUndone }: UndoImportShe
 
   function confirmUndo(): void {
     onClose();
-    if (!attemptSave(() => undoImport(store, pastImport))) return;
+    if (!attemptSave(() => undoImport(store, pastImport.importedAt))) return;
     showToast(`Removed ${workouts}`);
     onUndone?.();
   }

@@ -11,8 +11,9 @@ import { Button } from '../../ui/button';
 import { ListCard, ListRow, Section } from '../../ui/list';
 import { Quantity } from '../../ui/metric';
 import type { Option, SelectProps } from '../../ui/option';
-import { Screen, ScreenHeader, ScreenTitle } from '../../ui/screen';
+import { Screen, ScreenTitle } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { StepHeader } from './step-header';
 import type { ParsedFile } from './use-import-file';
 
 const WEIGHT_OPTIONS: Option<WeightUnit>[] = [
@@ -61,7 +62,7 @@ export function UnitsStep({ parsed, units, onConfirm, onBack }: UnitsStepProps):
   return (
     <Screen
       gap={24}
-      header={<ScreenHeader onBack={onBack} />}
+      header={<StepHeader onBack={onBack} />}
       footer={<Button label="Continue" onPress={() => onConfirm({ weightUnit, distanceUnit })} />}
     >
       <ScreenTitle title="Which units did you use?">

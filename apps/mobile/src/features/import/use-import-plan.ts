@@ -17,8 +17,6 @@ type PlanState = { plan: ImportPlan } & (
 
 interface ImportPlanControls {
   state: PlanState;
-  /** Identifies the import, across interruptions. */
-  importedAt: number;
   /** A null `exerciseId` keeps the name as a custom exercise. */
   mapExercise: (key: string, exerciseId: string | null) => void;
   startImport: () => void;
@@ -30,7 +28,9 @@ export function useImportPlan(parsed: ParsedWorkoutCsv): ImportPlanControls {
   const { documents, storage } = useAccount().store;
   // Stored, so that a later export continues the same exercise histories.
   const mappings = createJsonValue<ExerciseMappings>(storage.deviceState, 'importMappings');
-  const createPlan = (): ImportPlan => createImportPlan(documents, parsed, mappings.get() ?? {}, services);
+  const createPlan = (): ImportPlan =>
+    createImportPlan(documents, parsed, mappings.get() ?? {}, services.clock);
+  // Identifies the import across interruptions.
   const [importedAt] = useState(() => services.clock.getNow());
   const [state, setState] = useState<PlanState>(() => ({ status: 'preview', plan: createPlan() }));
   const currentRun = useRef<AbortController>(null);
@@ -38,10 +38,14 @@ export function useImportPlan(parsed: ParsedWorkoutCsv): ImportPlanControls {
 
   async function runImport(): Promise<void> {
     if (currentRun.current) return;
-    currentRun.current = new AbortController();
-    const { signal } = currentRun.current;
     // Sync may have delivered some of these workouts since the preview.
     const plan = createPlan();
+    if (plan.drafts.length === 0) {
+      setState({ status: 'preview', plan });
+      return;
+    }
+    currentRun.current = new AbortController();
+    const { signal } = currentRun.current;
 
     async function showProgress(savedCount: number): Promise<void> {
       setState({ status: 'saving', plan, savedCount });
@@ -69,7 +73,6 @@ export function useImportPlan(parsed: ParsedWorkoutCsv): ImportPlanControls {
 
   return {
     state,
-    importedAt,
     mapExercise(key, exerciseId) {
       attemptSave(() => mappings.set({ ...mappings.get(), [key]: exerciseId }));
       setState({ status: 'preview', plan: createPlan() });
