@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tracker/core';
-import { buildLiftSession, buildSession } from '@tracker/core/test';
+import { buildLiftSession, buildProfile, buildSession } from '@tracker/core/test';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createMemoryStorage } from '../../mobile/dev/fakes/memory-storage';
@@ -9,6 +9,7 @@ import { openAccountStorage } from '../../mobile/src/data/storage/account-storag
 import { openLocalStore } from '../../mobile/src/data/store/local-store';
 import { syncDocuments } from '../../mobile/src/data/sync/sync-documents';
 import { saveAbandonedSession } from '../../mobile/src/features/sync/unfinished-sessions';
+import { systemClock } from '../../mobile/src/platform/clock';
 import { pullDocuments } from '../src/sync/pull';
 import { createTestServer } from './test-server';
 
@@ -174,5 +175,15 @@ describe('sync clients', () => {
     await tablet.syncDevice();
 
     expect(tablet.documents.getHistory().sessions).toHaveLength(600);
+  });
+
+  it('pull everything again after storage recovery dropped the profile', async () => {
+    const { storage, deviceId, documents, syncDevice } = createDevice((await server.signInUser()).token);
+    documents.saveBody('profile', buildProfile());
+    await syncDevice();
+
+    storage.documents.remove('profile/profile');
+
+    expect(openLocalStore(storage, deviceId, systemClock).syncProgress.getState().cursor).toBe(0);
   });
 });

@@ -12,6 +12,8 @@ export interface SyncProgress {
   hasPulled: boolean;
   /** Server time minus device time. */
   clockOffsetMs: number;
+  /** The result of `countOtherDocuments` at the last pull. */
+  otherDocumentCount: number;
 }
 
 /** All data of one account on this device. */
@@ -24,11 +26,17 @@ export interface LocalStore {
   syncProgress: StoreApi<SyncProgress>;
 }
 
+/** Counts the documents that have no summary. A deletion leaves a tombstone, so only a lost value lowers it. */
+export function countOtherDocuments({ documents, tracks }: AccountStorage): number {
+  return documents.getAllKeys().length + tracks.getAllKeys().length;
+}
+
 export function openLocalStore(storage: AccountStorage, deviceId: string, clock: Clock): LocalStore {
   const syncProgress = createPersistedStore<SyncProgress>(storage.sync, 'progress', {
     cursor: 0,
     hasPulled: false,
     clockOffsetMs: 0,
+    otherDocumentCount: 0,
   });
   const author = {
     deviceId,
@@ -36,7 +44,9 @@ export function openLocalStore(storage: AccountStorage, deviceId: string, clock:
   };
   const queue = new SyncQueue(storage.sync);
   const documents = new DocumentStore(storage, queue, author);
-  documents.repairSummaries(() => syncProgress.setState({ cursor: 0 }));
+  const requestFullPull = (): void => syncProgress.setState({ cursor: 0 });
+  documents.repairSummaries(requestFullPull);
+  if (countOtherDocuments(storage) < syncProgress.getState().otherDocumentCount) requestFullPull();
   const activeSession = new ActiveSessionStore(storage.activeSession, documents, queue, author);
   return { deviceId, storage, documents, activeSession, queue, syncProgress };
 }

@@ -8,7 +8,7 @@ import {
 } from '@tracker/core';
 import type { Clock } from '../../platform/clock';
 import { ApiError, type ApiClient } from '../api-client';
-import type { LocalStore } from '../store/local-store';
+import { countOtherDocuments, type LocalStore } from '../store/local-store';
 import type { QueueEntry } from '../store/sync-queue';
 
 /** In UTF-16 code units. At 3 bytes each, a batch of several documents stays below the request limit. */
@@ -89,6 +89,9 @@ async function pullChanges({ store, api, clock }: SyncContext): Promise<void> {
     const clockOffsetMs = page.serverTime - clock.getNow();
     hasMore = page.hasMore;
     applyServerDocuments(store, page.documents);
+    if (page.documents.some(({ type }) => type !== 'session')) {
+      store.syncProgress.setState({ otherDocumentCount: countOtherDocuments(store.storage) });
+    }
     // The cursor is saved last, so that an interrupted page is pulled again.
     store.syncProgress.setState({ cursor: page.cursor, hasPulled: hasPulled || !hasMore, clockOffsetMs });
   }

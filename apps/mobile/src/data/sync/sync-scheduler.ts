@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tracker/core';
 import { createStore } from 'zustand/vanilla';
+import { ApiError } from '../api-client';
 
 /** Lets a burst of writes share one push. */
 export const WRITE_DELAY_MS = SECOND_MS;
@@ -11,11 +12,17 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** True when the last attempt failed. */
   isOffline: boolean;
+  /** True when that failure was an answer from the API. */
+  isServerError: boolean;
 }
 
 /** Decides when to sync: after writes, periodically, and with exponential backoff after failures. */
 export class SyncScheduler {
-  readonly status = createStore<SyncStatus>(() => ({ isSyncing: false, isOffline: false }));
+  readonly status = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    isOffline: false,
+    isServerError: false,
+  }));
   private timer: ReturnType<typeof setTimeout> | undefined;
   /** The delay that `timer` was set with; Infinity when no run is scheduled. */
   private scheduledDelayMs = Infinity;
@@ -58,13 +65,15 @@ export class SyncScheduler {
     this.scheduledDelayMs = Infinity;
     this.isRerunRequested = false;
     this.status.setState({ isSyncing: true });
+    let isServerError = false;
     try {
       await this.syncDocuments();
       this.failureCount = 0;
-    } catch {
+    } catch (error) {
+      isServerError = error instanceof ApiError;
       this.failureCount += 1;
     }
-    this.status.setState({ isSyncing: false, isOffline: this.failureCount > 0 });
+    this.status.setState({ isSyncing: false, isOffline: this.failureCount > 0, isServerError });
     this.scheduleRun(this.getNextDelayMs());
   }
 

@@ -2,12 +2,14 @@ import { formatCount, getAllSets, sum } from '@tracker/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
 import { useHistory, useIsOffline, useQueueLength } from '../../data/hooks';
 import { Banner } from '../../ui/banner';
 
 function OfflineBanner(): ReactNode {
   const { store, sync } = useAccount();
+  const isServerError = useStore(sync.status, (status) => status.isServerError);
   const history = useHistory();
   const queuedCount = useQueueLength('queued');
   const queuedSessions = history.sessions.filter(({ id }) => store.queue.getSyncState(id) === 'queued');
@@ -16,7 +18,7 @@ function OfflineBanner(): ReactNode {
   return (
     <Banner
       icon={CloudOff}
-      title="You’re offline"
+      title={isServerError ? 'Sync is down on our side' : 'You’re offline'}
       message={
         queuedCount > 0
           ? `${subject} are saved here and will sync later.`
