@@ -14,16 +14,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useDocumentStore, useHistory, useSyncState } from '../../data/hooks';
-import { useServices } from '../../platform/services-context';
+import { useHistory, useSyncState } from '../../data/hooks';
 import { useToday } from '../../platform/use-clock';
 import { Button, IconButton } from '../../ui/button';
 import { Column, DividedList, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { attemptSave } from '../../ui/toast';
 import { SessionScoreChange } from '../score/session-score-change';
 import { DeleteSessionSheet } from '../session/delete-session-sheet';
-import { SessionNoteRow } from '../session/session-note-row';
+import { SavedNoteRow } from '../session/saved-note-row';
 import { ShareSessionButton } from '../session/share-session-button';
 import { SessionNotFoundScreen } from '../shell/not-found-screen';
 import { SyncBadge } from '../sync/sync-badge';
@@ -76,8 +74,6 @@ function SessionTitle({
 }
 
 function CardioSession({ session, entry, variant }: CardioSessionProps & { entry: CardioEntry }): ReactNode {
-  const { clock } = useServices();
-  const documents = useDocumentStore();
   const units = useCardioUnits(entry);
   const track = useSessionTrack(session);
   const route = useMemo(() => getMapRoute(track.flat(), METRES_PER_UNIT[units.split]), [track, units.split]);
@@ -88,8 +84,6 @@ function CardioSession({ session, entry, variant }: CardioSessionProps & { entry
   const closeSheet = (): void => setOpenSheet(null);
   const confirmDelete = (): void => setOpenSheet('delete');
   const openEditor = (): void => router.push(`/cardio/edit/${session.id}`);
-  const saveNotes = (notes: string): boolean =>
-    attemptSave(() => documents.saveBody('session', { ...session, notes, editedAt: clock.getNow() }));
 
   const outcome = (
     <>
@@ -131,7 +125,7 @@ function CardioSession({ session, entry, variant }: CardioSessionProps & { entry
         {session.cardio.slice(1).map((otherEntry) => (
           <CardioEntryRow key={otherEntry.id} entry={otherEntry} />
         ))}
-        <SessionNoteRow notes={session.notes} onChange={saveNotes} />
+        <SavedNoteRow session={session} />
       </DividedList>
       {!isSummary && (
         <Row gap={8} wrap>
