@@ -1,6 +1,7 @@
 import type { Credentials } from '@tracker/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { cachePreparedQuery } from '../database/prepared-query';
 import { ApiError } from '../http/api-error';
 import { createRandomToken, hashToken } from '../keyring';
 import type { Services } from '../services';
@@ -23,12 +24,17 @@ export async function issueSessionToken({ database, getNow }: Services, user: Us
   return { token, userId: user.id, email: user.email };
 }
 
-/** Returns the id of the user who owns the request's Bearer token. */
-export async function authenticateRequest({ database }: Services, request: FastifyRequest): Promise<string> {
-  const [session] = await database
+const getSessionQuery = cachePreparedQuery((database) =>
+  database
     .select({ userId: sessionTokens.userId })
     .from(sessionTokens)
-    .where(eq(sessionTokens.tokenHash, getTokenHash(request)));
+    .where(eq(sessionTokens.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('read_session_token'),
+);
+
+/** Returns the id of the user who owns the request's Bearer token. */
+export async function authenticateRequest({ database }: Services, request: FastifyRequest): Promise<string> {
+  const [session] = await getSessionQuery(database).execute({ tokenHash: getTokenHash(request) });
   if (!session) throw createInvalidTokenError();
   return session.userId;
 }

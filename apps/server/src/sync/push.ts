@@ -5,64 +5,17 @@ import {
   type PushResult,
   type SyncDocument,
 } from '@tracker/core';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { createInvalidTokenError } from '../auth/session-tokens';
-import { users } from '../auth/tables';
-import type { Transaction } from '../database/database';
+import { inArray } from 'drizzle-orm';
+import { readDocuments } from '../providers/server-documents';
 import { queueUploads } from '../providers/upload-queue';
 import { mergePushedWorkouts } from '../providers/workout-identities';
 import { affectsCohortMembership, updateCohortMembership } from '../ranking/cohort-membership';
 import type { Services } from '../services';
-import { documentColumns, documents, versionColumns } from './tables';
+import { readVersionsById, reserveSequences, upsertDocuments } from './push-queries';
+import { documents } from './tables';
 
 /** How far `updatedAt` can be ahead of the server before it is capped. */
 export const MAX_CLOCK_SKEW_MS = MINUTE_MS;
-
-function matchDocuments(userId: string, ids: string[]): SQL | undefined {
-  return and(eq(documents.userId, userId), inArray(documents.id, ids));
-}
-
-/**
- * Returns the first of `count` new sequence numbers. The update locks the user's row until commit,
- * so a user's pushes commit in sequence order and a pull never skips a document.
- */
-async function reserveSequences(transaction: Transaction, userId: string, count: number): Promise<number> {
-  const [user] = await transaction
-    .update(users)
-    .set({ syncSequence: sql`${users.syncSequence} + ${count}` })
-    .where(eq(users.id, userId))
-    .returning({ lastSequence: users.syncSequence });
-  if (!user) throw createInvalidTokenError();
-  return user.lastSequence - count + 1;
-}
-
-async function upsertDocuments(
-  transaction: Transaction,
-  userId: string,
-  changed: SyncDocument[],
-  firstSequence: number,
-): Promise<void> {
-  const rows = changed.map((document, index) => ({
-    ...document,
-    userId,
-    bodyLength: JSON.stringify(document.body).length,
-    sequence: firstSequence + index,
-  }));
-  await transaction
-    .insert(documents)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [documents.userId, documents.id],
-      set: {
-        updatedAt: sql`excluded.updated_at`,
-        deviceId: sql`excluded.device_id`,
-        isDeleted: sql`excluded.is_deleted`,
-        body: sql`excluded.body`,
-        bodyLength: sql`excluded.body_length`,
-        sequence: sql`excluded.sequence`,
-      },
-    });
-}
 
 /** Stores each document that is valid and newer than the stored version. Results are in no particular order. */
 export function pushDocuments(
@@ -71,18 +24,10 @@ export function pushDocuments(
   pushed: SyncDocument[],
 ): Promise<PushResult[]> {
   const { database, getNow } = services;
+  const pushedIds = pushed.map(({ id }) => id);
   return database.transaction(async (transaction) => {
     const firstSequence = await reserveSequences(transaction, userId, pushed.length);
-    const versions = await transaction
-      .select(versionColumns)
-      .from(documents)
-      .where(
-        matchDocuments(
-          userId,
-          pushed.map(({ id }) => id),
-        ),
-      );
-    const versionsById = new Map(versions.map((version) => [version.id, version]));
+    const versionsById = await readVersionsById(transaction, userId, pushedIds);
 
     const results: PushResult[] = [];
     const changed: SyncDocument[] = [];
@@ -115,10 +60,7 @@ export function pushDocuments(
     await queueUploads(services, transaction, userId, changed);
     if (changed.some(affectsCohortMembership)) await updateCohortMembership(transaction, userId, getNow());
     if (supersededIds.length > 0) {
-      const winners = await transaction
-        .select(documentColumns)
-        .from(documents)
-        .where(matchDocuments(userId, supersededIds));
+      const winners = await readDocuments(transaction, userId, inArray(documents.id, supersededIds));
       for (const current of winners) results.push({ id: current.id, status: 'superseded', current });
     }
     return results;
