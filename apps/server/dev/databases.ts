@@ -1,20 +1,22 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import pg from 'pg';
 
 const ROOT_URL = new URL('../../../', import.meta.url);
 const CONNECTION_TIMEOUT_MS = 5000;
 
-/** Returns `DATABASE_URL` from the environment, then `.env`, then `.env.development`. */
-function getServerUrl(): string {
-  for (const fileName of ['.env', '.env.development']) {
-    const fileUrl = new URL(fileName, ROOT_URL);
-    // loadEnvFile never overwrites a variable that is already set.
-    if (existsSync(fileUrl)) process.loadEnvFile(fileUrl);
-  }
-  return process.env.DATABASE_URL ?? '';
+function readEnvironmentFile(fileName: string): NodeJS.ProcessEnv {
+  const fileUrl = new URL(fileName, ROOT_URL);
+  return existsSync(fileUrl) ? parseEnv(readFileSync(fileUrl, 'utf8')) : {};
 }
 
-export class DatabaseUnreachableError extends Error {}
+/** Returns the first non-empty `DATABASE_URL` of the environment, `.env` and `.env.development`. */
+function getServerUrl(): string {
+  const environments = [process.env, ...['.env', '.env.development'].map(readEnvironmentFile)];
+  return environments.map(({ DATABASE_URL }) => DATABASE_URL).find(Boolean) ?? '';
+}
+
+class DatabaseUnreachableError extends Error {}
 
 async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({

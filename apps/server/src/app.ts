@@ -1,24 +1,15 @@
 import { MAX_REQUEST_BYTES, MINUTE_MS } from '@tracker/core';
-import { fastify, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { addAccountRoutes } from './account/routes';
-import { addAuthRoutes } from './auth/routes';
-import { authenticateRequest } from './auth/session-tokens';
-import { addBillingRoutes } from './billing/routes';
-import { addCoachRoutes } from './coach/routes';
-import { addHealthRoutes } from './health/routes';
+import { fastify, LogController, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import { ApiError, handleError } from './http/api-error';
+import { closeConnectionsOnShutdown } from './http/close-connections';
 import { LOG_SERIALIZERS } from './http/log-serializers';
-import { createRouter } from './http/router';
-import { addProviderCallback, addProviderRoutes } from './providers/routes';
-import { addRankingRoutes } from './ranking/routes';
+import { addRoutes } from './routes';
 import type { Services } from './services';
-import { addSyncRoutes } from './sync/routes';
 
 export interface AppOptions {
   logger?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
-  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
-  trustedProxies?: string;
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
+  trustedProxies?: string | string[];
 }
 
 export function buildApp(services: Services, { logger, trustedProxies }: AppOptions = {}): FastifyInstance {
@@ -27,23 +18,18 @@ export function buildApp(services: Services, { logger, trustedProxies }: AppOpti
     requestTimeout: 2 * MINUTE_MS,
     trustProxy: trustedProxies,
     logger: { ...logger, serializers: LOG_SERIALIZERS },
+    // The hook below logs one line per request instead of Fastify's two.
+    logController: new LogController({ disableRequestLogging: true }),
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info({ req: request, res: reply, responseTime: reply.elapsedTime }, 'Request completed');
+    done();
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'No such route');
   });
-
-  const router = createRouter(app, (request) => authenticateRequest(services, request));
-  addHealthRoutes(router, services);
-  addAuthRoutes(router, services);
-  addAccountRoutes(router, services);
-  addSyncRoutes(router, services);
-  addRankingRoutes(router, services);
-  addBillingRoutes(router, services);
-  addCoachRoutes(router, services);
-  addProviderRoutes(router, services);
-  addProviderCallback(app, services);
+  closeConnectionsOnShutdown(app);
+  addRoutes(app, services);
   return app;
 }

@@ -2,6 +2,7 @@ import { emailSchema } from '@tracker/core';
 import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from 'jose';
 import ky from 'ky';
 import { z } from 'zod';
+import { privateKeySchema } from '../config';
 import type { IdentityVerifier } from './identity-verifier';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
@@ -13,7 +14,7 @@ export const appleConfigSchema = z.object({
   APPLE_BUNDLE_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
-  APPLE_SIGN_IN_PRIVATE_KEY: z.string().startsWith('-----BEGIN PRIVATE KEY-----'),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema,
 });
 
 const claimsSchema = z.object({

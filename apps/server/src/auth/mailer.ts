@@ -1,5 +1,8 @@
 import { createTransport } from 'nodemailer';
 
+/** Nodemailer's defaults, up to 10 minutes, outlast the app's request and delay shutdown. */
+const SMTP_TIMEOUT_MS = 15_000;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -11,7 +14,12 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
   return {
     async sendMail(mail) {
       await transport.sendMail({ from, ...mail });
