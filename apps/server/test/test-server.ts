@@ -11,6 +11,11 @@ import { migrateDatabase } from '../src/database/database';
 import { MIGRATIONS_DIRECTORY } from '../src/serve';
 import type { Services } from '../src/services';
 
+interface RequestOptions {
+  token?: string;
+  ipAddress?: string;
+}
+
 export function createEmail() {
   return `${randomUUID()}@example.com`;
 }
@@ -48,18 +53,26 @@ export async function createTestServer(overrides: Partial<Services> = {}) {
     await dropDatabase(databaseName);
   });
 
-  async function callEndpoint<TOutput extends z.ZodType>(
-    { method, path }: Endpoint<z.ZodType, TOutput>,
+  function injectRequest(
+    { method, path }: Endpoint,
     input: object = {},
-    { token, ipAddress = createIpAddress() }: { token?: string; ipAddress?: string } = {},
+    { token, ipAddress = createIpAddress() }: RequestOptions = {},
   ) {
-    const response = await app.inject({
+    return app.inject({
       method,
       url: path,
       remoteAddress: ipAddress,
       headers: token ? { authorization: `Bearer ${token}` } : {},
       ...(method === 'POST' ? { body: input } : { query: input as Record<string, string> }),
     });
+  }
+
+  async function callEndpoint<TOutput extends z.ZodType>(
+    endpoint: Endpoint<z.ZodType, TOutput>,
+    input?: object,
+    options?: RequestOptions,
+  ) {
+    const response = await injectRequest(endpoint, input, options);
     return { status: response.statusCode, body: response.json<z.output<TOutput> & Partial<ApiErrorBody>>() };
   }
 
@@ -75,22 +88,22 @@ export async function createTestServer(overrides: Partial<Services> = {}) {
     return { email, userId: body.userId, token: body.token, callEndpoint: callAsUser };
   }
 
-  /** Returns the names of the tables, in any schema, with a row that contains `text`. */
-  async function findTablesContaining(text: string) {
+  /** Returns the rows that contain `text`, by the name of their table in any schema. */
+  async function findRowsContaining(text: string) {
     const pool = services.database.$client;
     const { rows: tables } = await pool.query<{ name: string }>(
       `select format('%I.%I', schemaname, tablename) as name from pg_tables
        where schemaname not in ('pg_catalog', 'information_schema') order by name`,
     );
-    const names = [];
+    const rowsByTable: Record<string, unknown[]> = {};
     for (const { name } of tables) {
-      const { rowCount } = await pool.query(
-        `select from ${name} as entry where strpos(entry::text, $1) > 0`,
+      const { rows } = await pool.query(
+        `select entry::text from ${name} as entry where strpos(entry::text, $1) > 0 order by 1`,
         [text],
       );
-      if (rowCount) names.push(name);
+      if (rows.length > 0) rowsByTable[name] = rows;
     }
-    return names;
+    return rowsByTable;
   }
 
   return {
@@ -100,10 +113,12 @@ export async function createTestServer(overrides: Partial<Services> = {}) {
     clock,
     mailer,
     logLines,
+    injectRequest,
     callEndpoint,
     requestCode,
     signInUser,
-    findTablesContaining,
+    findRowsContaining,
+    findTablesContaining: async (text: string) => Object.keys(await findRowsContaining(text)),
   };
 }
 
