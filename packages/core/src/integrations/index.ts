@@ -1,6 +1,7 @@
 export * from './external-workout';
 export * from './health-export';
 export * from './import-result';
+export * from './merge-copies';
 export * from './merge-plans';
 export * from './providers';
 export * from './recovery-samples';

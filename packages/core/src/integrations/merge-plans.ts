@@ -1,11 +1,6 @@
-import { getTrackChunkIds } from '../cardio';
 import type { Session } from '../sessions';
-import {
-  compareWorkoutPrecedence,
-  hasCommonSourceId,
-  isSameWorkout,
-  mergeWorkoutCopies,
-} from './same-workout';
+import { compareWorkoutPrecedence, mergeWorkoutCopies } from './merge-copies';
+import { hasCommonSourceId, isSameWorkout } from './same-workout';
 
 export interface WorkoutImportPlan {
   addedSessions: Session[];
@@ -49,10 +44,10 @@ export function planDuplicateMerge(sessions: readonly Session[]): DuplicateMerge
   const removedIds: string[] = [];
   for (const session of [...sessions].sort(compareWorkoutPrecedence)) {
     const match = keptSessions.find((kept) => isSameWorkout(kept, session));
-    // No other copy holds a recorded track, so its session is never removed.
-    if (match && getTrackChunkIds(session).length === 0) {
-      keptSessions[keptSessions.indexOf(match)] = mergeWorkoutCopies(match, session);
-      removedIds.push(session.id);
+    if (match) {
+      const merged = mergeWorkoutCopies(match, session);
+      keptSessions[keptSessions.indexOf(match)] = merged;
+      removedIds.push(merged.id === match.id ? session.id : match.id);
     } else {
       keptSessions.push(session);
     }

@@ -69,6 +69,11 @@ describe('HRV', () => {
     expect(summarizeToday({ sleep: [buildSleep(-1, 7)], hrvMs })?.hrvSdnnMs).toBe(65);
   });
 
+  it('excludes the readings between the night and a nap', () => {
+    const hrvMs = [buildReading(3, 70), buildReading(11, 20)];
+    expect(summarizeToday({ sleep: [buildSleep(-1, 7), buildSleep(14, 15)], hrvMs })?.hrvSdnnMs).toBe(70);
+  });
+
   it('is RMSSD from Health Connect', () => {
     expect(summarizeToday({ hrvMs: [buildReading(8, 48)] }, 'healthConnect')).toMatchObject({
       hrvRmssdMs: 48,

@@ -1,3 +1,4 @@
+import { groupItems } from '../import/group-items';
 import { getMean, roundToDecimals } from '../math';
 import { createReadinessEntry, type ReadinessEntry } from '../score/readiness-document';
 import { HOUR_MS, type LocalDate } from '../time';
@@ -35,33 +36,24 @@ export interface RecoverySamples {
 }
 
 interface Night {
-  startedAt: number;
-  endedAt: number;
+  samples: readonly SleepSample[];
   asleepMs: number;
   hasStages: boolean;
 }
 
-function groupItems<TItem>(items: readonly TItem[], getKey: (item: TItem) => string): Map<string, TItem[]> {
-  const groups = new Map<string, TItem[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 /** Time in overlapping samples counts once. */
 function mergeSleepSamples(samples: readonly SleepSample[]): Night {
-  const night = { startedAt: Infinity, endedAt: 0, asleepMs: 0, hasStages: false };
-  for (const { startedAt, endedAt, state } of [...samples].sort((a, b) => a.startedAt - b.startedAt)) {
-    night.asleepMs += Math.max(0, endedAt - Math.max(startedAt, night.endedAt));
-    night.startedAt = Math.min(night.startedAt, startedAt);
-    night.endedAt = Math.max(night.endedAt, endedAt);
-    night.hasStages ||= state === 'staged';
+  let asleepMs = 0;
+  let latestEnd = 0;
+  for (const { startedAt, endedAt } of [...samples].sort((a, b) => a.startedAt - b.startedAt)) {
+    asleepMs += Math.max(0, endedAt - Math.max(startedAt, latestEnd));
+    latestEnd = Math.max(latestEnd, endedAt);
   }
-  return night;
+  return { samples, asleepMs, hasStages: samples.some(({ state }) => state === 'staged') };
+}
+
+function isDuringSleep({ measuredAt }: HealthReading, night: Night): boolean {
+  return night.samples.some(({ startedAt, endedAt }) => measuredAt >= startedAt && measuredAt <= endedAt);
 }
 
 /**
@@ -93,19 +85,19 @@ export function summarizeRecoverySamples(
   source: HealthSource,
   getDate: (timestamp: number) => LocalDate,
 ): ReadinessEntry[] {
+  const getWakeDate = (timestamp: number): LocalDate => getDate(timestamp + SLEEP_DATE_SHIFT_MS);
   const sleepByDate = groupItems(
     samples.sleep.filter(({ state }) => state !== 'awake'),
-    ({ endedAt }) => getDate(endedAt + SLEEP_DATE_SHIFT_MS),
+    ({ endedAt }) => getWakeDate(endedAt),
   );
+  const hrvByWakeDate = groupItems(samples.hrvMs, ({ measuredAt }) => getWakeDate(measuredAt));
   const restingHrByDate = groupItems(samples.restingHr, ({ measuredAt }) => getDate(measuredAt));
   const hrvByDate = groupItems(samples.hrvMs, ({ measuredAt }) => getDate(measuredAt));
   const dates = new Set([...sleepByDate.keys(), ...restingHrByDate.keys(), ...hrvByDate.keys()]);
   return [...dates].sort().flatMap((date) => {
     const night = selectNight(sleepByDate.get(date) ?? [], getDate);
     if (!night && !restingHrByDate.has(date) && !hrvByDate.has(date)) return [];
-    const nightHrv =
-      night &&
-      samples.hrvMs.filter(({ measuredAt }) => measuredAt >= night.startedAt && measuredAt <= night.endedAt);
+    const nightHrv = night && hrvByWakeDate.get(date)?.filter((reading) => isDuringSleep(reading, night));
     return createReadinessEntry({
       date,
       source,
