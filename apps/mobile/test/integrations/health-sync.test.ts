@@ -98,6 +98,26 @@ describe('import', () => {
     expect(listSessions()).toEqual([]);
   });
 
+  it('does not import past workouts before the first complete pull', async () => {
+    const { sync, store, listSessions } = createDevice([buildHealthRun(3)]);
+    store.syncProgress.setState({ hasPulled: false });
+    await sync.importPastWorkouts();
+    expect(listSessions()).toEqual([]);
+  });
+
+  it('reports the added workouts after a double tap', async () => {
+    const { sync } = createDevice([buildHealthRun(3)]);
+    await Promise.all([sync.importPastWorkouts(), sync.importPastWorkouts()]);
+    expect(sync.status.getState().pastImport.result.addedSports).toEqual(['run']);
+  });
+
+  it('adds workouts when reading sleep fails', async () => {
+    const { sync, healthStore, listSessions } = createDevice([buildHealthRun(0)]);
+    vi.spyOn(healthStore, 'readRecoverySamples').mockRejectedValue(new Error('Authorization not determined'));
+    await sync.connectStore();
+    expect(listSessions()).toHaveLength(1);
+  });
+
   it('stores last night as a readiness entry', async () => {
     const { sync, documents } = createDevice();
     await sync.connectStore();
@@ -113,6 +133,19 @@ describe('import', () => {
     documents.subscribe(listener);
     await sync.syncChanges();
     expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe('access', () => {
+  it.each([
+    [1, 0],
+    [2, 1],
+  ])('after %i denied requests opens the settings %i times', async (requestCount, expectedCount) => {
+    const { sync, healthStore } = createDevice();
+    healthStore.controls.setState({ access: 'denied' });
+    const openSettings = vi.spyOn(healthStore, 'openSettings');
+    await Promise.all(Array.from({ length: requestCount }, () => sync.connectStore()));
+    expect(openSettings).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('reports access that is undetermined after a request as denied', async () => {

@@ -1,5 +1,6 @@
 import { createHealthExport, DAY_MS } from '@tracker/core';
 import type { HealthContext } from './health-context';
+import { settleTasks } from './settle-tasks';
 
 /** Limits the documents that each pass reads, and so how long a failed write is retried. */
 const EXPORT_WINDOW_MS = 30 * DAY_MS;
@@ -23,7 +24,5 @@ export async function exportHealthWorkouts(context: HealthContext, connectedAt: 
   const summaries = context.documents
     .getHistory()
     .sessions.filter(({ source, endedAt }) => source === 'app' && endedAt >= since);
-  const results = await Promise.allSettled(summaries.map(({ id }) => exportSession(context, id)));
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  await settleTasks(summaries.map(({ id }) => exportSession(context, id)));
 }

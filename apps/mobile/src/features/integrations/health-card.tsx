@@ -16,6 +16,7 @@ import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { attemptSave } from '../../ui/toast';
 import { ConnectedText } from './connected-text';
+import { isImportRunning } from './health-sync';
 import { PastImportStatus } from './past-import-status';
 import { useHealthLink } from './use-health-link';
 
@@ -133,7 +134,7 @@ export function HealthCard(): ReactNode {
         icon={Download}
         label="Import past cardio"
         isDisabled={Boolean(blockedLabel) || !hasPulled}
-        isBusy={pastImport.phase === 'reading' || pastImport.phase === 'saving'}
+        isBusy={isImportRunning(pastImport)}
         onPress={() => void healthSync.importPastWorkouts()}
       />
       {!blockedLabel && <PastImportStatus state={pastImport} storeName={name} />}

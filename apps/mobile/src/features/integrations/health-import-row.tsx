@@ -8,7 +8,7 @@ export function HealthImportRow(): ReactNode {
   const { healthSync, name } = useHealthLink();
 
   function startImport(): void {
-    router.push('/settings/integrations');
+    router.navigate('/settings/integrations');
     void healthSync.importPastWorkouts();
   }
 

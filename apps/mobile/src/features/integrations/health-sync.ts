@@ -7,8 +7,9 @@ import { exportHealthWorkouts } from './export-health-workouts';
 import type { HealthContext, HealthServices } from './health-context';
 import { importHealthRecovery } from './import-health-recovery';
 import { importHealthWorkouts, type ImportProgress } from './import-health-workouts';
+import { settleTasks } from './settle-tasks';
 
-export interface HealthLink {
+interface HealthLink {
   hasRequestedAccess: boolean;
   /** Null while disconnected. */
   connectedAt: number | null;
@@ -28,6 +29,10 @@ export interface HealthStatus {
   access: HealthAccess | null;
   hasSyncFailed: boolean;
   pastImport: PastImportState;
+}
+
+export function isImportRunning({ phase }: PastImportState): boolean {
+  return phase === 'reading' || phase === 'saving';
 }
 
 const DISCONNECTED = { connectedAt: null, includesPastWorkouts: false, cursor: null, lastSyncAt: null };
@@ -55,7 +60,10 @@ export class HealthSync {
 
   connectStore(): Promise<void> {
     return this.enqueueTask(async (context) => {
+      const wasDenied = this.status.getState().access === 'denied';
       if (await this.requestConnection(context)) await this.exchangeData(context);
+      // After a denial the system can show no prompt, so only its settings can grant access.
+      else if (wasDenied) context.healthStore.openSettings('denied');
     });
   }
 
@@ -87,6 +95,7 @@ export class HealthSync {
 
   /** Connects first if necessary. */
   async importPastWorkouts(): Promise<void> {
+    if (isImportRunning(this.status.getState().pastImport) || !this.canImportWorkouts()) return;
     const setPastImport = (pastImport: PastImportState): void => this.status.setState({ pastImport });
     setPastImport({ phase: 'reading' });
     await this.enqueueTask(
@@ -105,6 +114,11 @@ export class HealthSync {
       { pastImport: { phase: 'failed' } },
     );
     if (this.status.getState().pastImport.phase === 'done') await this.syncChanges();
+  }
+
+  /** Before the first complete pull, this device does not know which workouts the user deleted. */
+  private canImportWorkouts(): boolean {
+    return this.store.syncProgress.getState().hasPulled;
   }
 
   private enqueueTask(
@@ -163,10 +177,12 @@ export class HealthSync {
   private async exchangeData(context: HealthContext): Promise<void> {
     const { connectedAt, lastSyncAt } = this.link.getState();
     if (connectedAt === null) return;
-    await importHealthRecovery(context, lastSyncAt);
-    // Before the first complete pull, this device does not know which workouts the user deleted.
-    if (this.store.syncProgress.getState().hasPulled) await this.importWorkouts(context);
-    await exportHealthWorkouts(context, connectedAt);
+    const tasks: Promise<unknown>[] = [
+      importHealthRecovery(context, lastSyncAt),
+      exportHealthWorkouts(context, connectedAt),
+    ];
+    if (this.canImportWorkouts()) tasks.push(this.importWorkouts(context));
+    await settleTasks(tasks);
     context.signal.throwIfAborted();
     this.link.setState({ lastSyncAt: context.clock.getNow() });
     this.status.setState({ hasSyncFailed: false });

@@ -20,9 +20,11 @@ export interface ImportProgress {
   totalCount: number;
 }
 
+type SourcedWorkout = HealthWorkout & { sourceId: string };
+
 async function createSessions(
   { documents, clock, createId }: HealthContext,
-  workouts: readonly (HealthWorkout & { sourceId: string })[],
+  workouts: readonly SourcedWorkout[],
 ): Promise<Session[]> {
   const measuredWorkouts = await Promise.all(
     workouts.map(async (workout) => ({
@@ -63,7 +65,7 @@ export async function importHealthWorkouts(
 
   const storedSourceIds = new Set(documents.getHistory().sessions.flatMap(({ sourceIds }) => sourceIds));
   const deletedSourceIds = new Set(listSessionTombstones(documents).flatMap(({ sourceIds }) => sourceIds));
-  const newWorkouts = [];
+  const newWorkouts: SourcedWorkout[] = [];
   for (const workout of foreignWorkouts) {
     const sourceId = `${healthStore.source}:${workout.id}`;
     if (storedSourceIds.has(sourceId)) result.existingCount += 1;

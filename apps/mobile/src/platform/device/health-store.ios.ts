@@ -33,6 +33,12 @@ const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 const HEART_RATE = 'HKQuantityTypeIdentifierHeartRate';
 const RESTING_HEART_RATE = 'HKQuantityTypeIdentifierRestingHeartRate';
 const HRV = 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN';
+/** A workout's total distance is a statistic of one of these types. */
+const DISTANCES = [
+  'HKQuantityTypeIdentifierDistanceWalkingRunning',
+  'HKQuantityTypeIdentifierDistanceCycling',
+  'HKQuantityTypeIdentifierDistanceSwimming',
+] as const;
 const NO_LIMIT = 0;
 
 const ACTIVITY_TYPES: Record<Sport | 'strength', WorkoutActivityType> = {
@@ -119,7 +125,7 @@ export function createDeviceHealthStore(): HealthStore {
     async requestAccess() {
       await requestAuthorization({
         toShare: [WORKOUT],
-        toRead: [WORKOUT, HEART_RATE, RESTING_HEART_RATE, HRV, SLEEP],
+        toRead: [WORKOUT, ...DISTANCES, HEART_RATE, RESTING_HEART_RATE, HRV, SLEEP],
       });
     },
     openSettings: () => void Linking.openURL('x-apple-health://'),
