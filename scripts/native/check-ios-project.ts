@@ -75,6 +75,8 @@ function checkWatchApp(watch: XcodeTarget, app: XcodeTarget): void {
   const appId = app.getSetting('PRODUCT_BUNDLE_IDENTIFIER');
   assert.equal(watch.getSetting('PRODUCT_BUNDLE_IDENTIFIER'), `${appId}.watchkitapp`);
   assert.equal(watch.getSetting('INFOPLIST_KEY_WKCompanionAppBundleIdentifier'), appId);
+  // Xcode refuses to embed a watch app of another version.
+  assert.equal(watch.getSetting('MARKETING_VERSION'), app.infoPlist.CFBundleShortVersionString);
   assertIncludesAll(listSetKeys(watch.entitlements), [HEALTHKIT_KEY], 'the watch app’s entitlements');
   assertIncludesAll(listSetKeys(watch.infoPlist), HEALTH_USAGE_KEYS, 'the watch app’s Info.plist');
   assertIncludesAll(watch.infoPlist.WKBackgroundModes, ['workout-processing'], 'WKBackgroundModes');
@@ -87,6 +89,17 @@ function checkWidgetNames(appDirectory: string): void {
     name.endsWith('Widget.swift'),
   );
   assert.deepEqual(generatedFiles.sort(), registeredNames.map((name) => `${name}.swift`).sort());
+}
+
+/** Built as a framework, the pod of react-native-watch-connectivity shadows Apple's WatchConnectivity. */
+function checkPodLinkage(appDirectory: string): void {
+  const properties = JSON.parse(
+    readFileSync(join(appDirectory, 'ios/Podfile.properties.json'), 'utf8'),
+  ) as Record<string, string>;
+  assert(
+    !properties['ios.useFrameworks'],
+    'react-native-watch-connectivity does not compile with ios.useFrameworks',
+  );
 }
 
 /** Asserts the targets of the generated Xcode project, with their entitlements and Info.plist files. */
@@ -109,4 +122,5 @@ export async function checkIosProject(appDirectory: string): Promise<void> {
     app.entitlements[APP_GROUPS_KEY],
   );
   checkWidgetNames(appDirectory);
+  checkPodLinkage(appDirectory);
 }

@@ -1,6 +1,5 @@
 const { PERMISSION_TEXTS } = require('./permission-texts');
 const { WIDGETS } = require('./widgets');
-const { withLaunchPress } = require('./with-launch-press');
 const { withSingleLocationPermission } = require('./with-single-location-permission');
 
 const APP_ID = process.env.APP_ID ?? 'app.strengthtracker';
@@ -53,6 +52,12 @@ function createAppConfig(appDirectory) {
         // Without it, Android can delay the end of a rest by minutes.
         'android.permission.SCHEDULE_EXACT_ALARM',
         ...HEALTH_CONNECT_PERMISSIONS,
+      ],
+      // Expo's template requests these. The app uses none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon'),
@@ -117,7 +122,6 @@ function createAppConfig(appDirectory) {
         'expo-widgets',
         { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}`, widgets: WIDGETS },
       ],
-      withLaunchPress,
       ['@bacons/apple-targets', { root: `${appDirectory}/targets` }],
     ],
   };

@@ -35,7 +35,7 @@ describe('during a rest of 150 s', () => {
     expect(await getContent()).toMatchObject({ nextSet: '101 kg × 6', plates: '' });
   });
 
-  it('adds 15 s after a background launch', async () => {
+  it('adds 15 s after a restart', async () => {
     await app.startProcess();
     app.fakes.liveActivities.pressButton('extendRest');
     expect(await getContent()).toMatchObject({ rest: { endTime: '9:02:45' } });

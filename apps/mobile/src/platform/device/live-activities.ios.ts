@@ -6,8 +6,7 @@ import {
   type LiveActivity,
   type LiveActivityFactory,
 } from 'expo-widgets';
-import { AppState, Settings } from 'react-native';
-import { z } from 'zod';
+import { AppState } from 'react-native';
 import { DARK_COLORS } from '../../ui/theme/colors';
 import type { LiveActivities } from '../live-activities';
 import { CardioActivityLayout } from './widget-layouts/cardio-activity.ios';
@@ -15,11 +14,6 @@ import type { ActivityProps } from './widget-layouts/layout-props';
 import { StrengthActivityLayout } from './widget-layouts/strength-activity.ios';
 
 const CARDIO_STALE_AFTER_MS = 30 * SECOND_MS;
-
-/** `config/with-launch-press.js` saves presses here, because expo-widgets drops one that launches the app. */
-const LAST_PRESS_KEY = 'lastLiveActivityPress';
-
-const pressSchema = z.object({ target: z.enum(['extendRest', 'skipRest']), timestamp: z.number() });
 
 async function endInstances(instances: readonly Pick<LiveActivity<never>, 'end'>[]): Promise<void> {
   await Promise.all(instances.map((instance) => instance.end('immediate')));
@@ -42,7 +36,6 @@ async function showInstance<TContent>(
 export function createDeviceLiveActivities(): LiveActivities {
   const strengthFactory = createLiveActivity('StrengthActivity', StrengthActivityLayout);
   const cardioFactory = createLiveActivity('CardioActivity', CardioActivityLayout);
-  let lastPressedAt = 0;
 
   return {
     async showActivity(content) {
@@ -61,15 +54,9 @@ export function createDeviceLiveActivities(): LiveActivities {
     },
     endActivities: () => endInstances([...strengthFactory.getInstances(), ...cardioFactory.getInstances()]),
     subscribeToActions(listener) {
-      function handlePress(event: unknown): void {
-        const press = pressSchema.safeParse(event).data;
-        // A press during start-up can arrive both as an event and as the saved value.
-        if (!press || press.timestamp === lastPressedAt) return;
-        lastPressedAt = press.timestamp;
-        listener(press.target);
-      }
-      const subscription = addUserInteractionListener(handlePress);
-      handlePress(Settings.get(LAST_PRESS_KEY));
+      const subscription = addUserInteractionListener(({ target }) => {
+        if (target === 'extendRest' || target === 'skipRest') listener(target);
+      });
       return () => subscription.remove();
     },
   };
