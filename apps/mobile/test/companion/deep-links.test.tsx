@@ -81,7 +81,32 @@ describe('from a cold start', () => {
   });
 });
 
+describe('while the exercise picker covers the workout', () => {
+  it('the rest notification returns to that workout screen', async () => {
+    const app = await launchWorkout({ blocks: [] });
+    await tapControl('Add exercises');
+    act(() => app.fakes.notifications.tapNotification(LINK_ROUTES.workout));
+    await advanceTime();
+    expect(screen).toHavePathname(LINK_ROUTES.workout);
+    await tapControl('Minimize workout');
+    expect(screen).toHavePathname('/');
+  });
+});
+
 describe('when signed out', () => {
+  it.each(['Go to sign-in', 'Back'])('“%s” leads from an unknown link to sign-in', async (label) => {
+    await launchApp({ isSignedIn: false, initialUrl: '/no/such/screen' });
+    await tapControl(label);
+    expect(screen).toHavePathname('/sign-in');
+  });
+
+  it('an unknown link does not return after sign-in', async () => {
+    await launchSignedOut('/no/such/screen');
+    await tapControl('Go to sign-in');
+    await signIn();
+    expect(screen).toHavePathname('/');
+  });
+
   it('the link that launched the app continues after sign-in', async () => {
     await launchSignedOut(LINK_ROUTES.score);
     await signIn();

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PROFILE_ID } from '@tracker/core';
-import { Stack } from 'expo-router';
+import { router, Stack, type NativeStackScreenProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AccountContext, useAccountManager } from '../../data/account/account-context';
@@ -16,6 +16,20 @@ import { LinkedSheet } from './linked-sheet';
 // A native modal would cover the sheets' portal, so these screens are cards that rise like one.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
+/** A link pushes a second session screen when another screen covers the first. This returns to the first. */
+function createSessionListeners({
+  navigation,
+  route,
+}: NativeStackScreenProps<Record<string, object | undefined>>): { focus: () => void } {
+  return {
+    focus() {
+      const { routes, index } = navigation.getState();
+      const dismissCount = index - routes.findIndex(({ name }) => name === route.name);
+      if (dismissCount > 0) router.dismiss(dismissCount);
+    },
+  };
+}
+
 function AccountScreens(): ReactNode {
   const hasProfile = useDocument('profile', PROFILE_ID) !== null;
   const hasPulled = useHasPulled();
@@ -25,8 +39,8 @@ function AccountScreens(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="workout" options={MODAL_OPTIONS} />
-        <Stack.Screen name="recorder" options={MODAL_OPTIONS} />
+        <Stack.Screen name="workout" options={MODAL_OPTIONS} listeners={createSessionListeners} />
+        <Stack.Screen name="recorder" options={MODAL_OPTIONS} listeners={createSessionListeners} />
         <Stack.Screen name="exercise-picker" options={MODAL_OPTIONS} />
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         <Stack.Screen name="sheet/[name]" options={{ animation: 'none' }} />

@@ -36,11 +36,15 @@ export function useLinkCapture(): void {
   }, [services]);
 }
 
+export function clearPendingLink(): void {
+  pendingRoute.setState(null);
+}
+
 export function useOpenPendingLink(): void {
   const route = useStore(pendingRoute);
   useEffect(() => {
     if (route === null) return;
-    pendingRoute.setState(null);
+    clearPendingLink();
     router.navigate(route);
   }, [route]);
 }
