@@ -12,6 +12,7 @@ interface NotificationControls {
   /** The permission after the system's prompt. */
   promptResult: NotificationPermission;
   promptCount: number;
+  isForeground: boolean;
 }
 
 export interface FakeNotifications extends Notifications {
@@ -36,6 +37,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     permission: 'undetermined',
     promptResult: 'granted',
     promptCount: 0,
+    isForeground: true,
   }));
   const isDelivered = ({ deliverAt }: NotificationRequest): boolean => deliverAt <= clock.getNow();
   let requests: NotificationRequest[] = [];
@@ -45,6 +47,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
   return {
     controls,
     getPermission: () => Promise.resolve(controls.getState().permission),
+    canShowPrompt: () => controls.getState().isForeground,
     requestPermission() {
       const { permission, promptResult, promptCount } = controls.getState();
       if (permission === 'undetermined')

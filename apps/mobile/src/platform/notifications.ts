@@ -17,6 +17,8 @@ export interface LocalNotification {
 
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
+  /** False while the app is in the background. */
+  canShowPrompt(): boolean;
   requestPermission(): Promise<NotificationPermission>;
   scheduleNotification(kind: NotificationKind, notification: LocalNotification): Promise<void>;
   /** Removes the pending notification of `kind`. */

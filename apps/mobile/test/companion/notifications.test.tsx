@@ -4,6 +4,7 @@ import { NOW } from '@tracker/core/test';
 import { launchApp, type TestApp } from '../test-app';
 import { advanceTime, tapControl } from '../user-actions';
 import { buildPendingBlock, launchWorkout, logPrefilledSet } from '../workout-actions';
+import { connectWatch } from './test-watch';
 
 let app: TestApp;
 
@@ -59,6 +60,17 @@ describe('a rest of 120 s', () => {
     const { controls } = app.fakes.notifications;
     expect(controls.getState().promptCount).toBe(0);
     await logPrefilledSet('Back squat set 1');
+    expect(controls.getState().promptCount).toBe(1);
+  });
+
+  it('waits for the foreground to ask when it starts in the background', async () => {
+    const { controls } = app.fakes.notifications;
+    controls.setState({ isForeground: false });
+    const watch = await connectWatch(app.fakes.watchLink);
+    await watch.logSet();
+    expect(controls.getState().promptCount).toBe(0);
+    controls.setState({ isForeground: true });
+    await app.suspendApp(10_000);
     expect(controls.getState().promptCount).toBe(1);
   });
 

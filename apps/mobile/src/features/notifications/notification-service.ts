@@ -29,7 +29,7 @@ function createReconciler(kind: NotificationKind, services: Services): () => voi
     const permission = await notifications.getPermission();
     const { hasRequestedPermission } = getNotificationPreferences(account.store).getState();
     if (permission === 'granted') await notifications.scheduleNotification(kind, notification);
-    else if (permission === 'undetermined' && !hasRequestedPermission)
+    else if (permission === 'undetermined' && !hasRequestedPermission && notifications.canShowPrompt())
       await requestNotificationPermission(account, services);
     return permission === 'granted';
   }

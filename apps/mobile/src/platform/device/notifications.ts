@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@tracker/core';
 import * as ExpoNotifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { NotificationKind, NotificationPermission, Notifications } from '../notifications';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = ExpoNotifications;
@@ -40,6 +40,7 @@ export function createDeviceNotifications(): Notifications {
 
   return {
     getPermission: () => ExpoNotifications.getPermissionsAsync().then(convertPermission),
+    canShowPrompt: () => AppState.currentState === 'active',
     async requestPermission() {
       // Android shows its prompt only for an app that has a channel.
       await createChannel('restFinished');
