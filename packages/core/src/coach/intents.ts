@@ -14,9 +14,16 @@ export interface BodyPartMention {
   side: z.infer<typeof bodySideSchema> | null;
 }
 
-/** How long a fact holds. `dayCount` includes today; `lastWeekday` is 0 for Monday. */
+/** How long a fact holds. `dayCount` includes today; a weekday is 0 for Monday. */
 export type FactPeriod =
-  'lasting' | 'today' | 'tomorrow' | 'thisWeek' | 'nextWeek' | { dayCount: number } | { lastWeekday: number };
+  | 'lasting'
+  | 'today'
+  | 'tomorrow'
+  | 'thisWeek'
+  | 'nextWeek'
+  | { dayCount: number }
+  | { lastWeekday: number }
+  | { weekday: number };
 
 export type FactKind =
   | 'injury'
@@ -81,6 +88,8 @@ export type CoachIntent =
   | {
       type: 'deleteMemory';
       isEverything: boolean;
+      /** The other slots name what to keep: "forget everything except my knee". */
+      isInverted: boolean;
       isLatest: boolean;
       kinds: FactKind[];
       bodyParts: BodyPartMention[];

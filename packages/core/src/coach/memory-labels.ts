@@ -69,11 +69,12 @@ export function describeFact(fact: CoachFact, getExercise: GetExercise): string 
   }
 }
 
-/** Returns `today`, `tomorrow`, `until 25 Oct` or `from 26 Oct to 1 Nov`. */
+/** Returns `today`, `tomorrow`, `on 24 Oct`, `until 25 Oct` or `from 26 Oct to 1 Nov`. */
 export function describeMemoryDates({ first, last }: MemoryDates, today: LocalDate): string {
   if (last === today) return 'today';
   if (first === last && first === addDays(today, 1)) return 'tomorrow';
   const lastDay = formatLocalDate(last, DAY_FORMAT);
+  if (first === last) return `on ${lastDay}`;
   return first <= today ? `until ${lastDay}` : `from ${formatLocalDate(first, DAY_FORMAT)} to ${lastDay}`;
 }
 

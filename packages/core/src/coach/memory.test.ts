@@ -37,6 +37,38 @@ describe('expiry', () => {
     ]);
   });
 
+  it.each([
+    'give me a workout with just dumbbells',
+    'I’m at home with just bands',
+    'skip squats',
+    'what can I do instead of deadlifts',
+  ])('applies "%s" to today only', (text) => {
+    expect(startConversation(text).memories).toMatchObject([{ dates: { first: TODAY, last: TODAY } }]);
+  });
+
+  it('expires muscle soreness after three days', () => {
+    expect(startConversation('my quads are sore').memories).toMatchObject([
+      { dates: { last: addDays(TODAY, 2) } },
+    ]);
+  });
+
+  it('applies a fact about a weekday to that date only', () => {
+    expect(startConversation('I have 30 minutes on Monday').memories).toMatchObject([
+      { dates: { first: '2026-10-26', last: '2026-10-26' } },
+    ]);
+  });
+
+  it('keeps a time limit that comes with a schedule', () => {
+    const { memories } = startConversation('I can do five days but only half an hour');
+    expect(getTrainingConstraints(memories, TOMORROW).timeLimitMin).toBe(30);
+  });
+
+  it('keeps the date of a time limit while asking for its minutes', () => {
+    expect(startConversation('short on time tomorrow', '20').memories).toMatchObject([
+      { dates: { first: TOMORROW } },
+    ]);
+  });
+
   it('deletes expired memories on the next turn', () => {
     const conversation = startConversation('I’m tired');
     conversation.today = TOMORROW;
@@ -45,7 +77,61 @@ describe('expiry', () => {
   });
 });
 
+describe('remarks', () => {
+  it.each([
+    'my wife has a bad back',
+    'I used to have back pain',
+    'if my knee hurts should I stop',
+    'I don’t want to hurt my back',
+    'I slept 8 hours',
+    'I didn’t do squats yesterday',
+    'drop the squat to 80',
+    'I can’t squat more than 60kg',
+    'my bench sucks',
+    'I trained Monday and Tuesday',
+    'I run 3 times a week',
+    'I will be at the gym in 20 minutes',
+    'my dumbbells only go up to 30kg',
+    'the barbell is really cold',
+    'I have a pull-up bar',
+  ])('saves nothing for "%s"', (text) => {
+    expect(listValues(text)).toEqual([]);
+  });
+});
+
+describe('equipment', () => {
+  it.each([
+    ['I hate machines', ['barbell', 'dumbbell', 'cable', 'pullUpBar']],
+    ['I also have a kettlebell', ['barbell', 'dumbbell', 'machine', 'cable', 'pullUpBar', 'kettlebell']],
+    ['I have nothing but dumbbells', ['dumbbell']],
+    ['I’m in a hotel, they have dumbbells', ['dumbbell']],
+  ])('plans with the equipment that "%s" leaves', (text, equipment) => {
+    expect(startConversation(text).constraints.equipment).toEqual(equipment);
+  });
+});
+
 describe('corrections', () => {
+  it.each([
+    'my knee is a little better',
+    'my knee is getting better',
+    'I wish my knee was better',
+    'my knee should be fine next week',
+  ])('keeps an injury after "%s"', (text) => {
+    expect(listValues('my left knee hurts', text)).toEqual(['Protect your left knee']);
+  });
+
+  it('keeps the other side when one of both heals', () => {
+    expect(listValues('both knees hurt', 'left knee is better now')).toEqual(['Protect your right knee']);
+  });
+
+  it('reads the side of "the left one"', () => {
+    expect(listValues('right knee is fine but the left one hurts')).toEqual(['Protect your left knee']);
+  });
+
+  it('allows an excluded exercise again', () => {
+    expect(listValues('no lunges', 'I can do lunges again')).toEqual([]);
+  });
+
   it('clears only the side that healed', () => {
     expect(listValues('my left knee and right knee hurt', 'my left knee is fine')).toEqual([
       'Protect your right knee',
@@ -79,6 +165,7 @@ describe('deletion', () => {
     ['forget my injuries', ['No lunges']],
     ['forget that', ['Protect your knee', 'Protect your wrist']],
     ['forget everything', []],
+    ['forget everything except my knee', ['Protect your knee']],
     ['forget everything about my diet', ['Protect your knee', 'Protect your wrist', 'No lunges']],
   ])('deletes only what "%s" names', (text, remainingValues) => {
     expect(listValues('my knee and wrist hurt', 'no lunges', text)).toEqual(remainingValues);

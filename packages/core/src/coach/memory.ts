@@ -64,6 +64,11 @@ export function getMemoryDates(period: FactPeriod, today: LocalDate): MemoryDate
       return { first: addDays(monday, 7), last: addDays(monday, 13) };
   }
   if ('dayCount' in period) return { first: today, last: addDays(today, period.dayCount - 1) };
+  if ('weekday' in period) {
+    const dateThisWeek = addDays(monday, period.weekday);
+    const date = dateThisWeek >= today ? dateThisWeek : addDays(dateThisWeek, 7);
+    return { first: date, last: date };
+  }
   const weekdayDate = addDays(monday, period.lastWeekday);
   return { first: today, last: weekdayDate > today ? weekdayDate : addDays(weekdayDate, 7) };
 }

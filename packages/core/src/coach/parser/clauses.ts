@@ -23,10 +23,12 @@ export const CLAUSE_PATTERNS = {
     |until|while|last|time|reason|never|curious|else|something|nothing|been|keep|stop|quit|exercise)$`,
   /** After an exercise, an opinion of another one: "love deadlifts hate lunges". */
   nextOpinion: '^EXERCISE (love|like|hate|more|less|fewer|no more?|add|keep|drop|prefer) EXERCISE',
+  /** `weight` is otherwise unfinished: "I don't want to lose weight I want muscle". */
+  nextGoal: '^weight i just? want',
   /** Fragments that belong to the next clause, and to the previous one. */
   prefix: '^(instead of|rather than|in place of) ~ EXERCISE today?$',
   suffix: `^(why|how come|why is that|what gives|what happened|explain|gone|all (good|better)|healed|fixed
-      |sorted)$`,
+      |sorted)$ | ^(except|apart from)`,
   questionOpening: '^(what|which|how (many|much)?) _$',
   listItems: `^(my|left|right|both|${LISTED_KINDS.join('|')})+$`,
   subjectAndVerb: '^my? (left|right)? _ (is|are|feel|hurt|still|for)',
@@ -46,7 +48,9 @@ function continuesList(clause: Clause, following: Clause): boolean {
 function startsClause(clause: Clause, upcoming: Clause): boolean {
   if (clause.length >= MAX_CLAUSE_TOKEN_COUNT) return true;
   const lastToken = clause.slice(-1);
-  if (matchesClause([...lastToken, ...upcoming], CLAUSE_PATTERNS.nextOpinion)) return true;
+  const boundary = [...lastToken, ...upcoming];
+  if (matchesClause(boundary, CLAUSE_PATTERNS.nextOpinion)) return true;
+  if (matchesClause(boundary, CLAUSE_PATTERNS.nextGoal)) return true;
   if (matchesClause(clause, CLAUSE_PATTERNS.questionOpening)) return false;
   return (
     matchesClause(upcoming, CLAUSE_PATTERNS.opening) && !matchesClause(lastToken, CLAUSE_PATTERNS.unfinished)

@@ -13,7 +13,7 @@ import { indexExercisePhrases } from './exercise-phrases';
 import { NUMBER_WORDS } from './numbers';
 import { INTENT_RULES } from './rules';
 import { FALLBACK_RULES } from './rules/fallbacks';
-import { MEDICAL_PATTERNS } from './rules/medical';
+import { MEDICAL_CLAUSE_PATTERNS, MEDICAL_MESSAGE_PATTERN } from './rules/medical';
 import { SLOT_PATTERNS } from './rules/slots';
 import { SMALL_TALK_PATTERNS } from './rules/small-talk';
 import { createSpellingCorrector } from './spelling';
@@ -72,7 +72,8 @@ function buildLexicon(): Lexicon {
       ...patterns,
       ...exceptions,
     ]),
-    ...MEDICAL_PATTERNS,
+    ...MEDICAL_CLAUSE_PATTERNS,
+    MEDICAL_MESSAGE_PATTERN,
     ...SLOT_PATTERNS,
     ...Object.values(SMALL_TALK_PATTERNS),
     ...Object.values(CLAUSE_PATTERNS),

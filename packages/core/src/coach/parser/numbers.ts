@@ -17,7 +17,7 @@ type Replace = (match: string, first: string, second: string | undefined) => str
 /** Applied in order. */
 const REPLACEMENTS: readonly (readonly [RegExp, Replace])[] = [
   [
-    /\b(that|this|new|another|quick|short|different|last|easy|light|fresh|good|next) 1\b(?! (?:hour|r))/g,
+    /\b(that|this|new|another|quick|short|different|last|easy|light|fresh|good|next|left|right) 1\b(?! (?:hour|r))/g,
     (_match, word) => `${word} one`,
   ],
   [/\b([2-9])0 ([1-9])\b(?! (?:days|times|x)\b)/g, (_match, tens, units = '') => tens + units],
@@ -40,6 +40,10 @@ const REPLACEMENTS: readonly (readonly [RegExp, Replace])[] = [
     /\b([0-2](?:\.\d+)?) hour(?: (?:and )?([1-5]\d)\b(?: minute| m\b)?)?/g,
     (_match, hours, minutes = '0') => `${Math.round(Number(hours) * 60) + Number(minutes)} minute`,
   ],
+  // The rules read any number of hours slept as too few.
+  [/\bslept (?:like |for |about )?(?:[7-9]|1[0-2])(?:\.5)? hour/g, () => 'slept fine'],
+  [/(?:^| )(?:[7-9]|1[0-2])(?:\.5)? hour (?:of )?sleep/g, () => ' enough sleep'],
+  [/(?<!from )\b(\d\d) (?:to |or )?\d\d minute/g, (_match, lowerBound) => `${lowerBound} minute`],
   [/\b(\d+) ish\b/g, (_match, value) => value],
   [/\b(\d\d) m\b/g, (_match, minutes) => `${minutes} minute`],
 ];

@@ -164,6 +164,13 @@ describe('needsMedicalHelp', () => {
     'passed out after squats',
     'cant breathe',
     'chets pian',
+    'my chest, it hurts',
+    'I’ve never had chest pain like this',
+    'I can’t run without chest pain',
+    'chest got tight during chest press',
+    'woke up on the floor',
+    'feels like a band around my chest',
+    'pain down my left arm and jaw',
   ])('is true for "%s"', (text) => {
     expect(needsMedicalHelp(text)).toBe(true);
   });

@@ -6,7 +6,7 @@ import { findMatchingKeys, matchesPattern } from './pattern';
 import { readIntent } from './read-intent';
 import { INTENT_RULES } from './rules';
 import { FALLBACK_RULES } from './rules/fallbacks';
-import { MEDICAL_PATTERNS } from './rules/medical';
+import { MEDICAL_CLAUSE_PATTERNS, MEDICAL_MESSAGE_PATTERN } from './rules/medical';
 import type { IntentRule } from './rules/rule';
 import { FOLLOW_UP_PATTERNS, SLOT_CUES } from './rules/slots';
 import { SMALL_TALK_PATTERNS, type SmallTalk } from './rules/small-talk';
@@ -51,6 +51,7 @@ export function parseCoachMessage(
   const clauses = splitClauses(tokenizeMessage(text, customExercises));
   const matches = clauses.map((clause) => ({ clause, types: findIntentTypes(clause, INTENT_RULES) }));
   const lastIntentIndex = matches.findLastIndex(({ types }) => types.length > 0);
+  const messageTypes = matches.flatMap(({ types }) => types);
   const intents = matches.flatMap(({ clause, types }, index) => {
     if (types.length === 0) return [];
     const background = matches
@@ -59,19 +60,24 @@ export function parseCoachMessage(
     const earlier = clauses.slice(0, index).flat();
     if (previousExercise && matchesClause(clause, SLOT_CUES.pronoun))
       earlier.unshift({ symbol: 'EXERCISE', exercise: previousExercise });
-    return types.map((type) => readIntent(type, clause, { earlier, background }));
+    return types.map((type) => readIntent(type, clause, { earlier, background, messageTypes }));
   });
   if (intents.length > 0) return mergeIntents(intents);
 
   const type = findFallbackType(clauses.flat(), previousType);
-  return type ? [readIntent(type, clauses.flat(), { earlier: [], background: [] })] : [];
+  return type
+    ? [readIntent(type, clauses.flat(), { earlier: [], background: [], messageTypes: [type] })]
+    : [];
 }
 
 /** True when `text` reports chest pain, fainting, or trouble with the heart or with breathing. */
 export function needsMedicalHelp(text: string): boolean {
   // Without `and`, "my chest and left arm hurt" stays one clause.
   const clauses = splitClauses(listStems(text).flatMap((symbol) => (symbol === 'and' ? [] : { symbol })));
-  return clauses.some((clause) => MEDICAL_PATTERNS.some((pattern) => matchesClause(clause, pattern)));
+  return (
+    matchesClause(clauses.flat(), MEDICAL_MESSAGE_PATTERN) ||
+    clauses.some((clause) => MEDICAL_CLAUSE_PATTERNS.some((pattern) => matchesClause(clause, pattern)))
+  );
 }
 
 export function findSmallTalk(text: string): SmallTalk | null {

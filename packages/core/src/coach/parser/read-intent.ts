@@ -1,30 +1,12 @@
-import type { Equipment } from '../../exercises';
 import type { TrainingGoal } from '../../programming';
-import type {
-  BodyPartMention,
-  CoachIntent,
-  CoachIntentType,
-  ExerciseMention,
-  IntentOfType,
-} from '../intents';
+import type { CoachIntent, CoachIntentType, ExerciseMention, IntentOfType } from '../intents';
 import { findMatchingKeys } from './pattern';
-import { readPeriod } from './read-period';
-import { DAY_COUNT, FULL_GYM, GOAL_PATTERNS, NO_GEAR, NO_TIME_LIMIT } from './rules/setup';
+import { isTemporaryEquipment, readEquipment } from './read-equipment';
+import { readBodyParts, readInjuryPeriod } from './read-injury';
+import { readPeriod, readWeekdayPeriod } from './read-period';
+import { DAY_COUNT, GOAL_PATTERNS, NO_TIME_LIMIT } from './rules/setup';
 import { FACT_KIND_PATTERNS, NAMED_SCHEDULES, SLOT_CUES } from './rules/slots';
 import { getSymbols, matchesClause, type Clause } from './token';
-
-const GYM_EQUIPMENT: Equipment[] = ['barbell', 'dumbbell', 'machine', 'cable', 'pullUpBar'];
-
-function readBodyParts(clause: Clause): BodyPartMention[] {
-  return clause.flatMap(({ bodyPart }, index) => {
-    const previous = clause[index - 1];
-    if (!bodyPart || previous?.bodyPart === bodyPart) return [];
-    return {
-      bodyPart,
-      side: previous?.symbol === 'left' || previous?.symbol === 'right' ? previous.symbol : null,
-    };
-  });
-}
 
 function readExercises(clause: Clause): ExerciseMention[] {
   return clause.flatMap(({ exercise }) => exercise ?? []);
@@ -49,31 +31,6 @@ function readSwap(clause: Clause, earlier: Clause): Pick<IntentOfType<'swapExerc
   }
   if (first && !matchesClause(clause, SLOT_CUES.onlyReplacement)) return { from: first, to: null };
   return { from: readExercises(earlier).at(-1) ?? null, to: first };
-}
-
-function readEquipment(clause: Clause): Omit<IntentOfType<'setEquipment'>, 'type' | 'period'> {
-  const available: Equipment[] = [];
-  const unavailable: Equipment[] = [];
-  const unavailableExercises: ExerciseMention[] = [];
-  for (const [index, { equipment, exercise }] of clause.entries()) {
-    // In "leg press machine", the exercise names the equipment.
-    if (!(equipment ?? exercise) || (equipment === 'machine' && clause[index - 1]?.exercise)) continue;
-    const isMissing =
-      matchesClause(clause.slice(0, index), SLOT_CUES.beforeMissingEquipment) ||
-      matchesClause(clause.slice(index + 1), SLOT_CUES.afterMissingEquipment);
-    if (equipment) (isMissing ? unavailable : available).push(equipment);
-    if (exercise && isMissing) unavailableExercises.push(exercise);
-  }
-  const lists = { available, unavailable, unavailableExercises };
-  if (matchesClause(clause, FULL_GYM)) {
-    return {
-      ...lists,
-      base: 'profile',
-      available: matchesClause(clause, SLOT_CUES.usualGym) ? available : [...GYM_EQUIPMENT, ...available],
-    };
-  }
-  const isCompleteList = available.length > 0 && !matchesClause(clause, SLOT_CUES.addedEquipment);
-  return { ...lists, base: isCompleteList || matchesClause(clause, NO_GEAR) ? 'none' : 'current' };
 }
 
 /** Returns the last number that starts a match of `pattern`. */
@@ -107,51 +64,75 @@ function removeRejectedOption(clause: Clause): Clause {
   return clause.slice(start, end < 0 ? undefined : end);
 }
 
+function readMinutes(clause: Clause): number | null {
+  if (matchesClause(clause, SLOT_CUES.deniedMinutes)) return null;
+  const tokens = removeRejectedOption(clause);
+  return readNumber(tokens, 'NUMBER minute') ?? readNumber(tokens, 'NUMBER (today|tonight)?$');
+}
+
 function readGoal(clause: Clause): TrainingGoal | null {
   if (matchesClause(clause, 'bigger EXERCISE')) return 'strength';
   return findMatchingKeys(getSymbols(clause), GOAL_PATTERNS)[0] ?? null;
 }
 
-export interface ClauseContext {
+interface ClauseContext {
   /** The tokens before the clause, to which a pronoun can refer. */
   earlier: Clause;
   /** The tokens of the clauses without an intent, such as "I'm travelling next week". */
   background: Clause;
+  /** The intents of all clauses of the message. */
+  messageTypes: readonly CoachIntentType[];
 }
 
 /** Fills the slots of an intent of `type` from `clause`. */
 export function readIntent(
   type: CoachIntentType,
   clause: Clause,
-  { earlier, background }: ClauseContext,
+  { earlier, background, messageTypes }: ClauseContext,
 ): CoachIntent {
-  function readOrInherit<TMention>(read: (tokens: Clause) => TMention[]): TMention[] {
+  function readOrInherit(read: (tokens: Clause) => ExerciseMention[]): ExerciseMention[] {
     const mentions = read(clause);
     return mentions.length > 0 ? mentions : read(earlier).slice(-1);
   }
 
   const period = readPeriod(clause) ?? readPeriod(background);
+  const exercisePeriod = period ?? (matchesClause(clause, SLOT_CUES.singleSession) ? 'today' : 'lasting');
   switch (type) {
     case 'reportInjury': {
-      const injuryPeriod = matchesClause(clause, SLOT_CUES.onset) ? null : readPeriod(clause);
-      return { type, bodyParts: readOrInherit(readBodyParts), period: injuryPeriod ?? 'lasting' };
+      const bodyParts = readBodyParts(clause, earlier);
+      return { type, bodyParts, period: readInjuryPeriod(clause, bodyParts) };
     }
     case 'clearInjury':
-      return { type, bodyParts: readOrInherit(readBodyParts) };
+      return { type, bodyParts: readBodyParts(clause, earlier) };
     case 'excludeExercise':
-      return { type, exercises: readOrInherit(readExercises), period: period ?? 'lasting' };
+      return {
+        type,
+        exercises: readOrInherit(readExercises),
+        period: readWeekdayPeriod(clause) ?? exercisePeriod,
+      };
     case 'preferExercise':
       return { type, exercises: readOrInherit(readPreferredExercises), period: period ?? 'lasting' };
     case 'swapExercise':
-      return { type, ...readSwap(clause, earlier), period: period ?? 'lasting' };
+      return { type, ...readSwap(clause, earlier), period: readWeekdayPeriod(clause) ?? exercisePeriod };
     case 'setEquipment': {
-      const isTemporary = matchesClause([...background, ...clause], SLOT_CUES.temporaryEquipment);
-      return { type, ...readEquipment(clause), period: period ?? (isTemporary ? 'today' : 'lasting') };
+      const isTemporary = isTemporaryEquipment([...background, ...clause], messageTypes);
+      return {
+        type,
+        ...readEquipment(clause, [...earlier, ...background]),
+        period: period ?? (isTemporary ? 'today' : 'lasting'),
+      };
     }
     case 'setTimeLimit': {
-      const tokens = removeRejectedOption(clause);
-      const minutes = readNumber(tokens, 'NUMBER minute') ?? readNumber(tokens, 'NUMBER (today|tonight)?$');
-      return { type, minutes, isUnlimited: matchesClause(clause, NO_TIME_LIMIT), period: period ?? 'today' };
+      // With a schedule, the limit holds as long as the schedule does.
+      const defaultPeriod = messageTypes.includes('setSchedule')
+        ? (readPeriod(earlier) ?? 'lasting')
+        : 'today';
+      return {
+        type,
+        minutes: readMinutes(clause),
+        isUnlimited: matchesClause(clause, NO_TIME_LIMIT),
+        period: period ?? readWeekdayPeriod(clause) ?? defaultPeriod,
+      };
     }
     case 'setGoal':
       return { type, goal: readGoal(removeRejectedOption(clause)) ?? readGoal(background) };
@@ -176,6 +157,7 @@ export function readIntent(
       return {
         type,
         isEverything: matchesClause(clause, SLOT_CUES.everything),
+        isInverted: matchesClause(clause, SLOT_CUES.exception),
         isLatest: matchesClause(clause, SLOT_CUES.latestMemory),
         kinds: findMatchingKeys(getSymbols(clause), FACT_KIND_PATTERNS),
         bodyParts: readBodyParts(clause),

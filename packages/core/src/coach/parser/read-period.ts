@@ -24,6 +24,12 @@ function readDayCount(clause: Clause): number | null {
   return null;
 }
 
+/** Reads "on Friday" as the coming one. */
+export function readWeekdayPeriod(clause: Clause): FactPeriod | null {
+  const weekday = clause.find((token) => token.weekday !== undefined)?.weekday;
+  return weekday !== undefined && matchesClause(clause, SLOT_CUES.singleWeekday) ? { weekday } : null;
+}
+
 /** Returns null when `clause` does not say how long its fact holds. */
 export function readPeriod(clause: Clause): FactPeriod | null {
   const dayCount = readDayCount(clause);

@@ -2,7 +2,7 @@
 const UNSTEMMED_WORDS = new Set(
   `notes trapped closed toe wedding lungs meeting evening news rowing dipped pressed recovering healing this does has was his its yes use used
   using being thing things bring sting string spring swing need feed speed shed shred bed red cutting one
-  butt lifts weights gains beaten tanked pulled numbers winded fitted wiped killed sessions workouts`.split(
+  butt lifts weights gains beaten tanked pulled numbers winded fitted wiped killed trained sessions workouts`.split(
     /\s+/,
   ),
 );

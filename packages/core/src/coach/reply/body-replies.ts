@@ -21,6 +21,14 @@ function describeInjuries(memories: readonly CoachMemory[]): string {
   ]);
 }
 
+/** After "my left knee hurts", "my knee" is the left one. */
+function addKnownSides(mention: BodyPartMention, memories: readonly CoachMemory[]): BodyPartMention[] {
+  const knownMentions = memories.flatMap(({ fact }) =>
+    fact.kind === 'injury' && fact.bodyPart === mention.bodyPart ? { ...mention, side: fact.side } : [],
+  );
+  return mention.side || knownMentions.length === 0 ? [mention] : knownMentions;
+}
+
 export function answerInjury(
   { bodyParts, period }: IntentOfType<'reportInjury'>,
   context: ReplyContext,
@@ -31,11 +39,16 @@ export function answerInjury(
       pendingDates: getDates(period, context),
     };
   }
-  const names = joinPhrases([...new Set(bodyParts.map(describeBodyPart))]);
+  const mentions = bodyParts.flatMap((mention) => addKnownSides(mention, context.memories));
+  const names = joinPhrases([...new Set(mentions.map(describeBodyPart))]);
   return {
-    text: `I’m leaving out exercises that load your ${names}${describePeriod(period, context)}. Stop any set that hurts, and see a doctor or physio if the pain is sharp or lasts.`,
+    text: joinSentences(
+      `I’m leaving out exercises that load your ${names}${describePeriod(period, context)}. Stop any set that hurts, and see a doctor or physio if the pain is sharp or lasts.`,
+      mentions.some(({ bodyPart }) => bodyPart === 'chest') &&
+        'If you feel pain or pressure in your chest, stop and get medical help now.',
+    ),
     ...saveFacts(
-      bodyParts.map((mention) => ({ kind: 'injury', ...mention })),
+      mentions.map((mention) => ({ kind: 'injury', ...mention })),
       period,
       context,
     ),

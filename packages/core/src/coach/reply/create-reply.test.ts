@@ -48,6 +48,10 @@ describe('answers', () => {
     expect(new Conversation().sendMessage('what’s on today? my knee hurts')).not.toContain('Back squat');
   });
 
+  it('explains no load from a plan that the same message eased', () => {
+    expect(new Conversation().sendMessage('why is the squat so heavy, I’m tired')).not.toContain('kg');
+  });
+
   it('says when an injury rules out a requested exercise', () => {
     expect(startConversation('my knee hurts').sendMessage('I love leg press')).toContain(
       'Leg press loads your knee',

@@ -76,7 +76,7 @@ function answerIntent(intent: CoachIntent, context: ReplyContext): ReplyPart | R
 }
 
 function isPlanRequest({ type }: CoachIntent): boolean {
-  return type === 'askPlan' || type === 'generateWorkout';
+  return type === 'askPlan' || type === 'askLoadReason' || type === 'generateWorkout';
 }
 
 function compareMemories(before: readonly CoachMemory[], after: readonly CoachMemory[]): MemoryUpdates {

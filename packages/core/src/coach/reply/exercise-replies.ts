@@ -119,7 +119,7 @@ export function answerSwap(
   if (!variant) return { text: explainUnplannable(to), exercise: from };
   return {
     text: joinSentences(
-      `${variant.name} replaces ${describeMention(from)}${describePeriod(period, context)}.`,
+      `${variant.name} replaces ${describeMention(from)}${describePeriod(period, context) || ' from now on'}.`,
       explainUnavailability(variant, context),
     ),
     exercise: mentionExercise(variant.id, context),

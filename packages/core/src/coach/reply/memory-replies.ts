@@ -19,25 +19,31 @@ export function answerMemoryQuestion({ memories, lifter }: ReplyContext): ReplyP
 }
 
 /** The most specific slot decides: "forget my knee injury" keeps the other injuries. */
+function isMemoryNamed(
+  memory: CoachMemory,
+  { kinds, bodyParts, exercises }: IntentOfType<'deleteMemory'>,
+): boolean {
+  const { fact } = memory;
+  if (bodyParts.length + exercises.length === 0) return kinds.includes(fact.kind);
+  const ids = [
+    ...('exercise' in fact ? fact.exercise.ids : []),
+    ...('selectedId' in fact ? [fact.selectedId] : []),
+  ];
+  return (
+    bodyParts.some((mention) => isMemoryOfBodyPart(memory, mention)) ||
+    exercises.some((mention) => mention.ids.some((id) => ids.includes(id)))
+  );
+}
+
 function selectMemories(
-  { isEverything, kinds, bodyParts, exercises, isLatest }: IntentOfType<'deleteMemory'>,
-  context: ReplyContext,
+  intent: IntentOfType<'deleteMemory'>,
+  { memories, lastMemoryKeys }: ReplyContext,
 ): CoachMemory[] {
-  return context.memories.filter((memory) => {
-    const { fact, key } = memory;
-    if (bodyParts.length + exercises.length > 0) {
-      const ids = [
-        ...('exercise' in fact ? fact.exercise.ids : []),
-        ...('selectedId' in fact ? [fact.selectedId] : []),
-      ];
-      return (
-        bodyParts.some((mention) => isMemoryOfBodyPart(memory, mention)) ||
-        exercises.some((mention) => mention.ids.some((id) => ids.includes(id)))
-      );
-    }
-    if (kinds.length > 0) return kinds.includes(fact.kind);
-    return isEverything || (isLatest && context.lastMemoryKeys.includes(key));
-  });
+  const { isEverything, isInverted, isLatest, kinds, bodyParts, exercises } = intent;
+  const named = memories.filter((memory) => isMemoryNamed(memory, intent));
+  if (isInverted) return named.length === 0 ? [] : memories.filter((memory) => !named.includes(memory));
+  if (kinds.length + bodyParts.length + exercises.length > 0) return named;
+  return memories.filter(({ key }) => isEverything || (isLatest && lastMemoryKeys.includes(key)));
 }
 
 export function answerDeletion(intent: IntentOfType<'deleteMemory'>, context: ReplyContext): ReplyPart {

@@ -92,13 +92,13 @@ function describePlan(context: ReplyContext): ReplyPart {
     return { text: 'Here’s your next session with that built in.', attachment: 'plan' };
   if (!firstPlanned) return { text: 'What you’ve told me rules out every exercise, so take a rest day.' };
   const minutes = Math.round(estimatePlanDurationSec(plan) / 60);
+  const summary = joinSentences(
+    readiness !== null && `Readiness is ${readiness}.`,
+    `Next up is your ${plan.dayType} day: ${SESSION_TEMPLATES[plan.focus].label.toLowerCase()}, about ${formatCount(minutes, 'minute')}.`,
+    `You start with ${describePlanned(firstPlanned, context)}.`,
+  );
   return {
-    text: joinSentences(
-      readiness !== null && `Readiness is ${readiness}.`,
-      `Next up is your ${plan.dayType} day: ${SESSION_TEMPLATES[plan.focus].label.toLowerCase()}, about ${formatCount(minutes, 'minute')}.`,
-      `You start with ${describePlanned(firstPlanned, context)}.`,
-      explainBackoff(context),
-    ),
+    text: [summary, explainBackoff(context)].filter(Boolean).join('\n\n'),
     attachment: 'plan',
     exercise: mentionExercise(firstPlanned.exerciseId, context),
   };
@@ -140,10 +140,17 @@ export function answerLoadQuestion(
   { exercises: [mention] }: IntentOfType<'askLoadReason'>,
   context: ReplyContext,
 ): ReplyPart {
+  if (isPlanOutdated(context))
+    return { text: 'That changes your session. The preview explains each new load.', attachment: 'plan' };
   if (mention && findPlanned(mention, context)) {
     return answerAboutExercise(
       mention,
-      (planned) => joinSentences(explainLoad(planned, context), explainBackoff(context)),
+      (planned) =>
+        joinSentences(
+          explainLoad(planned, context),
+          explainBackoff(context),
+          'You can change it in the preview.',
+        ),
       context,
     );
   }

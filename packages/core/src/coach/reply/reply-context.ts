@@ -37,11 +37,11 @@ export interface ReplyPart extends Partial<MemoryUpdates> {
   pendingDates?: MemoryDates | null;
 }
 
+/** `pendingDates` replaces the two periods that the parser uses as defaults. */
 export function getDates(period: FactPeriod, { lifter, pendingDates }: ReplyContext): MemoryDates | null {
-  return (
-    getMemoryDates(period, lifter.today) ??
-    (pendingDates && pendingDates.last >= lifter.today ? pendingDates : null)
-  );
+  const isDefault = period === 'lasting' || period === 'today';
+  if (isDefault && pendingDates && pendingDates.last >= lifter.today) return pendingDates;
+  return getMemoryDates(period, lifter.today);
 }
 
 /** Returns the ending of a sentence: ` today`, or nothing for a lasting fact. */

@@ -61,10 +61,22 @@ export function answerEquipment(intent: IntentOfType<'setEquipment'>, context: R
       ? exclusions
       : [{ text: 'What equipment do you have there?', pendingDates: getDates(period, context) }];
   }
-  const equipment = [...new Set([...getBaseEquipment(intent, context), ...available])].filter(
+  const baseEquipment = getBaseEquipment(intent, context);
+  if (
+    base === 'current' &&
+    unavailable.length === 0 &&
+    available.every((item) => baseEquipment.includes(item))
+  ) {
+    const names = describeEquipment(available);
+    return [
+      { text: `I already plan with ${names}. If that’s all you have, say “only ${names}”.` },
+      ...exclusions,
+    ];
+  }
+  const equipment = [...new Set([...baseEquipment, ...available])].filter(
     (item) => item !== 'bodyweight' && !unavailable.includes(item),
   );
-  const text = `I’m planning with ${describeEquipment(equipment)}${describePeriod(period, context)}.`;
+  const text = `I’m planning with ${describeEquipment(equipment)}${describePeriod(period, context) || ' from now on'}.`;
   return [{ text, ...saveFacts([{ kind: 'equipment', equipment }], period, context) }, ...exclusions];
 }
 
@@ -74,7 +86,8 @@ export function answerTimeLimit(
 ): ReplyPart {
   const ending = describePeriod(period, context);
   if (intent.minutes === null) {
-    if (!isUnlimited) return { text: 'How many minutes do you have?' };
+    if (!isUnlimited)
+      return { text: 'How many minutes do you have?', pendingDates: getDates(period, context) };
     return {
       text: `No time limit${ending}, then.`,
       ...saveFacts([{ kind: 'timeLimit', minutes: null }], period, context),

@@ -1,4 +1,4 @@
-import { INQUIRY, NOT, OPENING, WORKOUT, type IntentRule } from './rule';
+import { INQUIRY, NOT, OPENING, OTHER_PERSON, WORKOUT, type IntentRule } from './rule';
 
 export const ACUTE_INJURY = `(injure|injury|tweak|strain|sprain|pulled|tore|torn|tear|twist|roll|jam|broke
   |fracture|dislocate|hyperextend|rupture|herniated|surgery|operation|post op|threw out|threw my|blew
@@ -26,9 +26,11 @@ const BODY_PART = '(BODY|CONDITION)';
 const DENIED_SYMPTOM = `(${NOT}|stopped|quit|nothing) (more|longer|have|had|got|feel|in|any|been|give|cause
   |me|my|even|as|that|so|deal|struggle|suffer|with|from|left|right|BODY)* (${SYMPTOM}|CONDITION)
   & !not (stop|quit)`;
-const NOT_RECOVERED = `(${NOT}|until|till|hope|almost|nearly|once|let|to|far from) (feel|get|got|gotten
+const NOT_RECOVERED = `(${NOT}|until|till|hope|almost|nearly|once|let|to|far from|get) (feel|get|got|gotten
   |been|any|yet|all|too|so|that|do|look|it|is|my|BODY|back to|much)* ${RECOVERED}
   & !(is|are|BODY) back to normal`;
+const UNCONFIRMED_RECOVERY = `${OPENING} (if|when|once) | wish | hope | hopefully | i thought
+  | (should|will|might) be ${RECOVERED} | ${RECOVERED} (when|if|unless|until)`;
 
 const TIRED = `(tired|exhausted|exhaustion|fatigue|drained|sleepy|sluggish|lethargic|weary|groggy|worn (out
   |down)|wiped|(burnt|burned) out|burnout|run down|(am|feel) rundown|barely awake|feel (yesterday
@@ -57,7 +59,13 @@ export const BODY_RULES: IntentRule[] = [
       `(stop|no need to|not (need|have) to|not|quit) (worry|baby|protect|avoid|go easy|_ around
         |be careful) ... ${BODY_PART}`,
     ],
-    exceptions: [INQUIRY, NOT_RECOVERED, '(want|need|build) ~ (better|good|great)'],
+    exceptions: [
+      INQUIRY,
+      OTHER_PERSON,
+      NOT_RECOVERED,
+      UNCONFIRMED_RECOVERY,
+      '(want|need|build) ~ (better|good|great)',
+    ],
     overrides: ['reportInjury', 'reportFatigue', 'excludeExercise', 'preferExercise'],
   },
   {
@@ -78,7 +86,9 @@ export const BODY_RULES: IntentRule[] = [
     exceptions: [
       `${INQUIRY} & !my ~ ${BODY_PART}`,
       DENIED_SYMPTOM,
-      'doms | (avoid|prevent|not want to get) (get|any)? (injury|injured|hurt)',
+      OTHER_PERSON,
+      `${OPENING} what? if | used to (have|get|hurt)`,
+      'doms | (avoid|prevent|not want to) (get|any)? (injury|injured|hurt)',
       '(EXERCISE|that|it|this|you) (is|are) pain in (ass|BODY) | (his|her|their) ~ BODY',
     ],
   },
@@ -112,7 +122,8 @@ export const BODY_RULES: IntentRule[] = [
       `${INQUIRY} & !why (am i|do i feel)`,
       `${NOT} (am|feel|even|that|too|so|at all|longer|more|as|all|been)* (${TIRED}|${SPENT})`,
       'phone | (tired|sick) of | (slept|sleep) (great|fine|like (baby|log|rock)) & !not (sleep|slept)',
-      `(if|when|whenever) i (am|get|feel) | was ${TIRED} (yesterday|last|earlier)`,
+      OTHER_PERSON,
+      `(if|when|whenever) i (am|get|feel) | (will|going to) be ~ tomorrow | was ${TIRED} (yesterday|last|earlier)`,
     ],
   },
 ];

@@ -1,4 +1,4 @@
-import { INQUIRY, NOT, OPENING, WORKOUT, type IntentRule } from './rule';
+import { INQUIRY, NOT, OPENING, OTHER_PERSON, TRAINING_REPORT, WORKOUT, type IntentRule } from './rule';
 
 const TARGET = '(EXERCISE|it|them|those|these|(that|this) (one|exercise|lift|movement|move))';
 const SWAP = '(swap|replace|switch|substitute|sub|trade|exchange|change)';
@@ -12,7 +12,7 @@ const LIKE = `(love|like|prefer|enjoy|adore|dig|fan of|keen (on|to)|vibe with|(a
     |favour|favor|partial to|mood for|swear by|lean toward|(get on|do|respond) much? (better|best|well)
     (with|to|on)|all about)`;
 const INCLUDE = `(add|include|keep|put|throw|sprinkle|pick|choose|go with|default to|emphasize|emphasise|bring back
-    |program|prioritize|prioritise|work in|incorporate|stick (with|to)|focus on|use)`;
+    |program|prioritize|prioritise|work in|incorporate|stick (with|to)|focus on|use|make sure)`;
 const REFUSAL = `(${NOT}|refuse to|unable to) (ever|even|more|longer|want|wish|like|love|enjoy|do|to|be|see
   |any|give|make|have me|me|put|program|include|add|need|big|huge|fan of|keen on|into|feel|going|able
   |allowed|care for|schedule|suggest|prescribe|heavy|with|for|get on|handle|bother|use|plan|anymore
@@ -34,7 +34,7 @@ export const EXERCISE_RULES: IntentRule[] = [
         | (different|another|other) (exercise|movement|lift|option) & !prefer`,
       `EXERCISE ~ rather than ~ EXERCISE | rather than ~ EXERCISE ... EXERCISE | EXERCISE not EXERCISE
         & !prefer|like|love`,
-      `${REMOVE} EXERCISE (for|in favour of) EXERCISE`,
+      `${REMOVE} EXERCISE (for|in favour of) EXERCISE | rather ~ EXERCISE than ~ EXERCISE`,
     ],
     exceptions: [
       KEPT,
@@ -58,11 +58,13 @@ export const EXERCISE_RULES: IntentRule[] = [
     ],
     exceptions: [
       INQUIRY,
+      OTHER_PERSON,
+      `${TRAINING_REPORT} & !like|enjoy`,
       KEPT,
       'not have EXERCISE | no EXERCISE (at|here|available) | (has|is) no EXERCISE',
       `${NOT} (${DISLIKE}|mind)`,
       'i (skipped|dropped) ... (yesterday|last)',
-      'EXERCISE (pr|pb|record|max|progress)',
+      'EXERCISE (pr|pb|record|max|progress|(more than|over) NUMBER) | ^my EXERCISE (suck|is)',
     ],
     overrides: ['preferExercise', 'askPlan', 'setGoal'],
   },
@@ -81,7 +83,7 @@ export const EXERCISE_RULES: IntentRule[] = [
       `${KEPT} ~ EXERCISE | not mind ... EXERCISE`,
       'prefer ~ EQUIPMENT | like EQUIPMENT ~ (better|more)',
     ],
-    exceptions: [INQUIRY, '(like|love|want) to (know|see my)'],
+    exceptions: [INQUIRY, OTHER_PERSON, '(like|love|want) to (know|see my)'],
     overrides: ['generateWorkout', 'askPlan'],
   },
 ];

@@ -1,12 +1,19 @@
-import { ASKING, INQUIRY, NOT, WORKOUT, type IntentRule } from './rule';
-import { UNRELATED_DURATION } from './setup';
+import { ASKING, INQUIRY, NOT, OTHER_PERSON, WORKOUT, type IntentRule } from './rule';
+import { EQUIPMENT_REMARK, UNRELATED_DURATION } from './setup';
 
-const PAST = '(yesterday|last (night|week|time)|ago|earlier|was|were|did|went|finished)';
+const PAST = '(yesterday|last (night|week|time)|ago|earlier|was|were|did|went|finished|trained|used)';
 const OFF_TOPIC =
   '(eat|meal|dinner|lunch|protein|water|weather|rain|news|wear|time is it|date|game|how are you)';
 
 /** Looser rules for a whole message in which no clause has an intent. Only the first match counts. */
 export const FALLBACK_RULES: readonly IntentRule[] = [
+  {
+    type: 'deleteMemory',
+    patterns: [
+      'i can do? EXERCISE (again|now) | EXERCISE (is|are) (ok|fine|allowed) (again|now) | (allow|unban) EXERCISE',
+    ],
+    exceptions: [INQUIRY, NOT],
+  },
   {
     type: 'reportInjury',
     patterns: [
@@ -17,6 +24,7 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
     ],
     exceptions: [
       INQUIRY,
+      '^(if|when|once)',
       `big|bigger|small|smaller|tiny|skinny|huge|grow|strong|stronger|weak|lag|pump|look|long|short|cold
         |sweaty|show|fine|good|great|ok|happy`,
       `${NOT} ~ (hurt|sore|injured|bad)`,
@@ -30,7 +38,7 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
         | yuck | gross | overrated | give EXERCISE (miss|rest) | break from | gone$ | out$ | skip | remove
         | bye | (can|will|do) not (do|want|like) (it|them|those) | avoid | ditch | waste | pointless`,
     ],
-    exceptions: [INQUIRY, PAST, `${NOT} hate`],
+    exceptions: [INQUIRY, OTHER_PERSON, PAST, `${NOT} hate`],
   },
   {
     type: 'preferExercise',
@@ -40,12 +48,12 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
         | get enough | main (lift|EXERCISE) | nothing beats | happy | happier | fun
         | would be (nice|great|good) | prefer`,
     ],
-    exceptions: [INQUIRY, PAST],
+    exceptions: [INQUIRY, OTHER_PERSON, PAST],
   },
   {
     type: 'setEquipment',
     patterns: ['EQUIPMENT'],
-    exceptions: [INQUIRY, PAST, 'buy | cost | vs'],
+    exceptions: [INQUIRY, OTHER_PERSON, PAST, EQUIPMENT_REMARK, 'buy | cost | vs'],
   },
   {
     type: 'setTimeLimit',
@@ -54,7 +62,7 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
       '(done|out|up|finish|this|it|leave|here) (in|within|under) NUMBER$',
       '(quick|short|fast) one | make it snappy | in out | running late | no time',
     ],
-    exceptions: [INQUIRY, PAST, UNRELATED_DURATION],
+    exceptions: [INQUIRY, OTHER_PERSON, PAST, UNRELATED_DURATION],
   },
   {
     type: 'setSchedule',
@@ -64,7 +72,7 @@ export const FALLBACK_RULES: readonly IntentRule[] = [
       '(can do|only|work for me) & WEEKDAY|weekend|weekday',
       '(train|lift|workout) (more|less) (often|day)',
     ],
-    exceptions: [INQUIRY, PAST, '(for|in) NUMBER | day (off|in row|straight)'],
+    exceptions: [INQUIRY, OTHER_PERSON, PAST, '(for|in) NUMBER | day (off|in row|straight)'],
   },
   {
     type: 'askLoadReason',

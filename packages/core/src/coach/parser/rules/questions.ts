@@ -23,7 +23,7 @@ export const QUESTION_RULES: IntentRule[] = [
     type: 'askScore',
     patterns: [
       `score | readiness | percentile | fitness (level|number|rating|age) | my (rank|rating)
-        | how (fit|recovered|ready) am i`,
+        | how (fit|recovered|ready) am i | am i (ready|recovered) (enough|to train|today|$) | (many|my) points`,
       '(where|how) do i (rank|stack up|stand) | compare ~ (other|others|people|lifters|everyone)',
     ],
     exceptions: ['game|match|football|soccer|basketball|cricket|credit|movie|exam|lakers', 'not care'],
@@ -38,6 +38,8 @@ export const QUESTION_RULES: IntentRule[] = [
         |only|cut`,
       `${OPENING} (why|how come) (that|this|though|is that)?$`,
       `${LOAD}|EXERCISE & (seem|look|is not (that|this|NUMBER)) ~ (heavy|light|low|high|lot|much)`,
+      `(EXERCISE|weight|weights|load) ~ too (heavy|light)
+        | (drop|cut|lower|reduce) my? EXERCISE down? (to|by) NUMBER`,
     ],
     exceptions: ['(lose|gain) weight | how do i | why not | NUMBER (minute|day)'],
     overrides: [
@@ -57,6 +59,7 @@ export const QUESTION_RULES: IntentRule[] = [
     patterns: [
       `${ASKING} & ${RECORD}`,
       `^~ ${RECORD} ~ $ & !minute|day|week|hit|got|set|new|record (my|this|that)`,
+      `${OPENING} (heaviest|most|best|fastest) ~ i have`,
       `how (much|heavy|many) ~ (can|have) i ever? (EXERCISE|lift|gone|done|do) | how strong (is my|am i)
         | how fast (have|can) i | have i ever (EXERCISE|lifted|hit|pulled)`,
     ],
@@ -71,6 +74,7 @@ export const QUESTION_RULES: IntentRule[] = [
     patterns: [
       `${ASKING} & ${PROGRESS}`,
       '^~ (progress|gains|trend|improvement|stats) ~ $ | ^getting (stronger|better)',
+      '(i (have|am)|EXERCISE (has|have|is)) hit? (plateau|stall|stagnate) | compare my (EXERCISE|lifts|numbers)',
       `how (am i|have i been|are we|did i|i am|have i) (do|done|going|getting on|tracking|performing
         |training|lifting) | how far ~ come | how much (stronger|better|fitter)`,
       `how (is|are|has|have|was|did) my? ~ (EXERCISE|SPORT|lift|lifts|training|strength|numbers|volume|week
@@ -118,7 +122,7 @@ export const QUESTION_RULES: IntentRule[] = [
         |scheduled|coming up) & !how (do|can|to|often) | (before|after|pre|post|best|good) _? ${WORKOUT}
         | (was|did) | how many (day|time)`,
       `(what|which) ~ (am i|are we|we|should (i|we)|do (i|we)|i am|will i|shall we|i should) (be
-        |supposed to|meant to|going to|have to|need to)? (do|train|lift|hit|work|workout|have|got|EXERCISE)
+        |supposed to|meant to|going to|have to|need to)* (do|train|lift|hit|work|workout|have|got|EXERCISE)
         & !wrong|about|if|rest day`,
       `what is (on|up)? for? ${WHEN} (like|look like|going to be)?$ | what is (on|first|up next)$
         | (what|how) (does|is) ${WHEN} look | what about ${WHEN}`,

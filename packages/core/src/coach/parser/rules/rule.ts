@@ -21,6 +21,16 @@ export const INQUIRY = `${OPENING} (what|how|why|which|who|when (is|do|did|shoul
   |you|my)|do (i|you)|should i|am i|have i|will (i|it|this|my)) & !(how|what) about | what if | why not
   | why do not | is (it|that) (possible|ok) | is there | what (can|should) (i|we) do`;
 
+const PERSON = `(wife|husband|partner|girlfriend|boyfriend|friend|buddy|brother|sister|mum|mom|mother|dad|father
+  |son|daughter|colleague|dog|cat)`;
+
+/** A statement about someone other than the lifter. */
+export const OTHER_PERSON = `${OPENING} (my (training|gym)? ${PERSON}|he|she) & !i|me|we|us|_ my`;
+
+/** A report of finished training, which asks for no change. */
+export const TRAINING_REPORT = `${OPENING} (yesterday|today)? i (have|just|only|already)* (trained|used|did)
+  & !my ~ BODY`;
+
 /** Any request for information. */
 export const ASKING = `(what|how|why|which|where|when|show|tell|list|check|see|know|explain|remind|give me
   |pull up|look up|curious|wonder|${OPENING} ((is|are|am|has|have|did|do|does|was) (i|you|we|my|it|this

@@ -1,6 +1,6 @@
 import type { TrainingGoal } from '../../../programming';
 import type { WordPattern } from '../pattern';
-import { INQUIRY, NOT, OPENING, WORKOUT, type IntentRule } from './rule';
+import { INQUIRY, NOT, OPENING, OTHER_PERSON, TRAINING_REPORT, WORKOUT, type IntentRule } from './rule';
 
 export const GEAR = '(equipment|gear|kit|weights)';
 export const OUT_OF_USE = `(broken|broke|busted|taken|busy|occupied|in use|out of (order|service|action)|unavailable|not available
@@ -11,6 +11,9 @@ export const NO_GEAR = `${NOT} (have|got|any|access|to|get|go|make it|at|my)* ($
 export const FULL_GYM = `(full|proper|commercial|real|regular|normal|usual|equipped|big) gym
   | back (at|in|to) my? gym | gym has everything | (all|full) my? ${GEAR} | gym (access|membership)
   & !${NOT}|lost|cancel`;
+/** Names equipment without saying whether it is available. */
+export const EQUIPMENT_REMARK = `EQUIPMENT only? (is|are|go|weigh|feel) | (prefer|like|love) ~ EQUIPMENT
+  | i use EQUIPMENT for & !${NOT}|${OUT_OF_USE}|all|have|got|available|fixed|free|back`;
 export const NO_TIME_LIMIT = `no time (limit|cap|constraint|pressure) | (plenty|lots|loads) of time | (have|got) all (day|time)
     | no rush | not in (rush|hurry) | unlimited time & !not (have|got)? (lots|loads|all)`;
 
@@ -42,7 +45,7 @@ const AIM = `(want|would (like|love)|(try|train|look|hope|need|plan|time|like|he
 export const UNRELATED_DURATION = `(slept|sleep|SPORT|rest|took|did|spent|was|held|nap|drove|waited) (for
   |only|about|like|just|in|me|under|barely|around)* (NUMBER (or|to)?)? NUMBER minute
   | NUMBER minute (of? (sleep|rest|SPORT|nap|power|drive|commute)|ago|between|last night)
-  | (back|there|you) in NUMBER minute | ran`;
+  | (back|there|you|(at|to) gym) in NUMBER minute | ran | add NUMBER minute`;
 
 export const DAY_COUNT =
   'NUMBER (training|gym|lifting)? (day|time|x|d|session|sessions|workout|workouts|morning|evening|night)';
@@ -64,7 +67,7 @@ export const SETUP_RULES: IntentRule[] = [
         & !${WORKOUT}`,
       `EXERCISE (is|are) all? (broken|taken|busy|occupied|in use|out of order|unavailable)`,
     ],
-    exceptions: [INQUIRY, 'my EQUIPMENT is NUMBER | prefer | like EQUIPMENT'],
+    exceptions: [INQUIRY, OTHER_PERSON, `${TRAINING_REPORT} & !not`, EQUIPMENT_REMARK],
   },
   {
     type: 'setTimeLimit',
@@ -74,7 +77,7 @@ export const SETUP_RULES: IntentRule[] = [
         |more than|longer than|over|done|out|leave|finish|quick|short|today|tonight|tomorrow|can|give|need
         |all|available|cut|shorten|trim|squeeze|window|each|per|time|lunch|closes|something|want|do
         |${WORKOUT}`,
-      `${OPENING} (about|around|for|in|say)? (NUMBER (to|or)?)? NUMBER minute (or so|ish|long)?$`,
+      `${OPENING} (about|around|for|in|say)? (NUMBER (to|or)?)? NUMBER minute (or so|ish|long)? ($|no)`,
       `(short|tight|low|pressed|pushed|strapped|crunched|limited) (on|for)? time
         | time (crunch|is (tight|short|limited))
         | (not (have|got)? (much|lot of)|barely any|hardly any) time | not (have|got) long`,
@@ -84,7 +87,7 @@ export const SETUP_RULES: IntentRule[] = [
       '(only (have|got)|keep it (under|to)) (about|like)? NUMBER (today|tonight)?$',
       NO_TIME_LIMIT,
     ],
-    exceptions: [INQUIRY, UNRELATED_DURATION],
+    exceptions: [INQUIRY, OTHER_PERSON, UNRELATED_DURATION],
   },
   {
     type: 'setSchedule',
@@ -96,13 +99,19 @@ export const SETUP_RULES: IntentRule[] = [
         | day (ago|off|in row|straight)`,
       `WEEKDAY (to|through|thru|or)? WEEKDAY | mwf | every (other day|weekday)
         | (only|just) on? (weekend|weekday) | (weekend|weekday) only`,
-      `(train|lift|workout|work out|gym|available|free|come in) ~ (every single? day|everyday|daily|weekend
+      `(train|lift|workout|work out|gym|available|free|come) ~ (every single? day|everyday|daily|weekend
         |weekday|WEEKDAY)`,
       `not (do|make) ~ WEEKDAY | WEEKDAY ~ (not work|rest day|off|out$)
         | (change|update|set|new) ~ (schedule|frequency|training day) | schedule has? changed
         | (add|drop|cut) (another|NUMBER)? training? day | day per? week ~ NUMBER`,
     ],
-    exceptions: [INQUIRY, `(went|did|missed) ~ NUMBER | last week`],
+    exceptions: [
+      INQUIRY,
+      OTHER_PERSON,
+      TRAINING_REPORT,
+      '(went|did|missed) ~ NUMBER | last week',
+      'i (play|SPORT) & !train|lift|gym|workout',
+    ],
     overrides: ['askPlan'],
   },
   {
@@ -120,6 +129,8 @@ export const SETUP_RULES: IntentRule[] = [
     ],
     exceptions: [
       INQUIRY,
+      OTHER_PERSON,
+      'EXERCISE ~ NUMBER ~ today',
       `${NOT} (want|try|look|care|interested) & !just|only`,
       '(want|like|love|need) to (know|see|check) | score | pulled | going to SPORT | go for SPORT',
     ],

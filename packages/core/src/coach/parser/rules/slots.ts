@@ -31,9 +31,20 @@ export const FACT_KIND_PATTERNS: Record<FactKind, WordPattern> = {
 export const SLOT_CUES = {
   /** The stated time is when the injury began, not when it ends. */
   onset: `(been|had|since|started|ago|${ACUTE_INJURY})`,
-  temporaryEquipment: `hotel|travel|travelling|trip|holiday|vacation|closed|shut|here|with me|right now
+  soreness: `sore|soreness|stiff|tight|killed my & !pain|painful|hurt|sharp|always|still|been|${ACUTE_INJURY}`,
+  /** A body part after it is not the injured one: "my shoulder hurts when I lift my arm". */
+  afterInjuredParts: '^(when|whenever|while|if|not my)',
+  detachedSide: '^(left|right) (one|side|is|still|hurt)',
+  /** Asks about one session, without ruling the exercise out. */
+  singleSession: `skip|alternative|substitute for|what ... instead|can (i|we) ... instead|something (else|other)
+      |(workout|session) (without|with no)`,
+  ownEquipment: 'my gym|(home|garage) gym|own|bought|sold|joined|i (train|workout|lift)',
+  completeEquipment: `only|just|all|nothing|home|hotel|garage|with|limited|stick|today|workout|session|gym has
+      |^EQUIPMENT|EQUIPMENT EQUIPMENT`,
+  deniedMinutes: 'not (have|got) NUMBER minute',
+  temporaryEquipment: `am (at|stuck at)? home|hotel|travel|travelling|trip|holiday|vacation|closed|shut|here|with me|right now
     |${OUT_OF_USE}`,
-  beforeMissingEquipment: `(${NOT}|sold|lost|except|rid of|hogging|lack) (have|got|own|any|access|to|my
+  beforeMissingEquipment: `(${NOT}|sold|lost|except|rid of|hogging|lack|hate|dislike|avoid|skip|stop|lose|ditch) (like|want|using|have|got|own|any|access|to|my
     |more|longer|use|or|nor|all|even|EQUIPMENT)*$`,
   afterMissingEquipment: `^EQUIPMENT* (is|are)? all? ${OUT_OF_USE}`,
   addedEquipment: `bought|added|picked up|new|now|too|as well|arrived|again|just got|fixed
@@ -46,7 +57,7 @@ export const SLOT_CUES = {
     '(sub|swap) in EXERCISE | EXERCISE in for | (substitute|sub) EXERCISE for | EXERCISE not EXERCISE',
   onlyReplacement: `(it|them|that|this|those|one) out? (for|with|to) EXERCISE | (switch|change|swap) to EXERCISE
       | EXERCISE ~ (instead|place)`,
-  rejectedOption: `^_ (not|instead of|rather than|over) & !^(do|can|is|am|will|have|should|nothing|go) | over NUMBER
+  rejectedOption: `^_ (not|instead of|rather than|over) & !^(do|did|can|is|am|will|have|should|nothing|go) | over NUMBER
       | not (more|longer|over)`,
   usualGym: 'back|regular|normal|usual & !full',
   unavailableDays: `${NOT}|off|rest day|WEEKDAY (is|are) out & !more than`,
@@ -57,6 +68,8 @@ export const SLOT_CUES = {
   everything: `everything | (it|them) all | all (of|my|your)* (memory|notes|you) | slate | start (over|fresh|from)
       | (clear|wipe|reset|erase|delete|purge) (your|my)? (whole|entire)? (memory|notes)$
       | (know|remember) about me & !about (my|that|this)`,
+  exception: 'except|apart from|other than|besides',
+  singleWeekday: '(on|this|next) WEEKDAY & !WEEKDAY WEEKDAY|until|till|from',
   beforePeriodUnit: '(for (about|another|next)? NUMBER?|next NUMBER)$',
   lastWeekday: '(until|till) next? WEEKDAY',
   weekdayRange: 'WEEKDAY (to|through|thru) WEEKDAY',
