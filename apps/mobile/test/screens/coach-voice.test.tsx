@@ -66,6 +66,14 @@ it('explains a denied microphone', async () => {
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
 
+it('listens again after recognition fails', async () => {
+  const app = await dictateMessage({ outcome: 'failed' });
+  app.fakes.speechRecognizer.controls.setState({ outcome: 'finished' });
+  await tapControl('Try again');
+  await advanceTime(2000);
+  expect(screen.getByText('No more lunges')).toBeVisible();
+});
+
 it('offers typing when recognition fails', async () => {
   await dictateMessage({ outcome: 'failed' });
   expect(screen.getByText('You can type your message instead.')).toBeVisible();

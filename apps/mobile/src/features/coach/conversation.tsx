@@ -1,6 +1,7 @@
 import type { WorkoutPlan } from '@tracker/core';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useHistory } from '../../data/hooks';
 import { Screen } from '../../ui/screen';
 import { BackoffStreakNotice } from './backoff-streak-notice';
 import { CoachHeader } from './coach-header';
@@ -43,7 +44,12 @@ export function Conversation({ plan }: { plan: WorkoutPlan }): ReactNode {
   const hasFailed = outbox.unsentMessages.length > 0 && !outbox.isSending;
   const nodes = [...renderMessages(messages, hasFailed ? null : plan), ...renderUnsentMessages(outbox)];
   const allMessages = [...messages, ...outbox.unsentMessages];
-  const lastTurnIndex = allMessages.findLastIndex(({ role }) => role === 'user');
+  const lastSession = useHistory().sessions.at(-1);
+  const hasNewerSession = (lastSession?.endedAt ?? 0) > (allMessages.at(-1)?.createdAt ?? 0);
+  // After a session, the thread opens at its end, where the back-off notice is.
+  const lastTurnIndex = hasNewerSession
+    ? allMessages.length
+    : allMessages.findLastIndex(({ role }) => role === 'user');
   // The avoiding view starts at the top of the window, so it needs no offset for the header or the tab bar.
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

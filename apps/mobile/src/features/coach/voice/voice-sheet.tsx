@@ -28,6 +28,17 @@ function ListeningBadge(): ReactNode {
   );
 }
 
+function FailureBanner(): ReactNode {
+  return (
+    <Banner
+      icon={MicOff}
+      tone="warning"
+      title="Voice isn’t working right now"
+      message="You can type your message instead."
+    />
+  );
+}
+
 function Transcript({ status, transcript, volumes, resumeListening }: Dictation): ReactNode {
   const isListening = status === 'listening';
   const placeholder = isListening ? 'Say how you feel, or ask what’s on today' : 'I didn’t catch anything';
@@ -48,15 +59,7 @@ function Transcript({ status, transcript, volumes, resumeListening }: Dictation)
             onPress={resumeListening}
           />
         )}
-        {status === 'failed' && (
-          <Banner
-            icon={MicOff}
-            tone="warning"
-            title="Voice isn’t working right now"
-            message="You can type your message instead."
-            action={{ label: 'Try again', onPress: resumeListening }}
-          />
-        )}
+        {status === 'failed' && <FailureBanner />}
       </Column>
     </>
   );
@@ -101,16 +104,20 @@ export function VoiceSheet({ onSend, onEdit, onClose }: VoiceSheetProps): ReactN
     speechRecognizer.openSettings();
   }
 
+  const hasFailedWithoutText = status === 'failed' && transcript === '';
+  const canDictate = status !== 'denied' && !hasFailedWithoutText;
   return (
     <Sheet title="Talk to your coach" onClose={onClose}>
-      {status === 'denied' ? (
+      {status === 'denied' && (
         <Banner
           icon={MicOff}
           tone="warning"
           title="Microphone access is off"
           message="To talk to your coach, allow the microphone and speech recognition in Settings. Typing still works."
         />
-      ) : (
+      )}
+      {hasFailedWithoutText && <FailureBanner />}
+      {canDictate && (
         <>
           <Transcript {...dictation} />
           <SpeakRepliesRow />
@@ -124,9 +131,11 @@ export function VoiceSheet({ onSend, onEdit, onClose }: VoiceSheetProps): ReactN
           spokenLabel="Type instead"
           onPress={() => onEdit(transcript)}
         />
-        {status === 'denied' ? (
-          <Button fill label="Open Settings" onPress={openSettings} />
-        ) : (
+        {status === 'denied' && <Button fill label="Open Settings" onPress={openSettings} />}
+        {hasFailedWithoutText && (
+          <Button fill icon={Mic} label="Try again" onPress={dictation.resumeListening} />
+        )}
+        {canDictate && (
           <Button fill label="Send" isDisabled={transcript === ''} onPress={() => onSend(transcript)} />
         )}
       </Row>
