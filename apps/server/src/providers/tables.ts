@@ -68,6 +68,8 @@ export const providerUploads = pgTable(
     status: text().$type<UploadResult['status']>().notNull().default('pending'),
     /** The provider's id of an upload that it is still processing. */
     uploadId: text(),
+    /** Set when the provider accepts the upload. */
+    externalId: text(),
     queuedAt: epochTimestamp().notNull(),
     attemptCount: integer().notNull().default(0),
   },

@@ -1,9 +1,23 @@
 import { isShareableSession, type SyncDocument } from '@tracker/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database';
+import { cachePreparedQuery } from '../database/prepared-query';
 import type { Services } from '../services';
 import { getCompletedSessions } from './server-documents';
 import { providerLinks, providerUploads } from './tables';
+
+const getLinksQuery = cachePreparedQuery((database) =>
+  database
+    .select({
+      id: providerLinks.id,
+      provider: providerLinks.provider,
+      connectedAt: providerLinks.connectedAt,
+    })
+    .from(providerLinks)
+    .where(eq(providerLinks.userId, sql.placeholder('userId')))
+    .for('key share')
+    .prepare('lock_provider_links'),
+);
 
 /**
  * Queues the sessions in `changed` that ended after a link was connected, once for each link.
@@ -17,11 +31,7 @@ export async function queueUploads(
 ): Promise<void> {
   const sessions = getCompletedSessions(changed).filter(isShareableSession);
   if (sessions.length === 0) return;
-  const links = await transaction
-    .select()
-    .from(providerLinks)
-    .where(eq(providerLinks.userId, userId))
-    .for('key share');
+  const links = await getLinksQuery(transaction).execute({ userId });
   const rows = links
     .filter(({ provider }) => providers[provider]?.uploader)
     .flatMap((link) =>

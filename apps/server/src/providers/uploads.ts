@@ -11,12 +11,18 @@ import { callWithAccessToken } from './tokens';
 const MAX_UPLOADS_PER_SYNC = 10;
 export const UPLOAD_LIFETIME_MS = 30 * DAY_MS;
 
+/** Undoing a deletion restores the session under a new id, which queues it again. */
+async function isUploaded({ database }: Services, linkId: string, externalId: string): Promise<boolean> {
+  const isSameUpload = and(eq(providerUploads.linkId, linkId), eq(providerUploads.externalId, externalId));
+  return (await database.$count(providerUploads, isSameUpload)) > 0;
+}
+
 async function attemptUpload(
   services: Services,
   link: LinkRow,
   uploader: ProviderUploader,
   { sessionId, uploadId, queuedAt }: UploadRow,
-): Promise<UploadResult> {
+): Promise<UploadResult & { externalId?: string }> {
   if (services.getNow() - queuedAt > UPLOAD_LIFETIME_MS) return { status: 'rejected' };
   const { checkUpload } = uploader;
   if (uploadId !== null && checkUpload)
@@ -25,7 +31,12 @@ async function attemptUpload(
   if (!session || !isShareableSession(session)) return { status: 'done' };
   const upload = await readSessionUpload(services.database, link.userId, session);
   if (!upload) return { status: 'pending' };
-  return callWithAccessToken(services, link.id, (token) => uploader.uploadSession(token, upload));
+  const { externalId } = upload;
+  if (await isUploaded(services, link.id, externalId)) return { status: 'done' };
+  const result = await callWithAccessToken(services, link.id, (token) =>
+    uploader.uploadSession(token, upload),
+  );
+  return result.status === 'rejected' ? result : { ...result, externalId };
 }
 
 /** An upload that the provider is still processing stays pending, and the next sync checks it. */

@@ -101,6 +101,15 @@ describe('a ride on the platform', () => {
     expect(await pullBodies(user, 'session')).toEqual([{ ...recording, sourceIds: ['intervals:B'] }]);
   });
 
+  it('stays one session when an offline edit of it arrives after its merge into a recording', async () => {
+    const ride = await importRide();
+    await pushSession(user, buildCardioSession({ sport: 'ride', trackChunkCount: 1 }));
+    await pushSession(user, { ...ride, title: 'Hill loop', editedAt: NOW }, { updatedAt: NOW + MINUTE_MS });
+    expect(await pullBodies(user, 'session')).toMatchObject([
+      { title: 'Hill loop', cardio: [{ trackChunkCount: 1 }] },
+    ]);
+  });
+
   it('does not overwrite an edit that was made offline before the merge', async () => {
     const ride = buildHealthRide();
     await pushSession(user, ride, { updatedAt: NOW - HOUR_MS });

@@ -40,6 +40,15 @@ describe('imports', () => {
     expect(await importActivity(buildIntervalsActivity())).toMatchObject([{ utcOffsetMin: 120 }]);
   });
 
+  it('counts standing still, but not pauses, in the duration', async () => {
+    const activity = buildIntervalsActivity({
+      elapsed_time: 3600,
+      icu_recording_time: 3300,
+      moving_time: 3000,
+    });
+    expect(await importActivity(activity)).toMatchObject([{ durationSec: 3300 }]);
+  });
+
   it('reads a virtual ride as indoor', async () => {
     expect(await importActivity(buildIntervalsActivity({ type: 'VirtualRide' }))).toMatchObject([
       { sport: 'ride', indoor: true },

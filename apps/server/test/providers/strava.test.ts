@@ -42,6 +42,12 @@ describe('upload files', () => {
     expect(file).toContain('<Time>2026-10-20T07:25:00.000Z</Time><DistanceMeters>5000</DistanceMeters>');
   });
 
+  it('ends samples without a distance at the typed distance', async () => {
+    const track = [[{ t: NOW, heartRateBpm: 120 }], [{ t: NOW + 1000, heartRateBpm: 150 }]];
+    const { file } = await submitUpload(buildUpload(buildCardioSession({ indoor: true }), track));
+    expect(file).toContain('<DistanceMeters>5000</DistanceMeters><HeartRateBpm><Value>150<');
+  });
+
   it('sends working sets as JSON', async () => {
     const session = buildLiftSession('back-squat', [
       { kg: 40, type: 'warmup' },

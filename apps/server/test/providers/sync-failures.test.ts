@@ -31,7 +31,7 @@ describe('tokens', () => {
   it.each(['oura', 'strava'])('stores each rotated %s refresh token', async (provider) => {
     const user = await createLinkedUser(provider);
     for (let runIndex = 0; runIndex < 2; runIndex += 1) {
-      await pushSession(user, buildSession({ startedAt: NOW }));
+      await pushSession(user, buildSession({ startedAt: server.clock.now }));
       await runJobs({ afterMs: TOKEN_LIFETIME_MS });
     }
     expect(countRefreshes()).toBe(2);

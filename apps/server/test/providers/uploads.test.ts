@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTrackChunks, DAY_MS, MINUTE_MS, pushEndpoint } from '@tracker/core';
 import { buildDocument, buildLiftSession, NOW } from '@tracker/core/test';
 import { beforeEach, expect, it } from 'vitest';
@@ -63,6 +64,16 @@ it('does not upload a session that was deleted while it waited', async () => {
   await pushSession(user, session, { isDeleted: true });
   await runJobs();
   expect(await listUploads()).toEqual([]);
+});
+
+it('does not upload a session again after its deletion is undone', async () => {
+  const session = buildWorkout();
+  await pushSession(user, session);
+  await runJobs();
+  await pushSession(user, session, { isDeleted: true });
+  await pushSession(user, { ...session, id: randomUUID() });
+  await runJobs();
+  expect(await listUploads()).toHaveLength(1);
 });
 
 it('waits for the track', async () => {

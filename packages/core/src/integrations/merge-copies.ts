@@ -1,8 +1,7 @@
 import { correctCardioEntry, getTrackChunkIds, type CardioEntry } from '../cardio';
-import { MAX_NOTE_LENGTH } from '../limits';
+import { MAX_NOTE_LENGTH, MAX_SOURCE_IDS_PER_SESSION } from '../limits';
 import type { Session } from '../sessions';
 
-const MAX_MERGED_SOURCE_IDS = 20;
 const SOURCE_PRECEDENCE: readonly Session['source'][] = ['app', 'health', 'platform', 'import'];
 
 /** Negative when `a` takes precedence: the latest user edit, then the app, the health store, a platform, a file. */
@@ -58,6 +57,6 @@ export function mergeWorkoutCopies(kept: Session, copy: Session): Session {
   return {
     ...selectValues(kept, copy),
     notes: mergeNotes(kept.notes, copy.notes),
-    sourceIds: [...new Set([...kept.sourceIds, ...copy.sourceIds])].slice(0, MAX_MERGED_SOURCE_IDS),
+    sourceIds: [...new Set([...kept.sourceIds, ...copy.sourceIds])].slice(0, MAX_SOURCE_IDS_PER_SESSION),
   };
 }

@@ -1,4 +1,4 @@
-import { groupItems } from '../import/group-items';
+import { groupItems } from '../collections';
 import { getMean, roundToDecimals } from '../math';
 import { createReadinessEntry, type ReadinessEntry } from '../score/readiness-document';
 import { HOUR_MS, type LocalDate } from '../time';

@@ -1,9 +1,11 @@
 import {
   canExportGpx,
   generateGpx,
+  roundToDecimals,
   SECOND_MS,
   type CardioEntry,
   type Sport,
+  type Track,
   type TrackSample,
 } from '@tracker/core';
 import type { SessionUpload } from '../fitness-provider';
@@ -52,6 +54,17 @@ function formatTrackpoint({ t, distanceM, heartRateBpm, cadenceRpm, powerW }: Tr
   return `<Trackpoint>${elements.filter(Boolean).join('')}</Trackpoint>`;
 }
 
+/** Platforms read the distance from trackpoints, so a typed `distanceM` is spread evenly over samples without one. */
+function fillDistances(track: Track, distanceM: number): Track {
+  const samples = track.flat();
+  if (distanceM === 0 || samples.some((sample) => sample.distanceM)) return track;
+  const stepM = distanceM / Math.max(1, samples.length - 1);
+  let sampleIndex = 0;
+  return track.map((segment) =>
+    segment.map((sample) => ({ ...sample, distanceM: roundToDecimals(stepM * sampleIndex++, 2) })),
+  );
+}
+
 /** Holds no user text, so nothing needs escaping. A session without samples gets one at each end. */
 function formatTcx(upload: SessionUpload): string {
   const { startedAt } = upload.session;
@@ -61,7 +74,7 @@ function formatTcx(upload: SessionUpload): string {
     { t: startedAt, distanceM: 0 },
     { t: startedAt + durationSec * SECOND_MS, distanceM },
   ];
-  const track = upload.track.length > 0 ? upload.track : [endpoints];
+  const track = upload.track.length > 0 ? fillDistances(upload.track, distanceM) : [endpoints];
   const startTime = new Date(startedAt).toISOString();
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',

@@ -42,6 +42,7 @@ const activitySchema = z.object({
   start_date_local: z.iso.datetime({ local: true }),
   trainer: z.boolean().nullish(),
   elapsed_time: measurementSchema,
+  icu_recording_time: measurementSchema,
   moving_time: measurementSchema,
   distance: measurementSchema,
   total_elevation_gain: measurementSchema,
@@ -73,7 +74,8 @@ export function parseIntervalsActivities(records: readonly unknown[]): ExternalW
       startedAt,
       endedAt: startedAt + Math.max(activity.elapsed_time ?? 0, activity.moving_time ?? 0) * SECOND_MS,
       utcOffsetMin: Math.round((localStartAsUtc - startedAt) / MINUTE_MS),
-      durationSec: activity.moving_time,
+      // Moving time also excludes standing still, which would make the pace faster than it was.
+      durationSec: activity.icu_recording_time ?? activity.moving_time,
       distanceM: activity.distance,
       elevationGainM: activity.total_elevation_gain,
       avgHr: activity.average_heartrate,

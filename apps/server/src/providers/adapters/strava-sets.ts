@@ -19,6 +19,7 @@ export const STRAVA_EXERCISE_TYPES: Record<string, string> = {
   'face-pull': 'FACE_PULL',
   'front-squat': 'BARBELL_FRONT_SQUAT',
   'goblet-squat': 'GOBLET_SQUAT',
+  'incline-dumbbell-press': 'INCLINE_DUMBBELL_BENCH_PRESS',
   'lat-pulldown': 'LAT_PULLDOWN',
   'leg-extension': 'MACHINE_LEG_EXTENSION',
   'leg-press': 'MACHINE_LEG_PRESS',
