@@ -27,6 +27,12 @@ function getRecordValue({ documents }: TestApp, exerciseId: string) {
   return getExerciseRecords(performances, getExercise(exerciseId), TODAY).alltime.best?.value;
 }
 
+it('rounds a pending weight to the plates of the other unit', async () => {
+  await launchWorkout({ blocks: [buildPendingBlock('bench-press', [{ kg: 100, reps: 5 }])] });
+  await selectExerciseOption('Bench press', 'Use lb for this exercise');
+  expect(screen.getByLabelText('Bench press set 1 weight: 220')).toBeVisible();
+});
+
 describe('a cable row in pounds beside a bench press in kilograms', () => {
   let app: TestApp;
 

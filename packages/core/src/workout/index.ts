@@ -1,4 +1,5 @@
 export * from './complete-session';
+export * from './converted-loads';
 export * from './edit-blocks';
 export * from './edit-session';
 export * from './past-session';

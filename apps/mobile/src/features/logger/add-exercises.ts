@@ -6,6 +6,7 @@ import {
   isLogged,
   isWorkingSet,
   prefillSets,
+  roundConvertedLoads,
   swapBlock,
   type CreateId,
   type ExerciseBlock,
@@ -13,7 +14,7 @@ import {
   type SetValues,
 } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
-import { getExerciseRestSec } from '../../data/store/selectors';
+import { getExerciseRestSec, getLoadContext } from '../../data/store/selectors';
 import type { ExerciseSelection } from '../exercises/picker-request';
 
 interface BlockTemplate extends Partial<Pick<ExerciseBlock, 'notes' | 'supersetGroup'>> {
@@ -21,18 +22,19 @@ interface BlockTemplate extends Partial<Pick<ExerciseBlock, 'notes' | 'supersetG
   sets: readonly SetValues[];
 }
 
-/** Returns a block of pending sets, with the rest that is set for its exercise. */
+/** Returns a block of pending sets, with the rest and in the unit that are set for its exercise. */
 export function createPendingBlock(
   template: BlockTemplate,
   documents: DocumentStore,
   createId: CreateId,
 ): ExerciseBlock {
-  return createBlock({
+  const block = createBlock({
     ...template,
     id: createId(),
     restSec: getExerciseRestSec(documents, template.exerciseId),
     sets: createPendingSets(template.sets, createId),
   });
+  return roundConvertedLoads(block, getLoadContext(documents, template.exerciseId));
 }
 
 function getPreviousSets(

@@ -7,6 +7,7 @@ import {
   reassignBlock,
   removeBlock,
   replacePendingWarmups,
+  roundConvertedLoads,
   updateBlock,
   type ExerciseBlock,
   type ExerciseSettings,
@@ -15,6 +16,7 @@ import {
   type WeightUnit,
 } from '@tracker/core';
 import { useDocumentStore } from '../../../data/hooks';
+import { getLoadContext } from '../../../data/store/selectors';
 import { useServices } from '../../../platform/services-context';
 import { attemptSave } from '../../../ui/toast';
 import { openExercisePicker } from '../../exercises/picker-request';
@@ -66,7 +68,12 @@ export function useBlockCommands(
     joinSuperset: (partnerId) => editor.updateSession((session) => joinSuperset(session, id, partnerId)),
     leaveSuperset: () => editor.updateSession((session) => leaveSuperset(session, id)),
     removeExercise: () => editor.updateSession((session) => removeBlock(session, id)),
-    changeUnit: (unit) => saveSettings({ unit }),
+    changeUnit(unit) {
+      saveSettings({ unit });
+      // The sets of a past session were performed, so their weights stay exact.
+      if (editor.mode === 'past') return;
+      changeBlock((current) => roundConvertedLoads(current, getLoadContext(documents, exerciseId)));
+    },
     changeRest(restSec) {
       changeBlock((current) => ({ ...current, restSec }));
       saveSettings({ restSec });
