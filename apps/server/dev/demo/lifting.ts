@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import {
-  clamp,
   createBlock,
   createRoutine,
   createSet,
   DAY_PRESCRIPTIONS,
   getAllSets,
   MINUTE_MS,
+  roundRpe,
+  roundToStep,
   SECOND_MS,
   type DayType,
   type ExerciseBlock,
@@ -42,12 +43,8 @@ function interpolateValue([first, last]: Progression, { progress }: DemoDay): nu
   return first + (last - first) * progress;
 }
 
-function roundToIncrement(value: number, increment: number): number {
-  return Math.round(value / increment) * increment;
-}
-
 function roundToBarbell(kg: number): number {
-  return Math.max(BAR_KG, roundToIncrement(kg, BARBELL_INCREMENT_KG));
+  return Math.max(BAR_KG, roundToStep(kg, BARBELL_INCREMENT_KG));
 }
 
 function createMainBlock(lift: MainLift, { day, dayType, random }: LiftingDay): ExerciseBlock {
@@ -64,7 +61,7 @@ function createMainBlock(lift: MainLift, { day, dayType, random }: LiftingDay): 
     }),
   );
   const workingSets = Array.from({ length: setCount }, (_, index) => {
-    const rpe = clamp(roundToIncrement(firstRpe + 0.25 * index, 0.5), 6, 10);
+    const rpe = roundRpe(firstRpe + 0.25 * index);
     return createSet({ id: randomUUID(), kg, reps, rpe, targetKg: kg, targetReps: reps, targetRpe });
   });
   const sets = [...warmups, ...workingSets];
@@ -73,20 +70,18 @@ function createMainBlock(lift: MainLift, { day, dayType, random }: LiftingDay): 
 
 function createAccessoryBlock(accessory: Accessory, { day, random }: LiftingDay): ExerciseBlock {
   const { exerciseId, incrementKg = 1, reps = 0, durationSec, supersetGroup = null } = accessory;
-  const kg = accessory.kg ? roundToIncrement(interpolateValue(accessory.kg, day), incrementKg) : 0;
+  const kg = accessory.kg ? roundToStep(interpolateValue(accessory.kg, day), incrementKg) : 0;
   const sets = [0, 1, 2].map((index) => {
     const fatigue = Math.round(index * random.drawUniform());
     return durationSec
       ? createSet({
           id: randomUUID(),
-          durationSec: roundToIncrement(interpolateValue(durationSec, day), 5) - 5 * fatigue,
+          durationSec: roundToStep(interpolateValue(durationSec, day), 5) - 5 * fatigue,
         })
       : createSet({ id: randomUUID(), kg, reps: reps - fatigue });
   });
   if (accessory.hasDropSet) {
-    sets.push(
-      createSet({ id: randomUUID(), type: 'drop', kg: roundToIncrement(0.7 * kg, incrementKg), reps }),
-    );
+    sets.push(createSet({ id: randomUUID(), type: 'drop', kg: roundToStep(0.7 * kg, incrementKg), reps }));
   }
   return createBlock({ id: randomUUID(), exerciseId, supersetGroup, restSec: 90, sets });
 }
@@ -118,11 +113,12 @@ export function generateLifting(days: readonly DemoDay[]): { sessions: Session[]
     const hasNote = index % SESSIONS_PER_NOTE === 0;
     const notes = hasNote ? SESSION_NOTES[(index / SESSIONS_PER_NOTE) % SESSION_NOTES.length] : undefined;
     const session = createLiftingSession(workout, { day, dayType, random }, notes ?? '');
-    sessions.push(session);
+    const routineId = routines.get(workout)?.id ?? randomUUID();
+    sessions.push({ ...session, routineId });
     routines.set(
       workout,
       createRoutine(
-        { id: randomUUID(), name: workout.routineName, setsUpdatedAt: session.startedAt },
+        { id: routineId, name: workout.routineName, setsUpdatedAt: session.startedAt },
         session.blocks,
       ),
     );
