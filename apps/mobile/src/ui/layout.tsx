@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { ColorName } from './theme/colors';
 import { RADII, type Spacing } from './theme/metrics';
 import { useColors } from './theme/theme';
@@ -37,7 +37,7 @@ export function Card({
   ...props
 }: FlexProps & { background?: ColorName }): ReactNode {
   const backgroundColor = useColors()[background];
-  return <Column style={[{ backgroundColor, borderRadius: RADII.card, padding: 16 }, style]} {...props} />;
+  return <Column style={[styles.card, { backgroundColor }, style]} {...props} />;
 }
 
 export function Divider({ isVertical }: { isVertical?: boolean }): ReactNode {
@@ -64,3 +64,5 @@ export function DividedList({ children }: { children: ReactNode }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ card: { borderRadius: RADII.card, padding: 16 } });

@@ -40,6 +40,7 @@ export function TextField({
         gap={8}
         style={[
           styles.frame,
+          Boolean(trailing) && styles.frameWithTrailing,
           isCompact && styles.compactFrame,
           isFocused && styles.focusedFrame,
           Boolean(error) && styles.invalidFrame,
@@ -63,12 +64,13 @@ export function TextField({
 const useStyles = createStyles((colors) => ({
   frame: {
     paddingLeft: 14,
-    paddingRight: 5,
+    paddingRight: 14,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: 'transparent',
     backgroundColor: colors.surfaceRaised,
   },
+  frameWithTrailing: { paddingRight: 5 },
   compactFrame: { borderRadius: RADII.control },
   focusedFrame: { borderColor: colors.accent },
   invalidFrame: { borderColor: colors.danger },

@@ -15,6 +15,7 @@ import { Logo } from '../../ui/logo';
 import { Barbell } from '../../ui/plates/barbell';
 import { Pressable } from '../../ui/pressable';
 import { Screen } from '../../ui/screen';
+import { useSafeHeight } from '../../ui/screen-height';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { RADII, SCREEN_MARGIN, TOUCH_TARGET } from '../../ui/theme/metrics';
@@ -26,16 +27,14 @@ import { useRequestCode } from './use-sign-in';
 const HERO_PLATES = [25, 20, 15, 10];
 const HERO_VIEW = { x: 150, width: 236, height: 208 };
 /** The height that the rest of the screen needs. */
-const FORM_HEIGHT = 500;
+const FORM_HEIGHT = 410;
 /** The narrowest screen, at 100% text size, that fits the first line of the headline in display type. */
 const MIN_LARGE_HEADLINE_WIDTH = 384;
 
 function Hero(): ReactNode {
-  const window = useWindowDimensions();
-  const scale = Math.min(
-    window.width / HERO_VIEW.width,
-    Math.max(120, window.height - FORM_HEIGHT) / HERO_VIEW.height,
-  );
+  const { width } = useWindowDimensions();
+  const height = useSafeHeight();
+  const scale = Math.min(width / HERO_VIEW.width, Math.max(120, height - FORM_HEIGHT) / HERO_VIEW.height);
   return (
     <Column justify="center" style={{ flexGrow: 1, marginHorizontal: -SCREEN_MARGIN, marginVertical: -12 }}>
       <Barbell

@@ -38,4 +38,4 @@ export function MeasurementField({
   );
 }
 
-const styles = StyleSheet.create({ unit: { paddingRight: 8 } });
+const styles = StyleSheet.create({ unit: { marginLeft: -4, paddingRight: 8 } });

@@ -1,6 +1,5 @@
 import { EMPTY_EXERCISE_FILTER, formatCount, type Exercise } from '@tracker/core';
 import { Redirect } from 'expo-router';
-import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalog } from '../../data/hooks';
@@ -61,7 +60,6 @@ function Picker({ request }: { request: PickerRequest }): ReactNode {
         <Button
           fill
           label="As superset"
-          icon={Link}
           variant="secondary"
           onPress={() => submitSelection(selectedIds, true)}
         />

@@ -2,13 +2,13 @@ import { TRIAL_DAYS } from '@tracker/core';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useActiveSession } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Deferred } from '../../ui/deferred';
 import { EmptyState } from '../../ui/empty-state';
 import { Card, Column } from '../../ui/layout';
+import { useIsShortScreen } from '../../ui/screen-height';
 import { Text } from '../../ui/text';
 import { useEntitlement } from '../billing/use-entitlement';
 import { PlanCard } from '../plan/plan-card';
@@ -18,15 +18,13 @@ import { EmptyBarIllustration } from './empty-bar-illustration';
 const EMPTY_TITLE = 'No sessions yet — start your first';
 /** With four main lifts. */
 const PLAN_CARD_HEIGHT = 312;
-/** On a shorter screen, the illustration would push Start workout below the tab bar. */
-const MIN_ILLUSTRATED_HEIGHT = 740;
 
 /** The ways to train today: the subscriber's plan, or a manual start beside the offer to generate one. */
 export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
   const { isEntitled, canStartTrial, isLoading } = useEntitlement();
   const { openStartSheet, startSheet } = useStartSheet();
   const hasActiveSession = useActiveSession((state) => state.session !== null);
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   if (hasActiveSession) return <Button label="Resume workout" onPress={openStartSheet} />;
 
   const startAction = { label: 'Start workout', onPress: openStartSheet };
@@ -45,7 +43,7 @@ export function TodaySection({ isNewUser }: { isNewUser: boolean }): ReactNode {
       {isNewUser ? (
         <Card>
           <EmptyState
-            illustration={height >= MIN_ILLUSTRATED_HEIGHT && <EmptyBarIllustration />}
+            illustration={!isShortScreen && <EmptyBarIllustration />}
             title={EMPTY_TITLE}
             message="Lift, run, ride, row or swim. Logging, records and history are always free."
             action={startAction}

@@ -4,6 +4,7 @@ import {
   formatTimeOfDay,
   getAllSets,
   isLogged,
+  isWorkingSet,
   MINUTE_MS,
   SECOND_MS,
   type Session,
@@ -27,8 +28,14 @@ interface FinishSheetProps extends EndSheetProps {
 }
 
 function describePendingSets(session: Session): string {
-  const pendingCount = getAllSets(session).filter((set) => !isLogged(set)).length;
-  return `${formatCount(pendingCount, 'set')} you haven’t logged will be left out. Everything you logged is kept.`;
+  const pendingSets = getAllSets(session).filter((set) => !isLogged(set));
+  const workingCount = pendingSets.filter(isWorkingSet).length;
+  const warmupCount = pendingSets.length - workingCount;
+  const counts = [
+    workingCount > 0 && formatCount(workingCount, 'set'),
+    warmupCount > 0 && formatCount(warmupCount, 'warm-up'),
+  ];
+  return `${counts.filter(Boolean).join(' and ')} you haven’t logged will be left out. Everything you logged is kept.`;
 }
 
 /** Offers the time of the last set as the end of a session that was left running. */
@@ -78,7 +85,7 @@ export function DiscardSheet({
 }: EndSheetProps & { onDiscard: () => void }): ReactNode {
   const loggedCount = getAllSets(session).filter(isLogged).length;
   const cardioCount = session.cardio.length;
-  const losses = [
+  const discardedItems = [
     loggedCount > 0 && formatCount(loggedCount, 'logged set'),
     cardioCount > 0 && formatCount(cardioCount, 'cardio entry', 'cardio entries'),
   ].filter(Boolean);
@@ -87,9 +94,9 @@ export function DiscardSheet({
       isDestructive
       title="Discard this workout?"
       message={
-        losses.length === 0
+        discardedItems.length === 0
           ? 'You haven’t logged a set yet, so there is nothing to save.'
-          : `${losses.join(' and ')} will be deleted. This can’t be undone.`
+          : `${discardedItems.join(' and ')} will be deleted. This can’t be undone.`
       }
       confirmLabel="Discard"
       cancelLabel="Keep going"

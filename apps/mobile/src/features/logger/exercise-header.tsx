@@ -39,11 +39,7 @@ export function ExerciseHeader({
       <Row fill gap={12}>
         <SupersetLetter group={block.supersetGroup} />
         <Column fill>
-          <Pressable
-            role="link"
-            hitSlop={{ top: 11, bottom: 11 }}
-            onPress={() => router.push(`/exercise/${exercise.id}`)}
-          >
+          <Pressable role="link" style={styles.link} onPress={() => router.push(`/exercise/${exercise.id}`)}>
             <Text role="heading" variant="title3">
               {exercise.name}
             </Text>
@@ -89,4 +85,6 @@ export function ExerciseHeader({
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SCREEN_MARGIN, paddingRight: 6, paddingVertical: 6 },
+  // The padding extends the touch target over the caption without moving it.
+  link: { paddingVertical: 11, marginVertical: -11, zIndex: 1 },
 });

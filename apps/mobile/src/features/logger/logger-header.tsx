@@ -42,7 +42,6 @@ function SessionTitle({ session }: { session: Session }): ReactNode {
     <>
       <Pressable
         aria-label={`Rename ${session.title}`}
-        hitSlop={{ top: 11, bottom: 11 }}
         onPress={() => setIsRenaming(true)}
         style={styles.titleButton}
       >
@@ -90,7 +89,16 @@ export function LoggerHeader({ session, onFinish }: { session: Session; onFinish
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
   titleRow: { marginLeft: -12 },
-  titleButton: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 4 },
+  // The padding extends the touch target over the status line without moving it.
+  titleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingRight: 4,
+    paddingVertical: 11,
+    marginVertical: -11,
+    zIndex: 1,
+  },
   title: { flexShrink: 1 },
   progress: { overflow: 'hidden' },
 });

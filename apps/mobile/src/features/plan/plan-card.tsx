@@ -8,6 +8,7 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
+import { useIsShortScreen } from '../../ui/screen-height';
 import { Text } from '../../ui/text';
 import { BACKOFF_TITLES } from './backoff-banner';
 import { describePlanDuration, describePlanScheme } from './describe-plan';
@@ -20,8 +21,9 @@ import { useStartPlan } from './use-start-plan';
 
 function PlanSummaryRow({ planned }: { planned: PlannedExercise }): ReactNode {
   const context = useLoadContext(planned.exerciseId);
+  const minHeight = useIsShortScreen() ? 28 : 35;
   return (
-    <Row gap={12} style={{ minHeight: 35 }}>
+    <Row gap={12} style={{ minHeight }}>
       <LoadGlyph kg={getPlannedKg(planned)} context={context} width={42} />
       <Text variant="bodyMedium" fill>
         {context.exercise.name}

@@ -37,7 +37,11 @@ export function BlockDetail({ block, recordSetIds }: BlockDetailProps): ReactNod
         )}
         <Icon icon={ChevronRight} size={18} color="textTertiary" />
       </Pressable>
-      <SetGrid sets={block.sets} context={context} recordSetIds={recordSetIds} />
+      <SetGrid
+        sets={block.sets}
+        context={context}
+        recordSets={block.sets.filter(({ id }) => recordSetIds.has(id))}
+      />
       {block.notes !== '' && (
         <Text variant="footnote" color="textSecondary" style={styles.note}>
           {block.notes}

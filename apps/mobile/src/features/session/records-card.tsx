@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { Quantity } from '../../ui/metric';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { describeRecord } from '../records/describe-record';
 
 const SCOPE_NOUNS: Record<RecordScope, [singular: string, plural: string]> = {
@@ -22,8 +23,9 @@ function ExerciseRecords({
   records: BrokenRecord[];
 }): ReactNode {
   const { exercise, unit } = useLoadContext(exerciseId);
+  const isHalfWidth = !useIsLargeText() && records.length === 1;
   return (
-    <Column>
+    <Column style={{ flexGrow: 1, flexBasis: isHalfWidth ? '40%' : '100%' }}>
       <Text variant="footnoteStrong">{exercise.name}</Text>
       <Row gap={12} align="flex-start">
         {records.map((record) => {
@@ -53,13 +55,15 @@ function ScopeRecords({ scope, records }: { scope: RecordScope; records: BrokenR
           {formatCount(records.length, ...SCOPE_NOUNS[scope])}
         </Text>
       </Row>
-      {exerciseIds.map((id) => (
-        <ExerciseRecords
-          key={id}
-          exerciseId={id}
-          records={records.filter(({ exerciseId }) => exerciseId === id)}
-        />
-      ))}
+      <Row gap={12} align="flex-start" wrap>
+        {exerciseIds.map((id) => (
+          <ExerciseRecords
+            key={id}
+            exerciseId={id}
+            records={records.filter(({ exerciseId }) => exerciseId === id)}
+          />
+        ))}
+      </Row>
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { formatSet, isWorkingSet, type LoadContext, type SetEntry } from '@tracker/core';
+import { formatSet, isWorkingSet, type LoadContext, type SetValues } from '@tracker/core';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,28 +9,41 @@ import { RADII } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 import { SET_TYPE_MARKS } from '../logger/set-labels';
 
+type SetContext = Pick<LoadContext, 'exercise' | 'unit'>;
+
 interface SetCellProps {
-  set: SetEntry;
-  context: LoadContext;
+  set: SetValues;
+  context: SetContext;
   isRecord: boolean;
 }
 
-function SetCell({ set, context: { exercise, unit }, isRecord }: SetCellProps): ReactNode {
+function formatEffort({ rpe }: SetValues): string | null {
+  return rpe ? `RPE ${rpe}` : null;
+}
+
+/** Returns the spoken text of a cell. */
+export function describeSetCell({ set, context: { exercise, unit }, isRecord }: SetCellProps): string {
+  const mark = SET_TYPE_MARKS[set.type ?? 'normal'];
+  return [formatSet(set, exercise.tracking, unit), mark?.label, formatEffort(set), isRecord && 'record']
+    .filter(Boolean)
+    .join(', ');
+}
+
+function SetCell({ set, context, isRecord }: SetCellProps): ReactNode {
   const styles = useStyles();
-  const mark = SET_TYPE_MARKS[set.type];
-  const result = formatSet(set, exercise.tracking, unit);
-  const effort = set.rpe === null ? null : `RPE ${set.rpe}`;
+  const mark = SET_TYPE_MARKS[set.type ?? 'normal'];
+  const effort = formatEffort(set);
   const resultColor = isWorkingSet(set) ? 'textPrimary' : 'textTertiary';
   return (
     <Column
       accessible
-      aria-label={[result, mark?.label, effort, isRecord && 'record'].filter(Boolean).join(', ')}
+      aria-label={describeSetCell({ set, context, isRecord })}
       align="center"
       justify="center"
       style={[styles.cell, isRecord && styles.recordCell]}
     >
       <Text variant="tableValue" color={isRecord ? 'record' : resultColor}>
-        {result}
+        {formatSet(set, context.exercise.tracking, context.unit)}
       </Text>
       {mark && (
         <Text variant="caption" color={mark.color}>
@@ -50,19 +63,20 @@ function SetCell({ set, context: { exercise, unit }, isRecord }: SetCellProps): 
 }
 
 interface SetGridProps {
-  sets: readonly SetEntry[];
-  context: LoadContext;
-  recordSetIds: ReadonlySet<string>;
+  sets: readonly SetValues[];
+  context: SetContext;
+  /** Elements of `sets`. */
+  recordSets: readonly SetValues[];
 }
 
 /** Four sets a row; a cell widens when its text needs it. */
-export function SetGrid({ sets, context, recordSetIds }: SetGridProps): ReactNode {
+export function SetGrid({ sets, context, recordSets }: SetGridProps): ReactNode {
   const styles = useStyles();
   return (
     <Row align="stretch" wrap style={styles.grid}>
-      {sets.map((set) => (
-        <View key={set.id} style={styles.column}>
-          <SetCell set={set} context={context} isRecord={recordSetIds.has(set.id)} />
+      {sets.map((set, index) => (
+        <View key={index} style={styles.column}>
+          <SetCell set={set} context={context} isRecord={recordSets.includes(set)} />
         </View>
       ))}
     </Row>

@@ -109,6 +109,7 @@ export function ExerciseMenu({
       return <MenuSheet key={page} title={exercise.name} items={getOptions()} onClose={onClose} />;
     case 'superset': {
       const items = supersetCandidates.map((candidate) => ({
+        icon: Link,
         // The position tells two blocks of one exercise apart.
         title: `${session.blocks.indexOf(candidate) + 1}. ${getExercise(candidate.exerciseId).name}`,
         trailing: <SupersetLetter group={candidate.supersetGroup} />,

@@ -2,7 +2,6 @@ import { clamp, getBarTotal, getPairCount, type LoadedBar } from '@tracker/core'
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Badge } from '../../../ui/badge';
 import { TextButton } from '../../../ui/button';
@@ -11,6 +10,7 @@ import { Barbell } from '../../../ui/plates/barbell';
 import { VIEW_HEIGHT } from '../../../ui/plates/barbell-geometry';
 import { sortHeaviestFirst } from '../../../ui/plates/plate-styles';
 import { SegmentedControl } from '../../../ui/segmented-control';
+import { useSafeHeight } from '../../../ui/screen-height';
 import { Text } from '../../../ui/text';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/typography';
@@ -20,7 +20,7 @@ import { useBarBuilder } from './use-bar-builder';
 import type { WeightEditorProps } from './weight-editor';
 
 /** The height of the sheet without the drawing, which takes what is left. */
-const CONTROLS_HEIGHT = 640;
+const CONTROLS_HEIGHT = 512;
 const MIN_DRAWING_HEIGHT = 64;
 
 function describeLoading({ bar, plates }: LoadedBar): string {
@@ -38,11 +38,7 @@ export function BarBuilder({ draft, context, hint }: WeightEditorProps): ReactNo
   // The bar and the plates are hidden while typing, so that the reps and the log button fit above the keyboard.
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const maxDrawingHeight = useIsLargeText() ? MIN_DRAWING_HEIGHT : VIEW_HEIGHT;
-  const drawingHeight = clamp(
-    useWindowDimensions().height - CONTROLS_HEIGHT,
-    MIN_DRAWING_HEIGHT,
-    maxDrawingHeight,
-  );
+  const drawingHeight = clamp(useSafeHeight() - CONTROLS_HEIGHT, MIN_DRAWING_HEIGHT, maxDrawingHeight);
   const bars = sortHeaviestFirst([...new Set([...inventory.bars, loadedBar.bar])]);
 
   function getWarning(): string | null {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stepper, type StepDirection } from '../../../ui/stepper';
 import { Text } from '../../../ui/text';
+import { TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { SetInput } from './set-input';
 import type { SetDraft } from './use-set-draft';
 
@@ -24,7 +25,6 @@ export function RepsStepper({ draft, autoFocus }: { draft: SetDraft; autoFocus: 
         field={draft.repsField}
         inputMode="numeric"
         variant="title1"
-        hitSlop={8}
         style={styles.input}
       />
     </Stepper>
@@ -48,7 +48,6 @@ export function WeightStepper({
         aria-label={`Weight in ${unit}`}
         field={draft.weightField}
         variant="title1"
-        hitSlop={8}
         style={styles.input}
       />
     </Stepper>
@@ -79,5 +78,5 @@ export function RpeStepper({ draft, targetRpe }: { draft: SetDraft; targetRpe: n
 }
 
 const styles = StyleSheet.create({
-  input: { width: '100%', minHeight: 32, textAlign: 'center' },
+  input: { width: '100%', minHeight: TOUCH_TARGET, marginVertical: -6, textAlign: 'center' },
 });
