@@ -64,6 +64,10 @@ describe('answers', () => {
     );
   });
 
+  it('mentions medical help when it does not understand', () => {
+    expect(new Conversation().sendMessage('came over all peculiar')).toContain('stop and get medical help');
+  });
+
   it('answers chest pain with the medical warning alone', () => {
     expect(new Conversation().sendMessage('I have chest pain, make me a workout')).toBe(MEDICAL_HELP_TEXT);
   });

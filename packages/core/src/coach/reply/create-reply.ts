@@ -19,6 +19,9 @@ export const MEDICAL_HELP_TEXT =
 const ABILITIES =
   'I can plan around an injury, your time, your equipment or your goal, swap an exercise, and explain your loads, records, progress and score.';
 
+/** A message that is not understood may describe a symptom in words that the medical patterns lack. */
+const SAFETY_REMINDER = 'If you ever feel faint, breathless or have chest pain, stop and get medical help.';
+
 const SMALL_TALK_REPLIES: Record<SmallTalk, string> = {
   rested: 'Good to hear. Your plan follows your readiness and your last sessions.',
   help: `I’m an automatic coach that follows training rules. ${ABILITIES}`,
@@ -29,7 +32,8 @@ const SMALL_TALK_REPLIES: Record<SmallTalk, string> = {
 
 function answerWithoutIntent(text: string, { memories }: ReplyContext): ReplyPart {
   const smallTalk = findSmallTalk(text);
-  if (!smallTalk) return { text: `I didn’t understand that, so nothing has changed. ${ABILITIES}` };
+  if (!smallTalk)
+    return { text: `I didn’t understand that, so nothing has changed. ${ABILITIES}\n\n${SAFETY_REMINDER}` };
   const retracted = memories.filter(({ fact }) => smallTalk === 'rested' && fact.kind === 'fatigue');
   return { text: SMALL_TALK_REPLIES[smallTalk], deletedKeys: retracted.map(({ key }) => key) };
 }

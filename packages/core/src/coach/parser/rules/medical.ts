@@ -6,7 +6,7 @@ const CHEST_SYMPTOM = `(pain|painful|hurt|tight|tightness|tighten|pressure|ache|
 const FAINTNESS = `(faint|dizzy|dizziness|giddy|lightheaded|light headed|lightheadedness|woozy|syncope
   |(pass|past|black|blank|grey|gray) (clean|right)? out|blackout|collapse|unconscious|(lost|lose|loss of) my?
   (consciousness|conscience)|out cold|(room|head) ~ spinning|see (stars|spots)|tunnel vision|keel over
-  |(vision|everything|all) ~ (black|dark|grey|gray|blurry)|funny turn|lost my senses
+  |(vision|everything|all) (went|go|is|was|got|turn|start|to)+ (black|dark|grey|gray|blurry)|funny turn|lost my senses
   |vision (went|faded)|i hit floor|was out for ~ (second|minute)
   |(woke up|came (to|round|around)) on (floor|ground))`;
 /** `never` and `without` deny nothing in "never had pain like this" or "can't run without chest pain". */
@@ -25,7 +25,7 @@ export const MEDICAL_CLAUSE_PATTERNS: WordPattern[] = [
     & !(good|great|nice) (squeeze|burn)`,
   // People describe the sensation in too many ways to list, so any counts unless the clause is about training.
   `(in|inside|on|around|across|behind|through) (middle of|centre of|center of)? my ${CHEST}
-    & !bar|barbell|dumbbell|bench|press|fly|focus|work|muscle|size|mass|fat|volume|set|exercise|pump|stretch
+    & !bar|barbell|dumbbell|bench|press|fly|focus|concentrate|work|muscle|size|mass|fat|volume|set|exercise|pump|stretch
     |easy|good|great|nice|${DENIAL} ${CHEST_SYMPTOM}`,
   '(pain|ache|numb|tingle) ~ down my? left arm | left arm jaw | jaw left arm',
   `heart attack | cardiac | having stroke | palpitations | angina | irregular (heart|heartbeat|pulse)
