@@ -2,6 +2,7 @@ export const MAX_REQUEST_BYTES = 5 * 1024 * 1024;
 export const MAX_DOCUMENTS_PER_PUSH = 200;
 export const MAX_SETS_PER_SESSION = 1000;
 export const MAX_CARDIO_ENTRIES_PER_SESSION = 100;
+export const MAX_SOURCE_IDS_PER_SESSION = 20;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_FREE_WEIGHT_KG = 600;

@@ -25,3 +25,7 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   const factor = 10 ** decimalCount;
   return Math.round(value * factor) / factor;
 }
+
+export function roundToStep(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}

@@ -64,7 +64,7 @@ export function buildRecordSession(exerciseId: string, e1rmKg: number, ageDays =
 }
 
 /** Returns `plan` as a completed session, with `changes` applied to every working set. */
-export function completePlan(plan: WorkoutPlan, localDate: string, changes: Partial<SetEntry> = {}) {
+function completePlan(plan: WorkoutPlan, localDate: string, changes: Partial<SetEntry> = {}) {
   const fields = convertPlanToSession(plan, randomUUID);
   const blocks = fields.blocks.map((block) => ({
     ...block,

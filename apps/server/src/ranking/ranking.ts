@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {
   addDays,
   AGE_BAND_YEARS,
+  getAge,
   getAgeBand,
   getCohortPercentile,
   getYear,
@@ -45,7 +46,7 @@ export async function getRanking({ database, getNow }: Services, userId: string)
   if (!hasStrength) return { status: 'needsStrength' };
   if (lastSessionDate === null || lastSessionDate < getFirstActiveDate(today)) return { status: 'inactive' };
 
-  const cohort = { sex, weightBand, ageBand: getAgeBand(member, Number(getYear(today))) };
+  const cohort = { sex, weightBand, ageBand: getAgeBand(getAge(member, today)) };
   const [counts] = await database
     .select({
       memberCount: count(),

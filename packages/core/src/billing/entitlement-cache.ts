@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { isTrialActive, type Entitlement } from './entitlement';
 import type { Subscription } from './subscription';
 
-export const ENTITLEMENT_GRACE_MS = 72 * HOUR_MS;
+const ENTITLEMENT_GRACE_MS = 72 * HOUR_MS;
 /** The largest backward step that counts as the device correcting its own clock. */
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 

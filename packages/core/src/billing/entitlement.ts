@@ -6,7 +6,7 @@ import { billingStoreSchema, subscriptionSchema } from './subscription';
 export const TRIAL_DAYS = 7;
 const MAX_RECEIPT_LENGTH = 20_000;
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   aiEntitled: z.boolean(),
   /** Null until the trial is started. */
   trialEndsAt: timestampSchema.nullable(),

@@ -17,7 +17,7 @@ export function findBillingPlan(productId: string | undefined): BillingPlan | un
   return billingPlanSchema.options.find((plan) => BILLING_PRODUCT_IDS[plan] === productId);
 }
 
-export const renewalStatusSchema = z.enum(['renewing', 'cancelled', 'paymentFailed']);
+const renewalStatusSchema = z.enum(['renewing', 'cancelled', 'paymentFailed']);
 export type RenewalStatus = z.infer<typeof renewalStatusSchema>;
 
 export const subscriptionSchema = z.object({

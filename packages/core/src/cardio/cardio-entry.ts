@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { HOUR_SEC } from '../time';
 import { sportSchema } from './sports';
 
-export const MAX_RECORDING_SEC = 48 * 3600;
+export const MAX_RECORDING_SEC = 48 * HOUR_SEC;
 const MAX_TRACK_CHUNKS = 200;
 
 const measurementSchema = z.number().nonnegative();

@@ -1,4 +1,5 @@
 import { roundToDecimals } from '../math';
+import { splitDuration } from '../time';
 import { formatInteger, METRES_PER_UNIT, parseDecimal, type ParsedNumber, type WeightUnit } from '../units';
 import { MAX_RECORDING_SEC, type CardioEffort } from './cardio-entry';
 import { formatPoolLength, getPoolUnit } from './format-cardio';
@@ -68,13 +69,9 @@ export function parsePoolLength(text: string, unit: 'm' | 'yd'): ParsedNumber {
 }
 
 export function formatDurationInput(durationSec: number): DurationText {
-  const totalSec = Math.round(durationSec);
+  const { hours, minutes, seconds } = splitDuration(durationSec);
   const formatPart = (count: number): string => (count === 0 ? '' : String(count));
-  return {
-    hours: formatPart(Math.floor(totalSec / 3600)),
-    minutes: formatPart(Math.floor(totalSec / 60) % 60),
-    seconds: formatPart(totalSec % 60),
-  };
+  return { hours: formatPart(hours), minutes: formatPart(minutes), seconds: formatPart(seconds) };
 }
 
 /** Returns seconds. Minutes and seconds can exceed 59. */

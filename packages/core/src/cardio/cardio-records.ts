@@ -1,4 +1,6 @@
+import { findMaximum, groupItems } from '../collections';
 import type { History } from '../history/history';
+import { memoizeByIdentity } from '../memoize';
 import { createScopeFilter, RECORD_SCOPES, type RecordScope } from '../records/scopes';
 import { compareSessions, type SessionSummary } from '../sessions/summary';
 import { formatDuration, type LocalDate } from '../time';
@@ -29,16 +31,13 @@ export interface RankedCardioResult extends CardioResult {
   allTimeValue: number;
 }
 
-function isBetter(result: CardioResult, other: CardioResult): boolean {
-  return result.distanceM === null ? result.value > other.value : result.value < other.value;
+/** Greater for a better result: more watts, or fewer seconds. */
+function getSortValue({ distanceM, value }: CardioResult): number {
+  return distanceM === null ? value : -value;
 }
 
-/** The earlier result keeps a tie. */
-function findBest(results: readonly CardioResult[]): CardioResult | null {
-  return results.reduce<CardioResult | null>(
-    (best, result) => (!best || isBetter(result, best) ? result : best),
-    null,
-  );
+function isBetter(result: CardioResult, other: CardioResult): boolean {
+  return getSortValue(result) > getSortValue(other);
 }
 
 function findBestInScope(
@@ -47,7 +46,8 @@ function findBestInScope(
   today: LocalDate,
 ): CardioResult | null {
   const isInScope = createScopeFilter(scope, today);
-  return findBest(results.filter(({ session }) => isInScope(session.localDate)));
+  const resultsInScope = results.filter(({ session }) => isInScope(session.localDate));
+  return findMaximum(resultsInScope, getSortValue);
 }
 
 /** Returns the best result of each key; a session can have several entries of one sport. */
@@ -68,23 +68,11 @@ function listSessionResults(session: ResultSession): CardioResult[] {
   return [...results.values()];
 }
 
-const resultIndexes = new WeakMap<History, Map<string, CardioResult[]>>();
-
 /** Returns the results of each key, oldest first. */
-function getResultIndex(history: History): Map<string, CardioResult[]> {
-  const cachedIndex = resultIndexes.get(history);
-  if (cachedIndex) return cachedIndex;
-  const index = new Map<string, CardioResult[]>();
-  for (const result of history.sessions
-    .filter(({ cardio }) => cardio.length > 0)
-    .flatMap(listSessionResults)) {
-    const results = index.get(result.key);
-    if (results) results.push(result);
-    else index.set(result.key, [result]);
-  }
-  resultIndexes.set(history, index);
-  return index;
-}
+const getResultIndex = memoizeByIdentity((history: History): Map<string, CardioResult[]> => {
+  const results = history.sessions.filter(({ cardio }) => cardio.length > 0).flatMap(listSessionResults);
+  return groupItems(results, ({ key }) => key);
+});
 
 /** Returns the record of each sport, venue and distance that has a result in `scope`. */
 export function getCardioRecords(history: History, scope: RecordScope, today: LocalDate): CardioResult[] {
@@ -98,7 +86,7 @@ export function rankCardioResults(session: ResultSession, history: History): Ran
   return listSessionResults(session).map((result) => {
     const results = getResultIndex(history).get(result.key) ?? [];
     const priorResults = results.filter((other) => compareSessions(other.session, session) < 0);
-    const allTimeValue = (findBest([...results, result]) ?? result).value;
+    const allTimeValue = (findMaximum([...results, result], getSortValue) ?? result).value;
     for (const scope of RECORD_SCOPES) {
       const previous = findBestInScope(priorResults, scope, session.localDate);
       if (previous && isBetter(result, previous))
@@ -125,12 +113,8 @@ export function formatCardioResult({
     : { value: formatDuration(value), unit: '' };
 }
 
-const recordCounts = new WeakMap<History, Map<string, number>>();
-
 /** Returns how many all-time records each session beat on its date, by session id. */
-export function getCardioRecordCounts(history: History): ReadonlyMap<string, number> {
-  const cachedCounts = recordCounts.get(history);
-  if (cachedCounts) return cachedCounts;
+export const getCardioRecordCounts = memoizeByIdentity((history: History): ReadonlyMap<string, number> => {
   const counts = new Map<string, number>();
   for (const results of getResultIndex(history).values()) {
     let best: CardioResult | null = null;
@@ -140,6 +124,5 @@ export function getCardioRecordCounts(history: History): ReadonlyMap<string, num
       best = result;
     }
   }
-  recordCounts.set(history, counts);
   return counts;
-}
+});

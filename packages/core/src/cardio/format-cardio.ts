@@ -1,5 +1,5 @@
 import { roundToDecimals } from '../math';
-import { formatDuration } from '../time';
+import { formatDuration, HOUR_SEC } from '../time';
 import {
   formatInteger,
   getDistanceUnit,
@@ -24,7 +24,7 @@ export interface CardioQuantity {
 }
 
 const MISSING_VALUE = '—';
-const MAX_PACE_SEC = 2 * 3600;
+const MAX_PACE_SEC = 2 * HOUR_SEC;
 
 /** A pool length is stored in metres; one that was entered in yards converts back to at most 2 decimals. */
 export function getPoolUnit(poolLengthM: number): 'm' | 'yd' {
@@ -79,7 +79,7 @@ export function getEffortSpeedMps({ distanceM, durationSec }: CardioEffort): num
 /** Returns `31.8 km/h` or `19.8 mph`. */
 export function formatCardioSpeed(speedMps: number | null, { split }: CardioUnits): CardioQuantity {
   return {
-    value: speedMps === null ? MISSING_VALUE : ((speedMps * 3600) / METRES_PER_UNIT[split]).toFixed(1),
+    value: speedMps === null ? MISSING_VALUE : ((speedMps * HOUR_SEC) / METRES_PER_UNIT[split]).toFixed(1),
     unit: split === 'km' ? 'km/h' : 'mph',
   };
 }

@@ -1,15 +1,11 @@
+import { splitDuration } from '../time';
 import { formatCount } from '../units';
 import type { CardioSplit } from './cardio-entry';
 import { formatCardioSpeed, getEffortSpeedMps, type CardioUnits } from './format-cardio';
 
 function formatSpokenDuration(durationSec: number): string {
-  const totalSec = Math.round(durationSec);
-  const counts = {
-    hour: Math.floor(totalSec / 3600),
-    minute: Math.floor(totalSec / 60) % 60,
-    second: totalSec % 60,
-  };
-  return Object.entries(counts)
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  return Object.entries({ hour: hours, minute: minutes, second: seconds })
     .filter(([, count]) => count > 0)
     .map(([unit, count]) => formatCount(count, unit))
     .join(' ');

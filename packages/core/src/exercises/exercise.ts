@@ -82,6 +82,11 @@ export function getDefaultTracking(equipment: Equipment): TrackingType {
   return UNWEIGHTED_EQUIPMENT.includes(equipment) ? 'bodyweight' : 'weightReps';
 }
 
+/** True when the exercise's sets have a time or a distance instead of reps. */
+export function isTimedExercise({ tracking }: Exercise): boolean {
+  return tracking === 'duration' || tracking === 'distanceDuration';
+}
+
 export function createExercise(fields: Pick<Exercise, 'id' | 'name'> & Partial<Exercise>): Exercise {
   return {
     aliases: [],

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { sum } from '../math';
+import { memoizeByIdentity } from '../memoize';
 import type { Exercise } from './exercise';
 import { MUSCLE_LABELS } from './labels';
 import { EQUIPMENT_WORDS, getCanonicalWords, normalizeName, splitWords } from './name-words';
@@ -35,8 +36,6 @@ interface IndexedExercise {
 /** Returns the cost of matching one word of the query to `word`. */
 type GetWordCost = (word: string) => number;
 
-const indexCache = new WeakMap<Exercise, IndexedExercise>();
-
 function indexName(name: string, isAlias: boolean): IndexedName {
   const words = splitWords(name);
   const joinedPairs = words.slice(1).map((_, index) => words.slice(index, index + 2).join(''));
@@ -47,17 +46,13 @@ function indexName(name: string, isAlias: boolean): IndexedName {
   };
 }
 
-function indexExercise(exercise: Exercise): IndexedExercise {
-  const indexed = indexCache.get(exercise) ?? {
-    names: [indexName(exercise.name, false), ...exercise.aliases.map((alias) => indexName(alias, true))],
-    attributeWords: [
-      EQUIPMENT_WORDS[exercise.equipment],
-      ...exercise.primaryMuscles.flatMap((muscle) => splitWords(MUSCLE_LABELS[muscle])),
-    ],
-  };
-  indexCache.set(exercise, indexed);
-  return indexed;
-}
+const indexExercise = memoizeByIdentity((exercise: Exercise): IndexedExercise => ({
+  names: [indexName(exercise.name, false), ...exercise.aliases.map((alias) => indexName(alias, true))],
+  attributeWords: [
+    EQUIPMENT_WORDS[exercise.equipment],
+    ...exercise.primaryMuscles.flatMap((muscle) => splitWords(MUSCLE_LABELS[muscle])),
+  ],
+}));
 
 function sortLetters(word: string): string {
   return word.split('').sort().join('');

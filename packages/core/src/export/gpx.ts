@@ -1,4 +1,4 @@
-import type { Coordinate, Sport, Track, TrackSample } from '../cardio';
+import { hasCoordinate, type Coordinate, type Sport, type Track, type TrackSample } from '../cardio';
 import type { Session } from '../sessions';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
@@ -29,10 +29,6 @@ function formatElement(name: string, content: string | undefined): string {
   return content ? `<${name}>${content}</${name}>` : '';
 }
 
-function hasPosition(sample: TrackSample): sample is TrackSample & Coordinate {
-  return sample.lat !== undefined && sample.lon !== undefined;
-}
-
 function formatPoint({
   t,
   lat,
@@ -57,7 +53,7 @@ function formatPoint({
 
 /** A GPX point requires a position, so a track without any cannot be exported. */
 export function canExportGpx(track: Track): boolean {
-  return track.some((segment) => segment.some(hasPosition));
+  return track.some((segment) => segment.some(hasCoordinate));
 }
 
 /** Yields the lines of a GPX 1.1 document, with one segment for each part of `track` between pauses. */
@@ -74,7 +70,7 @@ export function* generateGpx(
     formatElement('type', entry && ACTIVITY_TYPES[entry.sport]);
   yield `<trk>${description}\n`;
   for (const segment of track) {
-    const points = segment.filter(hasPosition);
+    const points = segment.filter(hasCoordinate);
     if (points.length === 0) continue;
     yield '<trkseg>\n';
     for (const point of points) yield `${formatPoint(point)}\n`;

@@ -1,6 +1,6 @@
 import type { Sport } from '../cardio/sports';
 import type { SessionSummary } from '../sessions';
-import { addDays, getWeekStart, type LocalDate } from '../time';
+import { addDays, compareDates, getWeekStart, type LocalDate } from '../time';
 
 export type SessionFilter = 'all' | 'strength' | Sport;
 
@@ -23,9 +23,7 @@ export function filterSessions(
 /** Returns the weeks that have a session, newest first. `sessions` are oldest first. */
 export function groupSessionsByWeek(sessions: readonly SessionSummary[]): SessionWeek[] {
   // After travel across time zones, start times and local dates can be in different orders.
-  const newestFirst = [...sessions]
-    .reverse()
-    .sort((a, b) => Number(a.localDate < b.localDate) - Number(a.localDate > b.localDate));
+  const newestFirst = [...sessions].reverse().sort((a, b) => compareDates(b.localDate, a.localDate));
   const weeks: SessionWeek[] = [];
   for (const session of newestFirst) {
     const week = weeks.at(-1);

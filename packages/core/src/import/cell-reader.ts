@@ -1,9 +1,9 @@
+import { memoizeByText } from '../memoize';
 import { formatInteger } from '../units';
 import type { CsvRow, CsvTable } from './csv-table';
 import { createDateParser } from './date-parser';
 import { normalizeLabel, type CsvField, type CsvHeader } from './header';
 import { CsvRowError, type CsvTime } from './imported-workout';
-import { memoizeByText } from './memoize';
 import { createNumberParser } from './number-parser';
 import { FORMULA_PATTERN, rowDetailsSchema, type RowDetails } from './row-details';
 

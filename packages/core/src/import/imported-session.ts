@@ -1,15 +1,20 @@
 import { analyzeCardioEntry, createCardioEntry, getCardioTitle, type CardioEntry } from '../cardio';
-import { MAX_NOTE_LENGTH } from '../limits';
-import { createBlock, createSession, createSet, type ExerciseBlock, type Session } from '../sessions';
+import { MAX_NOTE_LENGTH, MAX_SOURCE_IDS_PER_SESSION } from '../limits';
+import {
+  createBlock,
+  createSession,
+  createSet,
+  SUPERSET_LETTERS,
+  type ExerciseBlock,
+  type Session,
+} from '../sessions';
 import { toLocalDate, type LocalDate } from '../time';
 import type { ImportedSet } from './imported-workout';
 import { getMatchedExercise, type ImportPlan, type PlannedDraft } from './plan-import';
 import { formatCsvSourceId } from './source-ids';
 import type { CardioRow, WorkoutDraft } from './workout-draft';
 
-const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const STRENGTH_TITLE = 'Strength';
-const MAX_SOURCE_ID_COUNT = 20;
 
 export interface DraftSessionContext {
   importedAt: number;
@@ -30,7 +35,7 @@ function getSupersetGroup({ supersetId }: ImportedSet, seenIds: string[]): strin
   if (supersetId === '') return null;
   if (/^[A-Z]{1,2}$/.test(supersetId)) return supersetId;
   if (!seenIds.includes(supersetId)) seenIds.push(supersetId);
-  return LETTERS[seenIds.indexOf(supersetId)] ?? null;
+  return SUPERSET_LETTERS[seenIds.indexOf(supersetId)] ?? null;
 }
 
 function createBlocks(
@@ -65,7 +70,7 @@ function createBlocks(
   return blocks;
 }
 
-function createEntry({ set, activity }: CardioRow, id: string): CardioEntry {
+function convertCardioRow({ set, activity }: CardioRow, id: string): CardioEntry {
   const totals = { id, distanceM: set.distanceM ?? 0, durationSec: set.durationSec ?? 0 };
   if (set.details?.cardio) return createCardioEntry({ ...set.details.cardio, ...totals });
   // The unit selects the length of splits, and an entry without a track has none.
@@ -117,8 +122,8 @@ export function createSessionFromDraft(
     dayType: exportedFields?.dayType ?? 'none',
     isBackoff: exportedFields?.isBackoff ?? false,
     bodyweightKg: exportedFields?.bodyweightKg ?? getBodyweightKg(toLocalDate(startedAt, utcOffsetMin)),
-    sourceIds: [sourceId, ...(exportedFields?.sourceIds ?? [])].slice(0, MAX_SOURCE_ID_COUNT),
+    sourceIds: [sourceId, ...(exportedFields?.sourceIds ?? [])].slice(0, MAX_SOURCE_IDS_PER_SESSION),
     blocks: createBlocks(draft, plan, context),
-    cardio: draft.cardioRows.map((row) => createEntry(row, createId())),
+    cardio: draft.cardioRows.map((row) => convertCardioRow(row, createId())),
   });
 }

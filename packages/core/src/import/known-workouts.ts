@@ -1,4 +1,4 @@
-import { groupItems } from './group-items';
+import { groupItems } from '../collections';
 import type { WorkoutKey } from './source-ids';
 
 /** Time zones differ by multiples of 15 minutes. */

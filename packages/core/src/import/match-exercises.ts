@@ -1,15 +1,16 @@
 import {
   createExerciseMatcher,
   findExerciseByName,
+  isTimedExercise,
   type Exercise,
   type MatchExerciseName,
 } from '../exercises';
 import { normalizeName } from '../exercises/name-words';
 import { MAX_NAME_LENGTH } from '../limits';
+import { memoizeByText } from '../memoize';
 import type { ImportIdAllocator } from './document-ids';
 import type { ImportedSet } from './imported-workout';
 import { inferExercise } from './infer-exercise';
-import { memoizeByText } from './memoize';
 
 /** Maps `UnmatchedExercise.key` to the id of the exercise that the user chose. */
 export type ExerciseMappings = Readonly<Record<string, string | null>>;
@@ -41,15 +42,11 @@ interface NameGroup {
   sets: ImportedSet[];
 }
 
-function isTimed({ tracking }: Exercise): boolean {
-  return tracking === 'duration' || tracking === 'distanceDuration';
-}
-
 /** False when `target` would hide the values of the sets of `source`, or read their assistance as load. */
 export function canMapExercise(source: Exercise, target: Exercise): boolean {
   return source.tracking === 'assisted'
     ? target.tracking === 'assisted'
-    : isTimed(source) === isTimed(target);
+    : isTimedExercise(source) === isTimedExercise(target);
 }
 
 function groupSetsByName(sets: readonly ImportedSet[]): NameGroup[] {
@@ -79,7 +76,7 @@ function resolveGroup(
   if (!match) return inferred;
   if (sets[0]?.details || canMapExercise(inferred, match)) return match;
   // The name is taken by an exercise with other measures, such as a timed plank for a plank in reps.
-  const suffix = isTimed(inferred) ? ' (timed)' : ' (reps)';
+  const suffix = isTimedExercise(inferred) ? ' (timed)' : ' (reps)';
   const distinctName = inferred.name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
   return matchName(distinctName) ?? { ...inferred, name: distinctName };
 }

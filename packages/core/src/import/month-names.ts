@@ -9,8 +9,8 @@ import { pl } from 'date-fns/locale/pl';
 import { pt } from 'date-fns/locale/pt';
 import { ru } from 'date-fns/locale/ru';
 import { tr } from 'date-fns/locale/tr';
+import { memoizeByText } from '../memoize';
 import { normalizeLabel } from './header';
-import { memoizeByText } from './memoize';
 
 const LOCALES = [enUS, de, fr, es, pt, it, nl, pl, ru, tr];
 const MONTHS: readonly Month[] = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];

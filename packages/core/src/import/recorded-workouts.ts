@@ -1,7 +1,7 @@
+import { groupItems } from '../collections';
 import { isSameWorkout, type WorkoutIdentity } from '../integrations';
 import type { SessionSummary } from '../sessions';
 import { DAY_MS } from '../time';
-import { groupItems } from './group-items';
 import type { WorkoutDraft } from './workout-draft';
 
 function getEpochDay({ startedAt }: { startedAt: number }): number {

@@ -1,6 +1,7 @@
 import { MAX_RECORDING_SEC } from '../cardio';
 import type { Equipment } from '../exercises';
 import { MAX_REPS } from '../limits';
+import { HOUR_SEC } from '../time';
 import { convertFromKg, formatInteger } from '../units';
 import { getMaxPlausibleKg } from '../workout';
 import type { ImportedSet } from './imported-workout';
@@ -20,7 +21,7 @@ export function getImplausibleSetReason(set: ImportedSet, equipment: Equipment):
     return `${exerciseName}: ${formatInteger(reps)} reps is over the limit of ${MAX_REPS}.`;
   if (!Number.isInteger(reps)) return `${exerciseName}: ${reps} isn’t a whole number of reps.`;
   if ((durationSec ?? 0) > MAX_RECORDING_SEC) {
-    return `${exerciseName}: the time is over the limit of ${MAX_RECORDING_SEC / 3600} hours.`;
+    return `${exerciseName}: the time is over the limit of ${MAX_RECORDING_SEC / HOUR_SEC} hours.`;
   }
   if ((distanceM ?? 0) > MAX_DISTANCE_KM * 1000) {
     return `${exerciseName}: the distance is over the limit of ${formatInteger(MAX_DISTANCE_KM)} km.`;

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_REST_SEC } from '../limits';
-import { clamp, roundToDecimals } from '../math';
-import { MAX_RPE, MIN_RPE, RPE_STEP, type SetType } from '../sessions';
+import { roundToDecimals, roundToStep } from '../math';
+import { MAX_RPE, roundRpe, type SetType } from '../sessions';
 import { parseDuration } from '../time';
 import { convertFromKg, convertToKg, METRES_PER_UNIT, type WeightUnit } from '../units';
 import type { CellReader } from './cell-reader';
@@ -36,7 +36,7 @@ function convertWeightToKg(weight: number, unit: WeightUnit, tolerance: number):
   const kg = convertToKg(weight, unit);
   if (weight % WEIGHT_STEP === 0) return kg;
   const otherUnit = unit === 'kg' ? 'lb' : 'kg';
-  const otherWeight = Math.round(convertFromKg(kg, otherUnit) / WEIGHT_STEP) * WEIGHT_STEP;
+  const otherWeight = roundToStep(convertFromKg(kg, otherUnit), WEIGHT_STEP);
   const originalKg = convertToKg(otherWeight, otherUnit);
   return Math.abs(convertFromKg(originalKg, unit) - weight) <= tolerance ? originalKg : kg;
 }
@@ -129,6 +129,6 @@ export class SetReader {
   private readRpe(row: CsvRow): number | null {
     const rpe = this.cells.readNumber(row, 'rpe', 'RPE');
     if (rpe > MAX_RPE) throw new CsvRowError(`The RPE ${rpe} is above ${MAX_RPE}.`);
-    return rpe === 0 ? null : clamp(Math.round(rpe / RPE_STEP) * RPE_STEP, MIN_RPE, MAX_RPE);
+    return rpe === 0 ? null : roundRpe(rpe);
   }
 }

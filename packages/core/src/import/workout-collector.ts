@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SETS_PER_SESSION } from '../limits';
-import { parseDuration, SECOND_MS } from '../time';
+import { memoizeByText } from '../memoize';
+import { HOUR_SEC, parseDuration, SECOND_MS } from '../time';
 import { formatInteger } from '../units';
 import { CellReader } from './cell-reader';
 import type { CsvRow, CsvTable } from './csv-table';
@@ -14,7 +15,6 @@ import {
   type SkippedRow,
 } from './imported-workout';
 import { findEquipmentInName } from './infer-exercise';
-import { memoizeByText } from './memoize';
 import { getImplausibleSetReason } from './set-limits';
 import { SetReader } from './set-reader';
 
@@ -24,7 +24,7 @@ const WORDED_DURATION_PATTERN =
 /** Parses `2h 38m`, `1h 14min`, `1小时13分钟`, `1:02:05` or seconds. Returns null for anything else. */
 function parseWorkoutDurationSec(text: string): number | null {
   const [, hours = 0, minutes = 0, seconds = 0] = WORDED_DURATION_PATTERN.exec(text) ?? [];
-  const wordedSec = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+  const wordedSec = Number(hours) * HOUR_SEC + Number(minutes) * 60 + Number(seconds);
   // A spreadsheet can add zero decimals or thousands separators to whole seconds.
   const integerText = text.replace(/[.,]0{1,2}$/, '').replace(/[.,\s'’]/g, '');
   return wordedSec || (parseDuration(integerText, 'seconds').value ?? null);

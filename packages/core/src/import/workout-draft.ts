@@ -1,10 +1,10 @@
 import { isPossibleSpeed, type CardioActivity } from '../cardio';
 import { MAX_CARDIO_ENTRIES_PER_SESSION } from '../limits';
+import { memoizeByText } from '../memoize';
 import { DAY_MS } from '../time';
 import { findCardioActivity } from './cardio-names';
 import { MIN_YEAR } from './date-parser';
 import type { ImportedSet, ImportedWorkout, ParsedWorkoutCsv, SkippedRow } from './imported-workout';
-import { memoizeByText } from './memoize';
 import type { RowDetails } from './row-details';
 import { getWorkoutKey, type WorkoutKey } from './source-ids';
 import { resolveWorkoutTime, type GetUtcOffsetMin, type WorkoutTime } from './workout-time';

@@ -1,13 +1,13 @@
 import { sum } from '../math';
 import { sessionSchema } from '../sessions';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, HOUR_SEC, MINUTE_MS, SECOND_MS } from '../time';
 import type { CsvFormat, ImportedSet, ImportedWorkout } from './imported-workout';
 
 /** Includes the rest after the set. */
 const ESTIMATED_SET_SEC = 150;
 const MAX_SET_SEC = 300;
-const MAX_IDLE_SEC = 2 * 3600;
-const MAX_UNTIMED_SEC = 4 * 3600;
+const MAX_IDLE_SEC = 2 * HOUR_SEC;
+const MAX_UNTIMED_SEC = 4 * HOUR_SEC;
 /** Bounds a duration that was edited in this app's export, so that `endedAt` stays a valid timestamp. */
 const MAX_EXPORTED_SEC = (365 * DAY_MS) / SECOND_MS;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { equipmentSchema } from '../exercises';
+import { getYear, type LocalDate } from '../time';
 import {
   convertFromKg,
   convertToKg,
@@ -41,6 +42,11 @@ export const EXPERIENCE_LABELS: Record<Experience, string> = {
   intermediate: 'Intermediate',
   advanced: 'Advanced',
 };
+
+/** Returns the age reached in the year of `date`; the profile has no birthday. */
+export function getAge({ birthYear }: Pick<Profile, 'birthYear'>, date: LocalDate): number {
+  return Number(getYear(date)) - birthYear;
+}
 
 /** Parses a bodyweight typed in `unit` and returns it in kg. */
 export function parseBodyweight(text: string, unit: WeightUnit): ParsedNumber {

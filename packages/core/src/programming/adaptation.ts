@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { clamp, getMean, getMedian } from '../math';
 import type { Experience } from '../profile';
+import { getEpleyFactor } from '../records';
 import { getMeanRpe, MAX_RPE, RPE_STEP, type DayType, type SetValues } from '../sessions';
-import { BACKOFF_FACTOR, DAY_PRESCRIPTIONS, getE1rmFraction, getEpleyFactor } from './day-types';
+import { BACKOFF_FACTOR, DAY_PRESCRIPTIONS, getE1rmFraction } from './day-types';
 import { convertToEffectiveKg, type LiftContext } from './effective-load';
 import { hasMissedReps, isTooHard, TOO_EASY_RPE } from './effort';
 import { getAdjustedSetKg } from './in-session';

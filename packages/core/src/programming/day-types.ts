@@ -1,3 +1,4 @@
+import { getEpleyFactor } from '../records';
 import type { DayType } from '../sessions';
 
 export const BACKOFF_FACTOR = 0.9;
@@ -41,11 +42,6 @@ export const DAY_PRESCRIPTIONS: Record<DayType, DayPrescription> = {
     next: 'volume',
   },
 };
-
-/** Returns the ratio of a one-rep max to the load that can be lifted `reps` times. */
-export function getEpleyFactor(reps: number): number {
-  return 1 + reps / 30;
-}
 
 /** Returns the fraction of the working e1RM at which `reps` take the effort of the day's usual sets. */
 export function getE1rmFraction(dayType: DayType, reps: number): number {

@@ -3,6 +3,7 @@ import { exerciseIdSchema } from '../exercises';
 import { sum } from '../math';
 import { restSecSchema } from '../profile';
 import {
+  clearSetTargets,
   createBlock,
   createSet,
   dayTypeSchema,
@@ -22,7 +23,6 @@ const SET_DURATION_SEC = 40;
 const WARMUP_DURATION_SEC = 60;
 
 const plannedSetSchema = z.object({ kg: kgSchema, reps: repsSchema, rpe: rpeSchema });
-export type PlannedSet = z.infer<typeof plannedSetSchema>;
 
 const plannedExerciseSchema = z.object({
   exerciseId: exerciseIdSchema,
@@ -117,7 +117,7 @@ export function convertPlanToManualSession(
   const blocks = convertPlanToSession(plan, createId).blocks.map((block) => ({
     ...block,
     isCalibrating: false,
-    sets: block.sets.map((set) => ({ ...set, targetKg: null, targetReps: null, targetRpe: null })),
+    sets: block.sets.map(clearSetTargets),
   }));
   return { title: SESSION_TEMPLATES[plan.focus].label, blocks };
 }

@@ -2,8 +2,8 @@
 import { isPlateLoaded } from '../exercises';
 import { clamp } from '../math';
 import type { Experience } from '../profile';
+import { getEpleyFactor } from '../records';
 import { convertToKg, formatCount, getDisplayWeight } from '../units';
-import { getEpleyFactor } from './day-types';
 import { convertToEffectiveKg, getIncrementKg, roundToSetKg, type LiftContext } from './effective-load';
 import type { ExerciseState, LastTopSet } from './exercise-state';
 import { getLayoffFactor } from './layoff';

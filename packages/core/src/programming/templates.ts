@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Exercise, Muscle, Pattern } from '../exercises';
+import { isTimedExercise, type Exercise, type Muscle, type Pattern } from '../exercises';
 
 export const planFocusSchema = z.enum(['full', 'upper', 'lower']);
 export type PlanFocus = z.infer<typeof planFocusSchema>;
@@ -144,7 +144,7 @@ export const DEFAULT_ACCESSORY_IDS: Partial<Record<Muscle, string[]>> = {
 };
 
 /** Each pair is one lift with one working e1RM; the load decides which of the two is planned. */
-export const ASSISTED_PAIRS = [
+const ASSISTED_PAIRS = [
   { unassistedId: 'pull-up', assistedId: 'assisted-pull-up' },
   { unassistedId: 'chin-up', assistedId: 'assisted-chin-up' },
   { unassistedId: 'dip', assistedId: 'assisted-dip' },
@@ -180,6 +180,6 @@ export function isLegLift({ pattern }: Exercise): boolean {
 }
 
 /** A plan prescribes reps, so it cannot hold a timed exercise or a carry. */
-export function isPlannable({ tracking, isArchived }: Exercise): boolean {
-  return !isArchived && tracking !== 'duration' && tracking !== 'distanceDuration';
+export function isPlannable(exercise: Exercise): boolean {
+  return !exercise.isArchived && !isTimedExercise(exercise);
 }

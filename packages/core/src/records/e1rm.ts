@@ -3,9 +3,14 @@ import { isWorkingSet, type SetValues } from '../sessions/set-entry';
 
 export const MAX_E1RM_REPS = 12;
 
+/** Returns the ratio of a one-rep max to the load that can be lifted `reps` times. */
+export function getEpleyFactor(reps: number): number {
+  return 1 + reps / 30;
+}
+
 /** Returns the Epley estimate, or null for 0 kg or `reps` outside 1–12. */
 export function getEpleyKg(kg: number, reps: number): number | null {
-  return kg <= 0 || reps < 1 || reps > MAX_E1RM_REPS ? null : kg * (1 + reps / 30);
+  return kg <= 0 || reps < 1 || reps > MAX_E1RM_REPS ? null : kg * getEpleyFactor(reps);
 }
 
 /** Returns the Epley estimate in kg, or null for a warm-up, 0 kg, or `reps` outside 1–12. */

@@ -1,4 +1,4 @@
-import { formatMinutes } from '../time';
+import { formatMinutes, HOUR_SEC } from '../time';
 import { formatCount } from '../units';
 import { ACTIVE_MINUTES_GOAL, ACTIVITY_WINDOW_DAYS } from './active-minutes';
 import type { AerobicMethod } from './aerobic-capacity';
@@ -67,7 +67,7 @@ function describeRecovery({ values, measures }: Score): string {
 function describeWellness({ measures }: Score): string {
   const deviationHours = getSleepDeviationHours(measures.sleepHours);
   if (deviationHours === null) return `Fewer than ${MIN_WELLNESS_NIGHT_COUNT} nights logged in 2 weeks`;
-  return `Sleep varies by ${formatMinutes(deviationHours * 3600)} a night`;
+  return `Sleep varies by ${formatMinutes(deviationHours * HOUR_SEC)} a night`;
 }
 
 const DESCRIBERS: Record<ScoreComponent, (current: Score, previous: Score) => string> = {

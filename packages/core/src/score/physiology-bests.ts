@@ -1,5 +1,6 @@
+import { findMaximum } from '../collections';
 import { createScopeFilter, type RecordScope } from '../records';
-import type { LocalDate } from '../time';
+import { compareDates, type LocalDate } from '../time';
 import { getMedianHeartRateEstimate, type AerobicEstimate } from './aerobic-capacity';
 import { sliceDateWindow } from './date-window';
 import { FITNESS_WINDOW_DAYS } from './measures';
@@ -19,19 +20,11 @@ export interface PhysiologyBests {
   hrvSdnn: BestReading | null;
 }
 
-/** The earlier item keeps a tie. */
-function findMaximum<TItem>(items: readonly TItem[], getValue: (item: TItem) => number): TItem | null {
-  return items.reduce<TItem | null>(
-    (best, item) => (best === null || getValue(item) > getValue(best) ? item : best),
-    null,
-  );
-}
-
 /** As in the score, heart-rate estimates count only as the median of their window. */
 function listVo2MaxCandidates(calculator: ScoreCalculator, today: LocalDate): AerobicEstimate[] {
   const estimates = calculator.inputs.history.sessions
     .flatMap((session) => calculator.getAerobicEstimates(session))
-    .sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+    .sort((a, b) => compareDates(a.date, b.date));
   const heartRateEstimates = estimates.filter(({ method }) => method === 'heartRate');
   const medians = [...heartRateEstimates.map(({ date }) => date), today].flatMap(
     (date) =>

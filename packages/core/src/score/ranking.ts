@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emptySchema, type Endpoint } from '../api';
 import { clamp } from '../math';
-import { profileSchema, type Profile, type Sex } from '../profile';
+import { profileSchema, type Sex } from '../profile';
 import { convertFromKg, type WeightUnit } from '../units';
 
 export const MIN_COHORT_SIZE = 50;
@@ -42,8 +42,8 @@ export function getWeightBand(bodyweightKg: number): number {
   return Math.floor(bodyweightKg / WEIGHT_BAND_KG);
 }
 
-export function getAgeBand({ birthYear }: Pick<Profile, 'birthYear'>, currentYear: number): number {
-  return Math.floor((currentYear - birthYear) / AGE_BAND_YEARS);
+export function getAgeBand(ageYears: number): number {
+  return Math.floor(ageYears / AGE_BAND_YEARS);
 }
 
 export interface CohortCounts {

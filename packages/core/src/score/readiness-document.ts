@@ -19,7 +19,7 @@ export const READINESS_SOURCE_LABELS: Record<ReadinessSource, string> = {
 const hrvMsSchema = z.number().positive().max(500).nullable();
 
 /** What one source measured on one date. Null means no samples. */
-export const readinessEntrySchema = z.object({
+const readinessEntrySchema = z.object({
   /** The local date of waking up. */
   date: localDateSchema,
   source: z.enum(READINESS_SOURCES),

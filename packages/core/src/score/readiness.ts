@@ -99,7 +99,7 @@ function getHrvFraction(hrvMs: number, baseline: number): number {
   return (hrvMs / baseline - MIN_HRV_RATIO) / (1 - MIN_HRV_RATIO);
 }
 
-export function getSleepInput(entries: readonly ReadinessEntry[], date: LocalDate): ReadinessInput | null {
+function getSleepInput(entries: readonly ReadinessEntry[], date: LocalDate): ReadinessInput | null {
   const [reading] = listReadings(entries, date, ['sleepHours']);
   if (!reading) return null;
   const { value, source } = reading;

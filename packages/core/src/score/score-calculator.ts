@@ -1,8 +1,8 @@
 import type { History } from '../history';
-import type { Profile } from '../profile';
+import { getAge, type Profile } from '../profile';
 import { findBodyweightKg, type BodyweightEntry } from '../progress/bodyweight';
 import type { SessionSummary } from '../sessions';
-import { addDays, getYear, type LocalDate } from '../time';
+import { addDays, type LocalDate } from '../time';
 import { ACTIVITY_WINDOW_DAYS, getActiveMinutes } from './active-minutes';
 import {
   DEFAULT_RESTING_HR,
@@ -67,7 +67,7 @@ export class ScoreCalculator {
       .filter(isIncluded);
     const hasTrained = sessions.length > 0 || history.sessions.some(isCounted);
     const measures = this.getMeasures(date, sessions, hasTrained);
-    const values = getComponentValues(measures, profile.sex, this.getAge(date));
+    const values = getComponentValues(measures, profile.sex, getAge(profile, date));
     const sessionDates = sessions.map(({ localDate }) => localDate).sort();
     return {
       date,
@@ -85,7 +85,7 @@ export class ScoreCalculator {
     const estimates =
       this.estimateCache.get(id) ??
       listAerobicEstimates(session, {
-        age: this.getAge(localDate),
+        age: getAge(this.inputs.profile, localDate),
         restingHr: getRestingHrBaseline(this.getBaselineEntries(localDate), localDate) ?? DEFAULT_RESTING_HR,
       });
     this.estimateCache.set(id, estimates);
@@ -134,9 +134,5 @@ export class ScoreCalculator {
     const lastWeighIn = bodyweightEntries.findLast(({ kg }) => kg !== null);
     const hasLaterWeighIn = lastWeighIn !== undefined && lastWeighIn.localDate > date;
     return (hasLaterWeighIn ? findBodyweightKg(bodyweightEntries, date) : null) ?? profile.bodyweightKg;
-  }
-
-  private getAge(date: LocalDate): number {
-    return Number(getYear(date)) - this.inputs.profile.birthYear;
   }
 }

@@ -26,7 +26,7 @@ export interface ScoreChange {
   drivers: ScoreDriver[];
 }
 
-export function compareScores(previous: Score, current: Score): ScoreChange {
+function compareScores(previous: Score, current: Score): ScoreChange {
   const drivers = SCORE_COMPONENTS.filter(
     (component) => previous.values[component] !== current.values[component],
   )

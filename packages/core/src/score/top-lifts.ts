@@ -1,5 +1,6 @@
 import { BUNDLED_CATALOG, type Exercise } from '../exercises';
 import { sum } from '../math';
+import { memoizeByIdentity } from '../memoize';
 import type { Sex } from '../profile';
 import { estimateOneRepMax } from '../records';
 import { unpackTopSets, type SessionSummary } from '../sessions';
@@ -19,22 +20,18 @@ export interface TopLift {
 
 export type TopLifts = Record<TopLiftPattern, TopLift | null>;
 
-/** A trend reads each session once per day of its window. */
-const liftCache = new WeakMap<SessionSummary, TopLift[]>();
-
-/** Only bundled barbell exercises count, because other loads are not comparable between lifters. */
-function listBarbellLifts(session: SessionSummary): TopLift[] {
-  const cachedLifts = liftCache.get(session);
-  if (cachedLifts) return cachedLifts;
-  const lifts = unpackTopSets(session.packedTopSets).flatMap(({ exerciseId, sets }) => {
+/**
+ * Only bundled barbell exercises count, because other loads are not comparable between lifters.
+ * Memoized, because a trend reads each session once per day of its window.
+ */
+const listBarbellLifts = memoizeByIdentity((session: SessionSummary): TopLift[] =>
+  unpackTopSets(session.packedTopSets).flatMap(({ exerciseId, sets }) => {
     const exercise = BUNDLED_CATALOG.getExercise(exerciseId);
     if (exercise.custom || exercise.equipment !== 'barbell') return [];
     const e1rmKg = Math.max(0, ...sets.map((set) => estimateOneRepMax(set) ?? 0));
     return { exercise, e1rmKg, date: session.localDate };
-  });
-  liftCache.set(session, lifts);
-  return lifts;
-}
+  }),
+);
 
 function findTopLift(sessions: readonly SessionSummary[], pattern: TopLiftPattern): TopLift | null {
   let best: TopLift | null = null;

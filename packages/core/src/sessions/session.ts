@@ -6,6 +6,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_SETS_PER_SESSION,
+  MAX_SOURCE_IDS_PER_SESSION,
 } from '../limits';
 import { bodyweightKgSchema, restSecSchema } from '../profile';
 import { localDateSchema, timestampSchema, toLocalDate } from '../time';
@@ -14,7 +15,10 @@ import { setEntrySchema } from './set-entry';
 export const dayTypeSchema = z.enum(['volume', 'medium', 'intensity']);
 export type DayType = z.infer<typeof dayTypeSchema>;
 
-export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+export const SUPERSET_LETTERS: readonly string[] = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.split('');
+
+const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+export const sourceIdsSchema = z.array(z.string().max(300)).max(MAX_SOURCE_IDS_PER_SESSION);
 
 /** Consecutive sets of one exercise. An exercise can have several blocks in a session. */
 export const exerciseBlockSchema = z.object({
@@ -52,7 +56,7 @@ export const sessionSchema = z.object({
   bodyweightKg: bodyweightKgSchema,
   source: z.enum(['app', 'health', 'import', 'platform']),
   /** `provider:externalId` of every outside copy of this session. */
-  sourceIds: z.array(z.string().max(300)).max(20),
+  sourceIds: sourceIdsSchema,
   /** Null unless `source` is `app`. */
   recordingDeviceId: z.uuid().nullable(),
   /** When the user last edited the completed session. */

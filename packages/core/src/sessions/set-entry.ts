@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_MACHINE_KG, MAX_REPS } from '../limits';
+import { clamp, roundToStep } from '../math';
 import { timestampSchema } from '../time';
 
 export const MIN_RPE = 6;
@@ -55,4 +56,13 @@ export function isWorkingSet(set: SetValues): boolean {
 
 export function isLogged(set: SetEntry): boolean {
   return set.loggedAt !== null;
+}
+
+export function clearSetTargets(set: SetEntry): SetEntry {
+  return { ...set, targetKg: null, targetReps: null, targetRpe: null };
+}
+
+/** Returns the nearest value that `rpeSchema` accepts. */
+export function roundRpe(rpe: number): number {
+  return clamp(roundToStep(rpe, RPE_STEP), MIN_RPE, MAX_RPE);
 }

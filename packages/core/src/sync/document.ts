@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sourceIdsSchema } from '../sessions';
 import { timestampSchema } from '../time';
 import { DOCUMENT_DEFINITIONS, getDocumentId, isDocumentType } from './document-types';
 
@@ -14,7 +15,7 @@ export const syncDocumentSchema = z.object({
 export type SyncDocument = z.infer<typeof syncDocumentSchema>;
 
 /** The body of a deleted document. Imports skip its `sourceIds`. */
-export const tombstoneSchema = z.object({ sourceIds: z.array(z.string().max(300)).max(20) });
+const tombstoneSchema = z.object({ sourceIds: sourceIdsSchema });
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export type DocumentValidation =

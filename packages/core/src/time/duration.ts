@@ -4,6 +4,17 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const HOUR_SEC = 3600;
+
+/** Rounds to whole seconds. A negative `durationSec` counts as 0. */
+export function splitDuration(durationSec: number): { hours: number; minutes: number; seconds: number } {
+  const totalSec = Math.max(0, Math.round(durationSec));
+  return {
+    hours: Math.floor(totalSec / HOUR_SEC),
+    minutes: Math.floor(totalSec / 60) % 60,
+    seconds: totalSec % 60,
+  };
+}
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -11,11 +22,10 @@ function padTwoDigits(value: number): string {
 
 /** Formats as a stopwatch does: `1:15`, `1:02:05`. */
 export function formatDuration(durationSec: number): string {
-  const totalSec = Math.max(0, Math.round(durationSec));
-  const hours = Math.floor(totalSec / 3600);
-  const minutes = Math.floor(totalSec / 60) % 60;
-  const seconds = padTwoDigits(totalSec % 60);
-  return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`
+    : `${minutes}:${padTwoDigits(seconds)}`;
 }
 
 /** Formats to the nearest minute: `<1 min`, `54 min`, `2 h 18 min`. */

@@ -27,6 +27,12 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** A comparator for ascending order. */
+export function compareDates(a: LocalDate, b: LocalDate): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { roundToDecimals } from '../math';
 import { formatInteger } from './numbers';
 
-export const KG_PER_LB = 0.45359237;
+const KG_PER_LB = 0.45359237;
 
 export const weightUnitSchema = z.enum(['kg', 'lb']);
 export type WeightUnit = z.infer<typeof weightUnitSchema>;

@@ -1,5 +1,12 @@
 import { roundDownToLoadable, type LoadContext } from '../exercises';
-import { createSet, isLogged, isWorkingSet, type ExerciseBlock, type Session } from '../sessions';
+import {
+  clearSetTargets,
+  createSet,
+  isLogged,
+  isWorkingSet,
+  type ExerciseBlock,
+  type Session,
+} from '../sessions';
 import { updateBlock } from './edit-session';
 import { groupSupersets, normalizeSupersets } from './supersets';
 
@@ -45,7 +52,7 @@ export function reassignBlock(session: Session, blockId: string, exerciseId: str
     ...block,
     exerciseId,
     isCalibrating: false,
-    sets: block.sets.map((set) => ({ ...set, targetKg: null, targetReps: null, targetRpe: null })),
+    sets: block.sets.map(clearSetTargets),
   }));
 }
 

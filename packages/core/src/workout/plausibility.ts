@@ -2,6 +2,7 @@ import type { Equipment } from '../exercises';
 import { MAX_FREE_WEIGHT_KG, MAX_MACHINE_KG, MAX_REPS } from '../limits';
 import { LOAD_TOLERANCE } from '../plates';
 import { isWorkingSet, type SetValues } from '../sessions';
+import { HOUR_SEC } from '../time';
 import {
   convertFromKg,
   convertToKg,
@@ -14,7 +15,7 @@ import {
 const UNUSUAL_LOAD_FACTOR = 2;
 const UNUSUAL_LOAD_MARGIN_KG = 20;
 const MAX_SET_DISTANCE_M = 100_000;
-export const MAX_SET_DURATION_SEC = 10 * 3600;
+export const MAX_SET_DURATION_SEC = 10 * HOUR_SEC;
 
 export function getMaxPlausibleKg(equipment: Equipment): number {
   return equipment === 'machine' ? MAX_MACHINE_KG : MAX_FREE_WEIGHT_KG;

@@ -1,12 +1,9 @@
-import type { ExerciseBlock, Session } from '../sessions';
+import { groupItems } from '../collections';
+import { SUPERSET_LETTERS, type ExerciseBlock, type Session } from '../sessions';
 
 /** Returns one group for each superset and each block outside a superset, in order of first appearance. */
 export function groupSupersets(blocks: readonly ExerciseBlock[]): ExerciseBlock[][] {
-  const groups = new Map<string, ExerciseBlock[]>();
-  for (const block of blocks) {
-    const key = block.supersetGroup ?? block.id;
-    groups.set(key, [...(groups.get(key) ?? []), block]);
-  }
+  const groups = groupItems(blocks, (block) => block.supersetGroup ?? block.id);
   return [...groups.values()];
 }
 
@@ -22,7 +19,7 @@ export function normalizeSupersets(blocks: readonly ExerciseBlock[]): ExerciseBl
 /** Returns the first letter that no superset of `session` uses. */
 export function getFreeSupersetGroup(session: Session): string | null {
   const usedGroups = new Set(session.blocks.map((block) => block.supersetGroup));
-  return 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.split('').find((letter) => !usedGroups.has(letter)) ?? null;
+  return SUPERSET_LETTERS.find((letter) => !usedGroups.has(letter)) ?? null;
 }
 
 export function getSupersetPartners(session: Session, block: ExerciseBlock): ExerciseBlock[] {
