@@ -15,4 +15,5 @@ export const browserFileExchange: FileExchange = {
     URL.revokeObjectURL(link.href);
     return Promise.resolve();
   },
+  deleteCachedFiles: () => undefined,
 };

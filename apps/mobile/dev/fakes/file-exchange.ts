@@ -7,7 +7,7 @@ interface SharedFile {
 }
 
 export interface FakeFileExchange extends FileExchange {
-  /** Oldest first. */
+  /** The files that are still cached, oldest first. */
   sharedFiles: SharedFile[];
   /** Sets the file that the picker returns. Until then, the picker is cancelled. */
   setPickedFile(text: string, overrides?: Partial<PickedFile>): void;
@@ -30,6 +30,9 @@ export function createFakeFileExchange(): FakeFileExchange {
     shareFile({ name, mimeType, parts }) {
       sharedFiles.push({ name, mimeType, text: [...parts].join('') });
       return Promise.resolve();
+    },
+    deleteCachedFiles() {
+      sharedFiles.length = 0;
     },
   };
 }

@@ -17,4 +17,6 @@ export interface FileExchange {
   pickFile(): Promise<PickedFile | null>;
   /** Writes `file` and opens the share sheet. Resolves when the sheet closes, whatever the user chose. */
   shareFile(file: OutgoingFile): Promise<void>;
+  /** Deletes the app's copies of picked and shared files. It never throws. */
+  deleteCachedFiles(): void;
 }

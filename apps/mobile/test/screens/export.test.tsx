@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createCardioEntry, createTrackChunks, exportAccountEndpoint, type Track } from '@tracker/core';
 import { buildLiftSession, buildSession, NOW } from '@tracker/core/test';
 import { screen } from '@testing-library/react-native';
+import { createFakeFileExchange } from '../../dev/fakes/file-exchange';
 import { launchApp } from '../test-app';
 import { advanceTime, tapControl } from '../user-actions';
 
@@ -54,7 +55,7 @@ describe('the CSV export', () => {
     await launchSettings({
       services: {
         fileExchange: {
-          pickFile: () => Promise.resolve(null),
+          ...createFakeFileExchange(),
           shareFile: () => Promise.reject(new Error('No space')),
         },
       },
@@ -130,5 +131,21 @@ describe('the GPX export', () => {
   it('is not offered without a route', async () => {
     await openRunOptions([[{ t: NOW, heartRateBpm: 150 }]]);
     expect(screen.queryByText('Export route as GPX')).toBeNull();
+  });
+});
+
+describe('an exported file', () => {
+  it.each([
+    ['sign-out', 'Sign out', 'Sign out'],
+    ['account deletion', 'Delete account', 'Delete everything'],
+  ])('is deleted from the cache at %s', async (_event, rowTitle, confirmLabel) => {
+    const app = await launchSettings();
+    await tapControl(/^Export workouts/);
+    expect(app.fakes.fileExchange.sharedFiles).toHaveLength(1);
+
+    await tapControl(rowTitle);
+    await tapControl(confirmLabel);
+
+    expect(app.fakes.fileExchange.sharedFiles).toEqual([]);
   });
 });

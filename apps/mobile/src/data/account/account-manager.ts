@@ -105,6 +105,7 @@ export class AccountManager {
   private async closeAccount(): Promise<void> {
     this.state.getState().account?.close();
     this.state.setState({ account: null });
+    this.services.fileExchange.deleteCachedFiles();
     await this.services.secureStore.deleteSecret(CREDENTIALS_KEY);
   }
 }

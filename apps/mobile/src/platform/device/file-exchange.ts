@@ -5,11 +5,19 @@ import type { FileExchange } from '../file-exchange';
 import { yieldToUi } from '../yield-to-ui';
 
 const WRITE_BUFFER_LENGTH = 128 * 1024;
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** expo-document-picker copies each picked file here on both platforms, and never deletes it. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
 
 /** Replaces the previous export. It cannot be deleted earlier, because the receiving app may still read it. */
 function createExportFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
+  deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
   const file = new File(directory, name);
   file.create();
@@ -42,6 +50,15 @@ export function createDeviceFileExchange(): FileExchange {
       const file = createExportFile(name);
       await writeParts(file, parts);
       await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
+    deleteCachedFiles() {
+      for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+        try {
+          deleteCacheDirectory(name);
+        } catch (error) {
+          console.warn(`Deleting the cache directory ${name} failed`, error);
+        }
+      }
     },
   };
 }
