@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Credentials } from '@tracker/core';
 import type { Services } from '../../platform/services';
+import { combineSubscriptions } from '../../platform/subscriptions';
 import { createApiClient, type ApiClient } from '../api-client';
 import { openAccountStorage } from '../storage/account-storage';
 import { openLocalStore, type LocalStore } from '../store/local-store';
@@ -46,13 +47,13 @@ export function openAccount(
     if (isActive) void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     network.subscribe(refreshFromServer),
     appLifecycle.subscribe(refreshFromServer),
     store.queue.subscribe((change) => {
       if (change === 'enqueued') sync.syncAfterWrite();
     }),
-  ];
+  ]);
   sync.syncNow();
 
   return {
@@ -65,7 +66,7 @@ export function openAccount(
     close() {
       lifetime.abort();
       sync.stop();
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
     },
   };
 }

@@ -10,9 +10,12 @@ import {
   type Profile,
   type Settings,
 } from '@tracker/core';
+import { memoizeByKey } from '../memoize-by-key';
 import type { DocumentStore } from './document-store';
 
-const catalogCache = new WeakMap<readonly Exercise[], ExerciseCatalog>();
+const getCachedCatalog = memoizeByKey((customExercises: readonly Exercise[]) =>
+  createExerciseCatalog(customExercises),
+);
 
 /** Call only after onboarding. */
 export function getProfile(documents: DocumentStore): Profile {
@@ -27,10 +30,7 @@ export function getSettings(documents: DocumentStore): Settings {
 
 /** Returns the same catalog until a custom exercise changes. */
 export function getCatalog(documents: DocumentStore): ExerciseCatalog {
-  const customExercises = documents.listBodies('exercise');
-  const catalog = catalogCache.get(customExercises) ?? createExerciseCatalog(customExercises);
-  catalogCache.set(customExercises, catalog);
-  return catalog;
+  return getCachedCatalog(documents.listBodies('exercise'));
 }
 
 /** Returns the exercise with its own unit, or else the profile's, and the plates in that unit. */

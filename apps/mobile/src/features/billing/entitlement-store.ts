@@ -12,20 +12,15 @@ import {
 import type { StoreApi } from 'zustand/vanilla';
 import type { Account } from '../../data/account/account';
 import { getAccountManager } from '../../data/account/account-manager';
+import { memoizeByKey } from '../../data/memoize-by-key';
 import { createPersistedStore } from '../../data/storage/persisted-store';
 import type { Clock } from '../../platform/clock';
 import type { Services } from '../../platform/services';
 
-const entitlementStores = new WeakMap<Account, StoreApi<EntitlementCache>>();
-
 /** Reads storage synchronously, unlike the query cache, so the first render has the last known entitlement. */
-export function getEntitlementStore(account: Account): StoreApi<EntitlementCache> {
-  const store =
-    entitlementStores.get(account) ??
-    createPersistedStore(account.store.storage.deviceState, 'entitlement', EMPTY_ENTITLEMENT_CACHE);
-  entitlementStores.set(account, store);
-  return store;
-}
+export const getEntitlementStore = memoizeByKey((account: Account): StoreApi<EntitlementCache> =>
+  createPersistedStore(account.store.storage.deviceState, 'entitlement', EMPTY_ENTITLEMENT_CACHE),
+);
 
 /** The counterpart of `useEntitlement` for code outside React. It sends no request. */
 export function readEntitlement(account: Account, clock: Clock): EntitlementStatus {

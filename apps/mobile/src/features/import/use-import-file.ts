@@ -44,14 +44,14 @@ export function useImportFile(): ImportFile {
   const { fileExchange } = useServices();
   const { unit } = useProfile();
   const [state, setState] = useState<FileState>({ step: 'intro' });
-  const currentRead = useRef<AbortController>(null);
-  const isPicking = useRef(false);
-  useEffect(() => () => currentRead.current?.abort(), []);
+  const readControllerRef = useRef<AbortController>(null);
+  const isPickingRef = useRef(false);
+  useEffect(() => () => readControllerRef.current?.abort(), []);
 
   async function readFile(file: PickedFile, confirmedUnits?: ImportUnits): Promise<void> {
-    currentRead.current?.abort();
-    currentRead.current = new AbortController();
-    const { signal } = currentRead.current;
+    readControllerRef.current?.abort();
+    readControllerRef.current = new AbortController();
+    const { signal } = readControllerRef.current;
 
     async function showProgress(fraction: number): Promise<void> {
       signal.throwIfAborted();
@@ -78,14 +78,22 @@ export function useImportFile(): ImportFile {
     }
   }
 
-  async function chooseFile(): Promise<void> {
+  async function pickFile(): Promise<PickedFile | null> {
     // The system picker rejects a second request while it is opening.
-    if (isPicking.current) return;
-    isPicking.current = true;
-    const file = await fileExchange
-      .pickFile()
-      .catch(() => setState({ step: 'error', fileName: null, message: UNREADABLE_FILE_MESSAGE }));
-    isPicking.current = false;
+    if (isPickingRef.current) return null;
+    isPickingRef.current = true;
+    try {
+      return await fileExchange.pickFile();
+    } catch {
+      setState({ step: 'error', fileName: null, message: UNREADABLE_FILE_MESSAGE });
+      return null;
+    } finally {
+      isPickingRef.current = false;
+    }
+  }
+
+  async function chooseFile(): Promise<void> {
+    const file = await pickFile();
     if (file) await readFile(file);
   }
 
@@ -100,7 +108,7 @@ export function useImportFile(): ImportFile {
     },
     editUnits: (parsedFile) => setState({ ...parsedFile, step: 'units' }),
     closeFile() {
-      currentRead.current?.abort();
+      readControllerRef.current?.abort();
       setState({ step: 'intro' });
     },
   };

@@ -33,19 +33,19 @@ export function useImportPlan(parsed: ParsedWorkoutCsv): ImportPlanControls {
   // Identifies the import across interruptions.
   const [importedAt] = useState(() => services.clock.getNow());
   const [state, setState] = useState<PlanState>(() => ({ status: 'preview', plan: createPlan() }));
-  const currentRun = useRef<AbortController>(null);
-  useEffect(() => () => currentRun.current?.abort(), []);
+  const importControllerRef = useRef<AbortController>(null);
+  useEffect(() => () => importControllerRef.current?.abort(), []);
 
   async function runImport(): Promise<void> {
-    if (currentRun.current) return;
+    if (importControllerRef.current) return;
     // Sync may have delivered some of these workouts since the preview.
     const plan = createPlan();
     if (plan.drafts.length === 0) {
       setState({ status: 'preview', plan });
       return;
     }
-    currentRun.current = new AbortController();
-    const { signal } = currentRun.current;
+    importControllerRef.current = new AbortController();
+    const { signal } = importControllerRef.current;
 
     async function showProgress(savedCount: number): Promise<void> {
       setState({ status: 'saving', plan, savedCount });
@@ -68,7 +68,7 @@ export function useImportPlan(parsed: ParsedWorkoutCsv): ImportPlanControls {
         interruption: signal.aborted ? 'stopped' : 'writeFailed',
       });
     }
-    currentRun.current = null;
+    importControllerRef.current = null;
   }
 
   return {
@@ -78,6 +78,6 @@ export function useImportPlan(parsed: ParsedWorkoutCsv): ImportPlanControls {
       setState({ status: 'preview', plan: createPlan() });
     },
     startImport: () => void runImport(),
-    stopImport: () => currentRun.current?.abort(),
+    stopImport: () => importControllerRef.current?.abort(),
   };
 }

@@ -1,6 +1,7 @@
 import type { ExerciseEdits, WorkoutPlan } from '@tracker/core';
 import type { StoreApi } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
+import { memoizeByKey } from '../../data/memoize-by-key';
 import { createPersistedStore } from '../../data/storage/persisted-store';
 import type { LocalStore } from '../../data/store/local-store';
 
@@ -21,15 +22,11 @@ interface PlanStoreState {
 
 export const NO_CHOICES: PlanChoices = { exerciseEdits: {}, variation: 0, isBackoffDeclined: false };
 
-const planStores = new WeakMap<LocalStore, StoreApi<PlanStoreState>>();
+const DEFAULT_STATE: PlanStoreState = { lastPlan: null, choicesKey: null, choices: NO_CHOICES };
 
-function getPlanStore(store: LocalStore): StoreApi<PlanStoreState> {
-  const defaults: PlanStoreState = { lastPlan: null, choicesKey: null, choices: NO_CHOICES };
-  const planStore =
-    planStores.get(store) ?? createPersistedStore(store.storage.deviceState, 'plan', defaults);
-  planStores.set(store, planStore);
-  return planStore;
-}
+const getPlanStore = memoizeByKey((store: LocalStore) =>
+  createPersistedStore(store.storage.deviceState, 'plan', DEFAULT_STATE),
+);
 
 export function usePlanStore(): StoreApi<PlanStoreState> {
   return getPlanStore(useAccount().store);
