@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { goBack } from './go-back';
-import { ConfirmSheet } from './sheets/confirm-sheet';
+import { DiscardChangesSheet } from './sheets/discard-changes-sheet';
 
 interface LeaveGuard {
   /** Navigates without asking; call it after saving. */
@@ -28,13 +28,9 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   return {
     leaveScreen,
     leaveSheet: exit?.isAllowed === false && (
-      <ConfirmSheet
-        isDestructive
-        title="Discard your changes?"
+      <DiscardChangesSheet
         message="What you changed on this screen hasn’t been saved."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        onConfirm={() => leaveScreen(exit.navigate)}
+        onDiscard={() => leaveScreen(exit.navigate)}
         onClose={() => setExit(null)}
       />
     ),

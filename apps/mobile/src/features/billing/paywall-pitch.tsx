@@ -9,9 +9,8 @@ import {
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Mic from 'lucide-react-native/icons/mic';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useProfile } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -19,7 +18,8 @@ import { Column, Row } from '../../ui/layout';
 import { Quantity } from '../../ui/metric';
 import { PlateStack } from '../../ui/plates/plate-stack';
 import { Text } from '../../ui/text';
-import { createStyles, useColors } from '../../ui/theme/theme';
+import { createStyles } from '../../ui/theme/theme';
+import { VerticalFade } from '../../ui/vertical-fade';
 import { formatDaysLeft } from './billing-labels';
 import { useEntitlement } from './use-entitlement';
 
@@ -32,24 +32,6 @@ const BENEFITS = [
   { icon: BatteryMedium, text: 'Lighter days when your body needs rest' },
   { icon: Mic, text: 'A chat and voice coach that remembers' },
 ];
-
-function DayFade(): ReactNode {
-  const gradientId = useId();
-  const { accent } = useColors();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={accent} stopOpacity={0.16} />
-            <Stop offset={1} stopColor={accent} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
 
 function ExampleWeek(): ReactNode {
   const styles = useStyles();
@@ -72,7 +54,9 @@ function ExampleWeek(): ReactNode {
               </Text>
             )}
             <Column justify="space-between" gap={2} style={[styles.day, { minHeight: 108 + 12 * index }]}>
-              <DayFade />
+              <View aria-hidden style={StyleSheet.absoluteFill}>
+                <VerticalFade color="accent" topOpacity={0.16} />
+              </View>
               <Quantity variant="title1" value={String(getBarTotal(loadedBar))} unit={unit} />
               <Column>
                 <PlateStack plates={loadedBar.plates} unit={unit} />

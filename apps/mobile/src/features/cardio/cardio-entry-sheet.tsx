@@ -2,7 +2,7 @@ import { correctCardioEntry, createCardioEntry, type CardioEntry } from '@tracke
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../platform/services-context';
 import { Button, TextButton } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
+import { DiscardChangesSheet } from '../../ui/sheets/discard-changes-sheet';
 import { Sheet } from '../../ui/sheets/sheet';
 import { CardioFields } from './cardio-fields';
 import { useCardioForm } from './use-cardio-form';
@@ -33,13 +33,9 @@ export function CardioEntrySheet({ entry, onSave, onRemove, onClose }: CardioEnt
 
   if (isConfirmingClose) {
     return (
-      <ConfirmSheet
-        isDestructive
-        title="Discard your changes?"
+      <DiscardChangesSheet
         message="What you entered for this cardio hasn’t been saved."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
+        onDiscard={onClose}
         onClose={() => setIsConfirmingClose(false)}
       />
     );

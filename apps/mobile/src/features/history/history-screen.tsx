@@ -12,7 +12,7 @@ import { Column } from '../../ui/layout';
 import type { Option } from '../../ui/option';
 import { Screen, TabHeader } from '../../ui/screen';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
-import { useStartSheet } from '../start/use-start-sheet';
+import { StartPrompt } from '../start/start-prompt';
 import { HistoryListItem } from './history-list-item';
 import { HistorySkeleton } from './history-skeleton';
 import { DaySheet, LogSessionSheet } from './log-session-sheet';
@@ -38,17 +38,12 @@ const FILTER_NOUNS: Record<SessionFilter, string> = {
 };
 
 function EmptyHistory(): ReactNode {
-  const { openStartSheet, startSheet } = useStartSheet();
   return (
-    <>
-      <EmptyState
-        icon={CalendarDays}
-        title="Nothing here yet"
-        message="Every session you finish appears here. Tap + to add one you did earlier."
-        action={{ label: 'Start workout', onPress: openStartSheet }}
-      />
-      {startSheet}
-    </>
+    <StartPrompt
+      icon={CalendarDays}
+      title="Nothing here yet"
+      message="Every session you finish appears here. Tap + to add one you did earlier."
+    />
   );
 }
 

@@ -1,13 +1,11 @@
 import { formatCount, formatInteger, type SkippedRow } from '@tracker/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { TextButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { DividedList } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Sheet } from '../../ui/sheets/sheet';
-
-const PAGE_SIZE = 50;
+import { PAGE_SIZE, ShowMoreButton } from './show-more-button';
 
 interface SkippedRowsProps {
   rows: readonly SkippedRow[];
@@ -21,10 +19,7 @@ function SkippedRowList({ rows }: SkippedRowsProps): ReactNode {
         <ListRow key={line} title={`Line ${formatInteger(line)}`} subtitle={reason} />
       ))}
       {visibleCount < rows.length && (
-        <TextButton
-          label={`Show more (${formatInteger(rows.length - visibleCount)} left)`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton totalCount={rows.length} visibleCount={visibleCount} onChange={setVisibleCount} />
       )}
     </DividedList>
   );

@@ -2,7 +2,6 @@ import {
   canMapExercise,
   EQUIPMENT_LABELS,
   formatCount,
-  formatInteger,
   TRACKING_LABELS,
   type UnmatchedExercise,
 } from '@tracker/core';
@@ -10,15 +9,14 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { TextButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { ListCard, ListRow, Section } from '../../ui/list';
 import { MenuSheet, type MenuItem } from '../../ui/sheets/menu-sheet';
 import { Text } from '../../ui/text';
 import { openExercisePicker } from '../exercises/picker-request';
+import { ShowMoreButton } from './show-more-button';
 
 const FIRST_PAGE_SIZE = 6;
-const PAGE_SIZE = 50;
 
 interface UnmatchedExercisesProps {
   exercises: readonly UnmatchedExercise[];
@@ -78,9 +76,10 @@ export function UnmatchedExercises({ exercises, onMap }: UnmatchedExercisesProps
       <ListCard>
         {exercises.slice(0, visibleCount).map(renderRow)}
         {visibleCount < exercises.length && (
-          <TextButton
-            label={`Show more (${formatInteger(exercises.length - visibleCount)} left)`}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          <ShowMoreButton
+            totalCount={exercises.length}
+            visibleCount={visibleCount}
+            onChange={setVisibleCount}
           />
         )}
       </ListCard>

@@ -1,10 +1,9 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { useHasPulled, useHistory } from '../../data/hooks';
-import { EmptyState } from '../../ui/empty-state';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { RADII } from '../../ui/theme/metrics';
-import { useStartSheet } from '../start/use-start-sheet';
+import { StartPrompt } from '../start/start-prompt';
 import { BodyweightTrend } from './bodyweight-trend';
 import { MuscleSets } from './muscle-sets';
 import { WeeklyVolume } from './weekly-volume';
@@ -12,7 +11,6 @@ import { WeeklyVolume } from './weekly-volume';
 export function TrendsView(): ReactNode {
   const hasSessions = useHistory().sessions.length > 0;
   const hasPulled = useHasPulled();
-  const { openStartSheet, startSheet } = useStartSheet();
   if (!hasSessions && !hasPulled) {
     return (
       <Skeleton>
@@ -31,15 +29,13 @@ export function TrendsView(): ReactNode {
           <MuscleSets />
         </>
       ) : (
-        <EmptyState
+        <StartPrompt
           icon={ChartColumn}
           title="No trends yet"
           message="Finish a workout to see your weekly volume and the muscles you train."
-          action={{ label: 'Start workout', onPress: openStartSheet }}
         />
       )}
       <BodyweightTrend />
-      {startSheet}
     </>
   );
 }

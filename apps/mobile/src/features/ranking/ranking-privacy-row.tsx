@@ -1,12 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/account/account-context';
-import { ListRow } from '../../ui/list';
-import { Switch } from '../../ui/switch';
+import { SwitchRow } from '../../ui/switch-row';
 import { attemptSave } from '../../ui/toast';
 import { useIsOptedIn } from './use-ranking';
-
-const LABEL = 'Keep my score private';
 
 export function RankingPrivacyRow({ hasIcon = true }: { hasIcon?: boolean }): ReactNode {
   const { store, sync } = useAccount();
@@ -18,10 +15,11 @@ export function RankingPrivacyRow({ hasIcon = true }: { hasIcon?: boolean }): Re
   }
 
   return (
-    <ListRow
+    <SwitchRow
       icon={hasIcon ? EyeOff : undefined}
-      title={LABEL}
-      trailing={<Switch label={LABEL} isOn={!isOptedIn} onChange={savePrivacy} />}
+      title="Keep my score private"
+      isOn={!isOptedIn}
+      onChange={savePrivacy}
     />
   );
 }

@@ -5,12 +5,11 @@ import { useCatalog, useHasPulled, useHistory } from '../../data/hooks';
 import { useToday } from '../../platform/use-clock';
 import { ChipSelect } from '../../ui/chip';
 import { Deferred } from '../../ui/deferred';
-import { EmptyState } from '../../ui/empty-state';
 import type { Option } from '../../ui/option';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 import { CardioRecords } from '../cardio/cardio-records';
 import { PhysiologyRecords } from '../score/physiology-records';
-import { useStartSheet } from '../start/use-start-sheet';
+import { StartPrompt } from '../start/start-prompt';
 import { LiftRecords } from './lift-records';
 
 const EMPTY_TITLES: Record<RecordScope, string> = {
@@ -21,7 +20,6 @@ const EMPTY_TITLES: Record<RecordScope, string> = {
 
 function NoRecords({ scope }: { scope: RecordScope }): ReactNode {
   const hasPulled = useHasPulled();
-  const { openStartSheet, startSheet } = useStartSheet();
   if (!hasPulled) {
     return (
       <Skeleton>
@@ -30,15 +28,11 @@ function NoRecords({ scope }: { scope: RecordScope }): ReactNode {
     );
   }
   return (
-    <>
-      <EmptyState
-        icon={Trophy}
-        title={EMPTY_TITLES[scope]}
-        message="Finish a session and your best lifts and times appear here."
-        action={{ label: 'Start workout', onPress: openStartSheet }}
-      />
-      {startSheet}
-    </>
+    <StartPrompt
+      icon={Trophy}
+      title={EMPTY_TITLES[scope]}
+      message="Finish a session and your best lifts and times appear here."
+    />
   );
 }
 

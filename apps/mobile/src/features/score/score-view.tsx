@@ -1,14 +1,13 @@
 import { describeScoreBasis, MAX_SCORE, SCORE_COMPONENTS, type ScoreComponent } from '@tracker/core';
 import { useState, type ReactNode } from 'react';
 import { useHasPulled } from '../../data/hooks';
-import { EmptyState } from '../../ui/empty-state';
 import { Card, Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/list';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme/typography';
 import { RankingCard } from '../ranking/ranking-card';
-import { useStartSheet } from '../start/use-start-sheet';
+import { StartPrompt } from '../start/start-prompt';
 import { ComponentBar } from './component-bar';
 import { ComponentSheet } from './component-sheet';
 import { DeltaBadge, describeRecentDay, findDriver } from './score-delta';
@@ -18,15 +17,13 @@ import { DEFAULT_TREND_RANGE, TrendRangeSelect } from './trend-range-select';
 import { useScore, type ScoreState } from './use-score';
 
 function NoScoreCard(): ReactNode {
-  const { openStartSheet, startSheet } = useStartSheet();
   return (
     <Card>
-      <EmptyState
+      <StartPrompt
         title="No score yet"
         message={`Finish a session to get a score out of ${MAX_SCORE}. You don’t need a watch or ring.`}
-        action={{ label: 'Start a session', onPress: openStartSheet }}
+        actionLabel="Start a session"
       />
-      {startSheet}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { isPlateLoaded, TRACKING_LABELS, type TrackingType } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { ListCard, ListRow } from '../../../ui/list';
-import { Switch } from '../../../ui/switch';
+import { ListCard } from '../../../ui/list';
+import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { ChipGroup } from '../chip-group';
@@ -34,16 +34,11 @@ export function TrackingFields({ form }: { form: ExerciseForm }): ReactNode {
       </ChipGroup>
       {draft.tracking === 'bodyweight' && (
         <ListCard>
-          <ListRow
+          <SwitchRow
             title="Count my bodyweight"
             subtitle="For an estimated 1RM, as in pull-ups and dips"
-            trailing={
-              <Switch
-                label="Count my bodyweight"
-                isOn={draft.liftsBodyweight}
-                onChange={(liftsBodyweight) => updateDraft({ liftsBodyweight })}
-              />
-            }
+            isOn={draft.liftsBodyweight}
+            onChange={(liftsBodyweight) => updateDraft({ liftsBodyweight })}
           />
         </ListCard>
       )}
