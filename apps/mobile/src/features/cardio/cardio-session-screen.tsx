@@ -1,8 +1,6 @@
 import {
-  formatLocalDate,
   formatTimeOfDay,
   getMapRoute,
-  getYear,
   isPoolSwim,
   METRES_PER_UNIT,
   rankCardioResults,
@@ -21,6 +19,7 @@ import { Column, DividedList, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SessionScoreChange } from '../score/session-score-change';
 import { DeleteSessionSheet } from '../session/delete-session-sheet';
+import { formatSessionDate } from '../session/format-session-date';
 import { SavedNoteRow } from '../session/saved-note-row';
 import { ShareSessionButton } from '../session/share-session-button';
 import { SessionNotFoundScreen } from '../shell/not-found-screen';
@@ -48,7 +47,7 @@ function SessionTitle({
   children,
 }: CardioSessionProps & { children: ReactNode }): ReactNode {
   const syncState = useSyncState(session.id);
-  const datePattern = getYear(useToday()) === getYear(session.localDate) ? 'EEE d MMM' : 'EEE d MMM yyyy';
+  const today = useToday();
   return (
     <Row gap={8} justify="space-between" wrap>
       <Column style={{ flexShrink: 1 }}>
@@ -61,7 +60,7 @@ function SessionTitle({
           {session.title}
         </Text>
         <Text variant="footnote" color="textSecondary">
-          {formatLocalDate(session.localDate, datePattern)} ·{' '}
+          {formatSessionDate(session.localDate, today)} ·{' '}
           {formatTimeOfDay(session.startedAt, session.utcOffsetMin)}
         </Text>
       </Column>

@@ -18,6 +18,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { IconCircle } from '../../ui/icon';
 import { ListCard, ListRow } from '../../ui/list';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { getUsedExerciseIds } from './import-store';
 import { ImportTotals } from './import-totals';
 import { SkippedRows } from './skipped-rows';
 import { UndoImportSheet } from './undo-import-sheet';
@@ -59,9 +60,7 @@ export function ResultStep({ plan, onUndone }: { plan: ImportPlan; onUndone: () 
       <ImportTotals
         dates={sessions.map(({ localDate }) => localDate)}
         setCount={sum(sessions.map((session) => getAllSets(session).length + session.cardio.length))}
-        exerciseCount={
-          new Set(sessions.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId))).size
-        }
+        exerciseCount={getUsedExerciseIds(sessions).size}
       />
       <ListCard>
         <UploadStatusRow sessionIds={pastImport?.sessionIds ?? []} />

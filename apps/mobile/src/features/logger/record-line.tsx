@@ -1,4 +1,4 @@
-import { RECORD_SCOPE_LABELS, type BrokenRecord, type WeightUnit } from '@tracker/core';
+import { joinQuantity, RECORD_SCOPE_LABELS, type BrokenRecord, type WeightUnit } from '@tracker/core';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -26,7 +26,7 @@ export function RecordLine({ record, unit }: { record: BrokenRecord; unit: Weigh
       <Text variant="footnote" color="record">
         {description.name}{' '}
         <Text variant="footnoteStrong" color="record">
-          {`${description.value} ${description.unit}`.trim()}
+          {joinQuantity(description)}
         </Text>{' '}
         · +{description.gain}
       </Text>

@@ -5,6 +5,7 @@ import { Section } from '../../ui/list';
 import { SelectableCard, SelectionMark } from '../../ui/selectable';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme/typography';
+import { toggleValue } from '../exercises/toggle-value';
 import type { ProfileForm } from './use-profile-form';
 
 const SELECTABLE_EQUIPMENT: Equipment[] = [
@@ -21,11 +22,6 @@ const SELECTABLE_EQUIPMENT: Equipment[] = [
 export function EquipmentFields({ form: { draft, updateDraft } }: { form: ProfileForm }): ReactNode {
   const isLargeText = useIsLargeText();
 
-  function toggleEquipment(item: Equipment): void {
-    const others = draft.equipment.filter((selected) => selected !== item);
-    updateDraft({ equipment: draft.equipment.includes(item) ? others : [...others, item] });
-  }
-
   return (
     <Section title="Equipment">
       <Row gap={8} align="stretch" wrap>
@@ -35,7 +31,7 @@ export function EquipmentFields({ form: { draft, updateDraft } }: { form: Profil
             role="checkbox"
             label={EQUIPMENT_LABELS[item]}
             isSelected={draft.equipment.includes(item)}
-            onPress={() => toggleEquipment(item)}
+            onPress={() => updateDraft({ equipment: toggleValue(draft.equipment, item) })}
             style={{ flexBasis: isLargeText ? '100%' : '45%', flexGrow: 1 }}
           >
             <Row gap={8} style={{ minHeight: 48 }}>

@@ -1,28 +1,21 @@
-import { createSession, DEFAULT_PAST_SESSION_MS, getPastSessionStart, type Session } from '@tracker/core';
+import { DEFAULT_PAST_SESSION_MS, type Session } from '@tracker/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/account/account-context';
-import { getProfile } from '../../data/store/selectors';
 import { useServices } from '../../platform/services-context';
 import { getBodyweightOnDate } from '../progress/bodyweight-log';
+import { createPastSession } from './create-past-session';
 import { SessionForm } from './session-form';
 
 export function NewSessionScreen(): ReactNode {
   const { date } = useLocalSearchParams<{ date?: string }>();
-  const { clock, createId } = useServices();
-  const { documents, deviceId } = useAccount().store;
+  const services = useServices();
+  const { store } = useAccount();
+  const { documents } = store;
 
   function createInitialSession(): Session {
-    const now = clock.getNow();
-    const startedAt = getPastSessionStart(date, now, clock.getUtcOffsetMin(now));
-    return createSession({
-      id: createId(),
-      startedAt,
-      endedAt: startedAt + DEFAULT_PAST_SESSION_MS,
-      utcOffsetMin: clock.getUtcOffsetMin(startedAt),
-      bodyweightKg: getProfile(documents).bodyweightKg,
-      recordingDeviceId: deviceId,
-    });
+    const session = createPastSession(date, store, services);
+    return { ...session, endedAt: session.startedAt + DEFAULT_PAST_SESSION_MS };
   }
 
   function storeSession(session: Session): void {

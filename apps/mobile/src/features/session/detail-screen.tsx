@@ -1,4 +1,4 @@
-import { formatLocalDate, formatTimeOfDay, getYear, type LocalDate, type Session } from '@tracker/core';
+import { formatTimeOfDay, type LocalDate, type Session } from '@tracker/core';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { SessionNotFoundScreen } from '../shell/not-found-screen';
 import { SyncBadge } from '../sync/sync-badge';
 import { BlockDetail } from './block-detail';
 import { DeleteSessionSheet } from './delete-session-sheet';
+import { formatSessionDate } from './format-session-date';
 import { RecordsCard } from './records-card';
 import { SavedNoteRow } from './saved-note-row';
 import { SessionTotals } from './session-totals';
@@ -23,14 +24,13 @@ import { ShareSessionButton } from './share-session-button';
 import { useRouteSession } from './use-route-session';
 import { useSessionRecords } from './use-session-records';
 
-/** Returns `Thu 22 Oct · 9:27–10:21`, with the year when it is not that of `today`. */
+/** Returns `Thu 22 Oct · 9:27–10:21`. */
 function formatSessionTime(
   { localDate, startedAt, endedAt, utcOffsetMin }: Session,
   today: LocalDate,
 ): string {
-  const pattern = getYear(localDate) === getYear(today) ? 'EEE d MMM' : 'EEE d MMM yyyy';
   const times = [startedAt, endedAt ?? startedAt].map((time) => formatTimeOfDay(time, utcOffsetMin));
-  return `${formatLocalDate(localDate, pattern)} · ${times.join('–')}`;
+  return `${formatSessionDate(localDate, today)} · ${times.join('–')}`;
 }
 
 function StrengthDetail({ session }: { session: Session }): ReactNode {

@@ -1,1 +1,1 @@
-export { NewCardioScreen as default } from '../../../features/cardio/cardio-edit-screen';
+export { NewCardioScreen as default } from '../../../features/cardio/new-cardio-screen';

@@ -3,6 +3,7 @@ import {
   formatRelativeDate,
   formatSet,
   getRecordKind,
+  joinQuantity,
   RECORD_SCOPE_LABELS,
   RECORD_SCOPES,
   type RecordScope,
@@ -41,7 +42,7 @@ function RecordTile({ detail, scope }: { detail: ExerciseDetail; scope: RecordSc
   }
   const kind = getRecordKind(exercise);
   const quantity = formatRecordValue(best.value, kind, unit);
-  const valueText = `${quantity.value} ${quantity.unit}`.trim();
+  const valueText = joinQuantity(quantity);
   const setText = formatSet(best.set, exercise.tracking, unit);
   const dateText = formatRelativeDate(best.localDate, today);
   return (

@@ -1,1 +1,1 @@
-export { EditCardioScreen as default } from '../../../../features/cardio/cardio-edit-screen';
+export { EditCardioScreen as default } from '../../../../features/cardio/edit-cardio-screen';

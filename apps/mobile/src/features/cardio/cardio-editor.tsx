@@ -1,9 +1,6 @@
 import {
   correctCardioEntry,
-  createCardioEntry,
-  createSession,
   getCardioTitle,
-  getPastSessionStart,
   joinTrackChunks,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -12,11 +9,10 @@ import {
   type CardioEntry,
   type Session,
 } from '@tracker/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
-import { useAccount } from '../../data/account/account-context';
-import { useDocumentStore, useProfile } from '../../data/hooks';
+import { useDocumentStore } from '../../data/hooks';
 import { useServices } from '../../platform/services-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -26,8 +22,6 @@ import { attemptSave } from '../../ui/toast';
 import { useLeaveGuard } from '../../ui/use-leave-guard';
 import { getBodyweightOnDate } from '../progress/bodyweight-log';
 import { DateTimeField } from '../session-edit/date-time-field';
-import { useRouteSession } from '../session/use-route-session';
-import { SessionNotFoundScreen } from '../shell/not-found-screen';
 import { CardioFields, OptionalCardioFields } from './cardio-fields';
 import { readTrackChunks } from './track-storage';
 import { useCardioForm } from './use-cardio-form';
@@ -55,15 +49,13 @@ function applyEdits(
   };
 }
 
-function CardioEditor({
-  session,
-  entry,
-  isNew,
-}: {
+interface CardioEditorProps {
   session: Session;
   entry: CardioEntry;
   isNew: boolean;
-}): ReactNode {
+}
+
+export function CardioEditor({ session, entry, isNew }: CardioEditorProps): ReactNode {
   const { clock } = useServices();
   const documents = useDocumentStore();
   const form = useCardioForm(entry);
@@ -133,41 +125,4 @@ function CardioEditor({
       {leaveSheet}
     </Screen>
   );
-}
-
-export function NewCardioScreen(): ReactNode {
-  const { date } = useLocalSearchParams<{ date?: string }>();
-  const { clock, createId } = useServices();
-  const { bodyweightKg } = useProfile();
-  const { deviceId } = useAccount().store;
-  const [draft] = useState(() => {
-    const now = clock.getNow();
-    const startedAt = getPastSessionStart(date, now, clock.getUtcOffsetMin(now));
-    const entry = createCardioEntry({
-      id: createId(),
-      sport: 'run',
-      indoor: false,
-      distanceM: 0,
-      durationSec: 0,
-    });
-    const session = createSession({
-      id: createId(),
-      kind: 'cardio',
-      status: 'completed',
-      title: getCardioTitle(entry),
-      startedAt,
-      utcOffsetMin: clock.getUtcOffsetMin(startedAt),
-      bodyweightKg,
-      recordingDeviceId: deviceId,
-    });
-    return { session, entry };
-  });
-  return <CardioEditor isNew {...draft} />;
-}
-
-export function EditCardioScreen(): ReactNode {
-  const session = useRouteSession();
-  const entry = session?.cardio[0];
-  if (session?.kind !== 'cardio' || !entry) return <SessionNotFoundScreen />;
-  return <CardioEditor isNew={false} session={session} entry={entry} />;
 }
