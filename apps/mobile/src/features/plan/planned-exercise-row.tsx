@@ -25,7 +25,7 @@ import { LoadSheet } from './load-sheet';
 import { formatPlannedWeight, needsStartingLoad, PlannedLoad } from './planned-load';
 
 function describeSets({ sets, restSec }: PlannedExercise): string {
-  const [{ reps, rpe } = { reps: 0, rpe: 0 }] = sets;
+  const { reps, rpe } = sets[0] ?? { reps: 0, rpe: 0 };
   return `${sets.length} × ${reps} · RPE ${rpe}${restSec > 0 ? ` · rest ${formatDuration(restSec)}` : ''}`;
 }
 

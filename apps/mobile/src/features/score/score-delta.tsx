@@ -33,7 +33,9 @@ export function describeDelta(delta: number): string {
 
 /** Returns `today`, `yesterday` or `on Tuesday` for a `date` in the last week. */
 export function describeRecentDay(date: LocalDate, today: LocalDate): string {
-  return ['today', 'yesterday'][countDaysBetween(date, today)] ?? `on ${formatLocalDate(date, 'EEEE')}`;
+  const ageDays = countDaysBetween(date, today);
+  if (ageDays === 0) return 'today';
+  return ageDays === 1 ? 'yesterday' : `on ${formatLocalDate(date, 'EEEE')}`;
 }
 
 export function findDriver(change: ScoreChange | null, component: ScoreComponent): ScoreDriver | undefined {

@@ -1,3 +1,4 @@
+import { sum } from '@tracker/core';
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,10 +31,10 @@ const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 
 /** A stronger signal is nearer the centre. The angle depends only on `id`, so it is stable. */
 function getMarkerPosition({ id, signalLevel }: NearbySensor): { cx: number; cy: number } {
-  const angle =
-    GOLDEN_ANGLE_RAD * id.split('').reduce((hash, character) => hash + character.charCodeAt(0), 0);
-  const weakness = (MAX_SIGNAL_LEVEL - (signalLevel ?? MAX_SIGNAL_LEVEL)) / (MAX_SIGNAL_LEVEL - 1);
-  const radius = INNER_RADIUS + weakness * (OUTER_RADIUS - INNER_RADIUS);
+  const idHash = sum(id.split('').map((character) => character.charCodeAt(0)));
+  const angle = GOLDEN_ANGLE_RAD * idHash;
+  const distanceFraction = (MAX_SIGNAL_LEVEL - (signalLevel ?? MAX_SIGNAL_LEVEL)) / (MAX_SIGNAL_LEVEL - 1);
+  const radius = INNER_RADIUS + distanceFraction * (OUTER_RADIUS - INNER_RADIUS);
   return { cx: CENTER + radius * Math.cos(angle), cy: CENTER + radius * Math.sin(angle) };
 }
 

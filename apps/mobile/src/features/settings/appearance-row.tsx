@@ -8,6 +8,7 @@ import { ListRow } from '../../ui/list';
 import type { Option } from '../../ui/option';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheets/sheet';
+import { attemptSave } from '../../ui/toast';
 
 const OPTIONS: Option<Appearance>[] = [
   { value: 'system', label: 'System' },
@@ -35,7 +36,7 @@ export function AppearanceRow(): ReactNode {
             label="Theme"
             options={OPTIONS}
             value={appearance}
-            onChange={(value) => preferences.setState({ appearance: value })}
+            onChange={(value) => attemptSave(() => preferences.setState({ appearance: value }))}
           />
           <Button label="Done" onPress={closeSheet} />
         </Sheet>

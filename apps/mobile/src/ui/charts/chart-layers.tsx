@@ -106,17 +106,17 @@ export function MarkerLayer({ plot, markers }: { plot: Plot; markers: readonly C
     return {
       marker,
       halfWidth,
-      centre: clamp(plot.getLeft(marker.x), halfWidth, plot.width - halfWidth),
+      centerX: clamp(plot.getLeft(marker.x), halfWidth, plot.width - halfWidth),
       baseline: Math.max(MARKER_FONT.fontSize, plot.getTop(marker.y) - MARKER_LABEL_OFFSET),
     };
   });
-  return labels.map(({ marker, halfWidth, centre, baseline }, index) => {
+  return labels.map(({ marker, halfWidth, centerX, baseline }, index) => {
     const isCovered = labels
       .slice(0, index)
       .some(
         (other) =>
           other.halfWidth > 0 &&
-          Math.abs(other.centre - centre) < other.halfWidth + halfWidth &&
+          Math.abs(other.centerX - centerX) < other.halfWidth + halfWidth &&
           Math.abs(other.baseline - baseline) < MARKER_FONT.fontSize,
       );
     return (
@@ -129,7 +129,7 @@ export function MarkerLayer({ plot, markers }: { plot: Plot; markers: readonly C
           strokeWidth={2}
         />
         {!isCovered && (
-          <SvgText {...MARKER_FONT} x={centre} y={baseline} textAnchor="middle">
+          <SvgText {...MARKER_FONT} x={centerX} y={baseline} textAnchor="middle">
             {marker.label}
           </SvgText>
         )}

@@ -19,7 +19,7 @@ export interface Span {
   to: number;
 }
 
-export interface PlacedPlate extends Span {
+export interface PlateLayout extends Span {
   /** Stable while other plates are added. */
   key: string;
   weight: number;
@@ -31,8 +31,8 @@ export function projectPosition(position: number): { x: number; scale: number } 
   return { x: 163 + 0.495 * position * scale, scale };
 }
 
-/** Places `plates` on the near sleeve, heaviest innermost. They narrow when the sleeve fills. */
-export function placePlates(plates: readonly number[], unit: WeightUnit): PlacedPlate[] {
+/** Positions `plates` on the near sleeve, heaviest innermost. They narrow when the sleeve fills. */
+export function computePlateLayouts(plates: readonly number[], unit: WeightUnit): PlateLayout[] {
   const weights = sortHeaviestFirst(plates);
   const naturalLength = sum(weights.map((weight) => getPlateStyle(weight, unit).thickness + PLATE_GAP));
   const factor = Math.min(1, (SLEEVE_END - SLEEVE_START - 2 * COLLAR_THICKNESS) / naturalLength);

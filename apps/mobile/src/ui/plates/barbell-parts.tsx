@@ -15,7 +15,7 @@ import {
   FACE_RATIO,
   getCylinderPath,
   projectPosition,
-  type PlacedPlate,
+  type PlateLayout,
   type Span,
 } from './barbell-geometry';
 import { shadeColor } from './plate-styles';
@@ -23,11 +23,11 @@ import { shadeColor } from './plate-styles';
 const STEEL_SIDE = ['#69727A', '#F4F7F9', '#A4ADB4', '#4A5258', '#7B848B'];
 const STEEL_FACE = ['#E9EDF0', '#727B82'];
 
-/** Spaces `colors` evenly from top to bottom, leaning right by `lean`. */
-function Gradient({ id, colors, lean }: { id: string; colors: readonly string[]; lean: number }): ReactNode {
+/** Spaces `colors` evenly from top to bottom, skewed right by `skew`. */
+function Gradient({ id, colors, skew }: { id: string; colors: readonly string[]; skew: number }): ReactNode {
   return (
     <Defs>
-      <LinearGradient id={id} x1={0} y1={0} x2={lean} y2={1}>
+      <LinearGradient id={id} x1={0} y1={0} x2={skew} y2={1}>
         {colors.map((color, index) => (
           <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
         ))}
@@ -47,7 +47,7 @@ export function Face({ position, radius, colors }: FaceProps): ReactNode {
   const { x, scale } = projectPosition(position);
   return (
     <G>
-      <Gradient id={id} colors={colors} lean={0.5} />
+      <Gradient id={id} colors={colors} skew={0.5} />
       <Ellipse
         cx={x}
         cy={AXIS_Y}
@@ -78,14 +78,14 @@ export function Cylinder({
   const id = useId();
   return (
     <G>
-      <Gradient id={id} colors={sideColors} lean={0} />
+      <Gradient id={id} colors={sideColors} skew={0} />
       <Path d={getCylinderPath({ from, to }, radius)} fill={`url(#${id})`} />
       <Face position={to} radius={radius} colors={faceColors} />
     </G>
   );
 }
 
-export function Plate({ plate }: { plate: PlacedPlate }): ReactNode {
+export function Plate({ plate }: { plate: PlateLayout }): ReactNode {
   const {
     from,
     to,

@@ -9,7 +9,7 @@ import {
   COLLAR_THICKNESS,
   getKnurlingPath,
   mirrorSpan,
-  placePlates,
+  computePlateLayouts,
   SHAFT_END,
   SLEEVE_END,
   SLEEVE_START,
@@ -48,12 +48,12 @@ export function Barbell({
   style,
 }: BarbellProps): ReactNode {
   const plateEntrance = useEntrance(PLATE_ENTRANCE);
-  const placedPlates = placePlates(plates, unit);
-  const platesEnd = placedPlates.at(-1)?.to;
+  const plateLayouts = computePlateLayouts(plates, unit);
+  const platesEnd = plateLayouts.at(-1)?.to;
   const collar = platesEnd === undefined ? null : { from: platesEnd, to: platesEnd + COLLAR_THICKNESS };
   const layerProps = { width: '100%', height: '100%', viewBox, style: StyleSheet.absoluteFill };
   const description = collar
-    ? `Bar with ${placedPlates.map(({ weight }) => weight).join(', ')} ${unit} on each side`
+    ? `Bar with ${plateLayouts.map(({ weight }) => weight).join(', ')} ${unit} on each side`
     : 'Empty bar';
   return (
     <View accessible role="img" aria-label={description} style={style}>
@@ -61,7 +61,7 @@ export function Barbell({
         {collar && <FloorShadows />}
         <Cylinder from={-1010} to={-SLEEVE_START} radius={SLEEVE_RADIUS} />
         {collar && <Cylinder {...mirrorSpan(collar)} radius={COLLAR_RADIUS} />}
-        {[...placedPlates].reverse().map((plate) => (
+        {[...plateLayouts].reverse().map((plate) => (
           <Plate key={plate.key} plate={{ ...plate, ...mirrorSpan(plate) }} />
         ))}
         <Cylinder from={-SLEEVE_START} to={-SHAFT_END} radius={SHOULDER_RADIUS} />
@@ -70,7 +70,7 @@ export function Barbell({
         <Cylinder from={SHAFT_END} to={SLEEVE_START} radius={SHOULDER_RADIUS} />
       </Svg>
       <LayoutAnimationConfig skipEntering>
-        {placedPlates.map((plate) => (
+        {plateLayouts.map((plate) => (
           <Animated.View key={plate.key} entering={plateEntrance} style={StyleSheet.absoluteFill}>
             <Svg {...layerProps}>
               <Plate plate={plate} />
