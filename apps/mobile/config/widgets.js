@@ -22,7 +22,7 @@ const WIDGETS = [
     name: 'WeekWidget',
     displayName: 'Week',
     description: 'Your active minutes and the days you trained.',
-    ios: { supportedFamilies: ['systemMedium'] },
+    ios: { supportedFamilies: ['systemMedium', 'accessoryRectangular'] },
   },
 ];
 

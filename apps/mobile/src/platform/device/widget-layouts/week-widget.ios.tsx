@@ -44,6 +44,22 @@ export const WeekWidgetLayout = (
     <Text modifiers={[font({ size, weight: weight ?? 'semibold' }), foregroundStyle(color)]}>{text}</Text>
   );
 
+  const goalFraction = content ? Math.min(1, content.activeMinutes / content.goalMinutes) : 0;
+  if (environment.widgetFamily === 'accessoryRectangular') {
+    const color = themes.dark.textPrimary;
+    return (
+      <VStack
+        alignment="leading"
+        spacing={2}
+        modifiers={[containerBackground('transparent', 'widget'), widgetURL(url)]}
+      >
+        {renderText('Last 7 days', 13, color)}
+        {renderText(content ? `${content.activeMinutes} of ${content.goalMinutes} min` : '—', 17, color)}
+        <ProgressView value={goalFraction} modifiers={[progressViewStyle('linear')]} />
+      </VStack>
+    );
+  }
+
   const getMarkerColors = (
     day: WeekWidgetContent['days'][number],
   ): Record<'fill' | 'border' | 'label', string> => {
@@ -97,10 +113,7 @@ export const WeekWidgetLayout = (
         <Spacer />
         {renderText('7 DAYS', 11, colors.textTertiary)}
       </HStack>
-      <ProgressView
-        value={content ? Math.min(1, content.activeMinutes / content.goalMinutes) : 0}
-        modifiers={[progressViewStyle('linear'), tint(colors.accent)]}
-      />
+      <ProgressView value={goalFraction} modifiers={[progressViewStyle('linear'), tint(colors.accent)]} />
       <Spacer minLength={0} />
       {days ? (
         <HStack spacing={0}>{days}</HStack>
