@@ -4,10 +4,10 @@ import { lazy } from 'react';
 import { Platform } from 'react-native';
 
 // Each root imports modules that cannot load on the other's platform.
-registerRootComponent(
-  lazy(() =>
-    Platform.OS === 'web'
-      ? import('./browser/load-root').then(({ loadBrowserRoot }) => loadBrowserRoot())
-      : import('./phone-root'),
-  ),
-);
+// Loading starts before any render, because a background launch needs the phone root's location task.
+const rootModule =
+  Platform.OS === 'web'
+    ? import('./browser/load-root').then(({ loadBrowserRoot }) => loadBrowserRoot())
+    : import('./phone-root');
+
+registerRootComponent(lazy(() => rootModule));
