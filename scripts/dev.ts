@@ -50,15 +50,16 @@ for (const child of children) {
   });
 }
 
+async function isReachable(url: string): Promise<boolean> {
+  try {
+    return (await fetch(url)).ok;
+  } catch {
+    return false;
+  }
+}
+
 async function waitUntilReachable(url: string): Promise<void> {
-  while (
-    !shutdown.signal.aborted &&
-    !(await fetch(url).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  )
-    await sleep(300);
+  while (!shutdown.signal.aborted && !(await isReachable(url))) await sleep(300);
 }
 
 await waitUntilReachable(`http://127.0.0.1:${apiPort}/health`);

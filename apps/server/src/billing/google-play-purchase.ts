@@ -1,4 +1,4 @@
-import { findBillingPlan, type RenewalStatus } from '@tracker/core';
+import { findBillingPlan, findMaximum, type RenewalStatus } from '@tracker/core';
 import { z } from 'zod';
 import { hashToken } from '../keyring';
 import type { VerifiedPurchase } from './receipt-verifier';
@@ -37,7 +37,7 @@ export function parseGooglePlayPurchase(
     lineItems,
   } = subscriptionPurchaseSchema.parse(responseBody);
   // A deferred change of plan lists both products; the one in effect expires last.
-  const [lineItem] = lineItems.sort((first, second) => (second.expiryTime ?? 0) - (first.expiryTime ?? 0));
+  const lineItem = findMaximum(lineItems, ({ expiryTime }) => expiryTime ?? 0);
   const plan = findBillingPlan(lineItem?.productId);
   if (!plan || startTime === undefined || lineItem?.expiryTime === undefined) return null;
 

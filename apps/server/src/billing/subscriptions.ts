@@ -1,4 +1,4 @@
-import type { BillingStore, Subscription } from '@tracker/core';
+import { findMaximum, type BillingStore, type Subscription } from '@tracker/core';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
@@ -32,14 +32,13 @@ export async function findActiveSubscription(
     .where(
       and(eq(subscriptions.userId, userId), eq(subscriptions.isRevoked, false), notExists(replacementQuery)),
     );
-  const [latest] = rows
-    .map(({ store, plan, renewalStatus, expiresAt, graceEndsAt }) => ({
-      store,
-      plan,
-      renewalStatus,
-      expiresAt: Math.max(expiresAt, graceEndsAt ?? 0),
-    }))
-    .sort((first, second) => second.expiresAt - first.expiresAt);
+  const candidates = rows.map(({ store, plan, renewalStatus, expiresAt, graceEndsAt }) => ({
+    store,
+    plan,
+    renewalStatus,
+    expiresAt: Math.max(expiresAt, graceEndsAt ?? 0),
+  }));
+  const latest = findMaximum(candidates, ({ expiresAt }) => expiresAt);
   return latest && now < latest.expiresAt ? latest : null;
 }
 

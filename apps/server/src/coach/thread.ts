@@ -12,22 +12,22 @@ import { coachMemories, coachMessages } from './tables';
 async function listMessages(
   database: Database,
   userId: string,
-  messageCount?: number,
+  messageCount: number,
 ): Promise<CoachMessage[]> {
-  const query = database
+  const rows = await database
     .select()
     .from(coachMessages)
     .where(eq(coachMessages.userId, userId))
-    .orderBy(desc(coachMessages.sequence));
-  const rows = await (messageCount === undefined ? query : query.limit(messageCount));
+    .orderBy(desc(coachMessages.sequence))
+    .limit(messageCount);
   return rows.map(({ body }) => body).reverse();
 }
 
-/** Returns the user's memories and last `messageCount` messages; without `messageCount`, all of them. */
+/** Returns the user's memories and last `messageCount` messages. */
 export async function getCoachThread(
   database: Database,
   userId: string,
-  messageCount?: number,
+  messageCount: number,
 ): Promise<CoachThread> {
   const messages = await listMessages(database, userId, messageCount);
   const memoryRows = await database

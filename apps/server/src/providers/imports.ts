@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   addDays,
+  compareDates,
   createExternalSession,
   FIRST_RECOVERY_IMPORT_DAYS,
   getReadinessEntryId,
@@ -75,7 +76,7 @@ async function createSessions(
   const bodyweightEntries = (await readDocuments(database, userId, like(documents.id, 'bodyweight:%')))
     .filter(({ isDeleted }) => !isDeleted)
     .map(({ body }) => body as BodyweightEntry)
-    .sort((a, b) => a.localDate.localeCompare(b.localDate));
+    .sort((a, b) => compareDates(a.localDate, b.localDate));
   return workouts.flatMap(
     (workout) =>
       createExternalSession(workout, {

@@ -1,3 +1,4 @@
+export * from './endpoints';
 export * from './entitlement';
 export * from './entitlement-cache';
 export * from './prices';

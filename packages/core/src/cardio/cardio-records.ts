@@ -3,9 +3,8 @@ import type { History } from '../history/history';
 import { memoizeByIdentity } from '../memoize';
 import { createScopeFilter, RECORD_SCOPES, type RecordScope } from '../records/scopes';
 import { compareSessions, type SessionSummary } from '../sessions/summary';
-import { formatDuration, type LocalDate } from '../time';
-import type { CardioQuantity } from './format-cardio';
-import { HALF_MARATHON_M, type Sport } from './sports';
+import type { LocalDate } from '../time';
+import type { Sport } from './sports';
 
 type ResultSession = Pick<SessionSummary, 'id' | 'startedAt' | 'localDate' | 'cardio'>;
 
@@ -94,23 +93,6 @@ export function rankCardioResults(session: ResultSession, history: History): Ran
     }
     return { ...result, scope: null, previousValue: null, allTimeValue };
   });
-}
-
-/** Returns `400 m`, `5 km`, `Half marathon` or `20-minute power`. */
-export function getCardioResultLabel({ distanceM }: Pick<CardioResult, 'distanceM'>): string {
-  if (distanceM === null) return '20-minute power';
-  if (distanceM === HALF_MARATHON_M) return 'Half marathon';
-  return distanceM < 1000 ? `${distanceM} m` : `${distanceM / 1000} km`;
-}
-
-/** Returns `25:00` or `224 W`. */
-export function formatCardioResult({
-  distanceM,
-  value,
-}: Pick<CardioResult, 'distanceM' | 'value'>): CardioQuantity {
-  return distanceM === null
-    ? { value: String(value), unit: 'W' }
-    : { value: formatDuration(value), unit: '' };
 }
 
 /** Returns how many all-time records each session beat on its date, by session id. */

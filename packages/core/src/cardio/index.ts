@@ -8,6 +8,7 @@ export * from './complete-recording';
 export * from './distance-filter';
 export * from './elevation-filter';
 export * from './format-cardio';
+export * from './format-result';
 export * from './heart-rate-zones';
 export * from './location-odometer';
 export * from './recording-batch';

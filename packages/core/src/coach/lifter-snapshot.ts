@@ -16,10 +16,10 @@ import {
   type LifterState,
   type WorkoutPlan,
 } from '../programming';
-import { createLoadContext } from '../programming/exercise-state';
+import { createLoadContext } from '../programming/lifter-setup';
 import { getRecordIndex, listLiftRecords, type LiftRecord, type RecordEntry } from '../records';
 import { SCORE_COMPONENTS } from '../score';
-import { formatSet } from '../sessions';
+import { formatSet, type SessionSummary } from '../sessions';
 import { addDays, localDateSchema } from '../time';
 import { weightUnitSchema } from '../units';
 
@@ -73,19 +73,15 @@ export const lifterSnapshotSchema = z.object({
 export type LifterSnapshot = z.infer<typeof lifterSnapshotSchema>;
 
 function listLifts(lifter: LifterState, firstRecentDate: string): LiftSnapshot[] {
-  const {
-    history,
-    today,
-    catalog: { getExercise },
-  } = lifter;
-  const sessions = history.getSessionsSince(addDays(firstRecentDate, -7 * EARLIER_WEEK_COUNT));
-  const listWindowRecords = (isRecent: boolean): readonly LiftRecord[] =>
-    getRecordIndex(
-      new History(sessions.filter(({ localDate }) => localDate >= firstRecentDate === isRecent)),
-      getExercise,
-    ).liftRecords;
-  const recentRecords = listWindowRecords(true);
-  const earlierRecords = listWindowRecords(false);
+  const { history, today } = lifter;
+  const { getExercise } = lifter.catalog;
+  const listRecords = (sessions: readonly SessionSummary[]): readonly LiftRecord[] =>
+    getRecordIndex(new History(sessions), getExercise).liftRecords;
+  const firstEarlierDate = addDays(firstRecentDate, -7 * EARLIER_WEEK_COUNT);
+  const recentRecords = listRecords(history.getSessionsSince(firstRecentDate));
+  const earlierRecords = listRecords(
+    history.getSessionsBetween(firstEarlierDate, addDays(firstRecentDate, -1)),
+  );
   const yearRecords = listLiftRecords(history, getExercise, 'year', today);
 
   return listLiftRecords(history, getExercise, 'alltime', today)

@@ -87,6 +87,11 @@ export function isTimedExercise({ tracking }: Exercise): boolean {
   return tracking === 'duration' || tracking === 'distanceDuration';
 }
 
+/** A bodyweight exercise needs none of `equipment`. */
+export function hasEquipmentFor(exercise: Exercise, equipment: readonly Equipment[]): boolean {
+  return exercise.equipment === 'bodyweight' || equipment.includes(exercise.equipment);
+}
+
 export function createExercise(fields: Pick<Exercise, 'id' | 'name'> & Partial<Exercise>): Exercise {
   return {
     aliases: [],

@@ -4,7 +4,7 @@ import type { Exercise, GetExercise } from '../exercises';
 import { FORMULA_PATTERN, rowDetailsSchema, type RowDetails } from '../import/row-details';
 import { roundToDecimals } from '../math';
 import { isLogged, type ExerciseBlock, type Session } from '../sessions';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { SECOND_MS, toLocalDateTime } from '../time';
 import { convertFromKg, type WeightUnit } from '../units';
 
 const HEADINGS = [
@@ -81,7 +81,7 @@ function formatDetails(details: RowDetails): string {
 function formatSessionRows(session: Session, getExercise: GetExercise, unit: WeightUnit): string {
   const { startedAt, endedAt, utcOffsetMin } = session;
   const sessionCells: Cells = {
-    Date: new Date(startedAt + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 19).replace('T', ' '),
+    Date: toLocalDateTime(startedAt, utcOffsetMin).replace('T', ' '),
     'Workout Name': session.title,
     'Duration (sec)': Math.round(((endedAt ?? startedAt) - startedAt) / SECOND_MS),
     'Workout ID': session.id,

@@ -2,9 +2,9 @@ import {
   addDays,
   countDaysBetween,
   formatLocalDate,
+  formatShortDate,
   getMonth,
   getWeekStart,
-  getYear,
   toLocalDate,
   type LocalDate,
 } from '../time';
@@ -31,7 +31,7 @@ export function formatWeekRange(weekStart: LocalDate, today: LocalDate): string 
   if (ageDays === 0) return 'This week';
   if (ageDays === 7) return 'Last week';
   const weekEnd = addDays(weekStart, 6);
-  const end = formatLocalDate(weekEnd, getYear(weekEnd) === getYear(today) ? 'd MMM' : 'd MMM yyyy');
+  const end = formatShortDate(weekEnd, today);
   return getMonth(weekStart) === getMonth(weekEnd)
     ? `${formatLocalDate(weekStart, 'd')}–${end}`
     : `${formatLocalDate(weekStart, 'd MMM')} – ${end}`;

@@ -124,7 +124,7 @@ export function findHeader(text: string): CsvHeader | null {
       if (!format || !(columns.has('exercise') || columns.has('reps'))) continue;
       const line = lineIndex + 1;
       assertRequiredColumns(columns, line);
-      const columnCount = headings.map((heading) => heading.trim() !== '').lastIndexOf(true) + 1;
+      const columnCount = headings.findLastIndex((heading) => heading.trim() !== '') + 1;
       return { format, delimiter, line, endIndex, columnCount, columns };
     }
   }

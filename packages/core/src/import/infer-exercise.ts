@@ -40,7 +40,7 @@ function inferTracking(
   equipment: Equipment | null,
   sets: readonly ImportedSet[],
 ): TrackingType {
-  const repSetCount = sets.reduce((count, set) => count + (set.reps > 0 ? 1 : 0), 0);
+  const repSetCount = sets.filter((set) => set.reps > 0).length;
   if (repSetCount < sets.length / 2)
     return sets.some((set) => set.distanceM) ? 'distanceDuration' : 'duration';
   if (ASSISTED_PATTERN.test(getCanonicalWords(name).join(' '))) return 'assisted';

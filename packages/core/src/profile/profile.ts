@@ -14,6 +14,8 @@ const MIN_BODYWEIGHT_KG = 20;
 const MAX_BODYWEIGHT_KG = 400;
 const MIN_AGE = 13;
 const MAX_AGE = 110;
+export const MIN_DAYS_PER_WEEK = 2;
+export const MAX_DAYS_PER_WEEK = 6;
 
 export const PROFILE_ID = 'profile';
 export const RANKING_CONSENT_ID = 'rankingConsent';
@@ -26,7 +28,7 @@ export const profileSchema = z.object({
   bodyweightKg: bodyweightKgSchema,
   unit: weightUnitSchema,
   experience: z.enum(['beginner', 'intermediate', 'advanced']),
-  daysPerWeek: z.int().min(2).max(6),
+  daysPerWeek: z.int().min(MIN_DAYS_PER_WEEK).max(MAX_DAYS_PER_WEEK),
   /** Exercises with `bodyweight` equipment are available whatever this holds. */
   equipment: z.array(equipmentSchema).max(equipmentSchema.options.length),
 });

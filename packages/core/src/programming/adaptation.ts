@@ -116,16 +116,18 @@ export function getLoadChangeAdjustment(
   };
 }
 
+/** Shortens `restSec` after an easy session, lengthens it after a hard one, and otherwise moves it toward the default. */
 export function adaptRestSec(restSec: number, defaultRestSec: number, result: MainLiftResult): number {
   // A rest of 0 means that the lifter turned the timer off.
   if (defaultRestSec === 0) return 0;
   const difference = getRpeDifference(result) ?? 0;
   if (difference <= -LARGE_RPE_DIFFERENCE)
-    return clamp(MIN_ADAPTED_REST_SEC, restSec - REST_DECREASE_SEC, restSec);
+    return Math.max(restSec - REST_DECREASE_SEC, Math.min(restSec, MIN_ADAPTED_REST_SEC));
   if (difference >= LARGE_RPE_DIFFERENCE)
-    return clamp(MAX_ADAPTED_REST_SEC, restSec, restSec + REST_INCREASE_SEC);
+    return Math.min(restSec + REST_INCREASE_SEC, Math.max(restSec, MAX_ADAPTED_REST_SEC));
   if (result.isBackoff && !result.sets.some(hasMissedReps)) return restSec;
-  return clamp(defaultRestSec, restSec - REST_DECREASE_SEC, restSec + REST_DECREASE_SEC);
+  const stepTowardDefaultSec = clamp(defaultRestSec - restSec, -REST_DECREASE_SEC, REST_DECREASE_SEC);
+  return restSec + stepTowardDefaultSec;
 }
 
 interface Calibration {

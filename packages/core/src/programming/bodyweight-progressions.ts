@@ -1,8 +1,8 @@
 import type { Exercise } from '../exercises';
-import { getState, type PlanContext } from './plan-context';
+import { getExerciseState, type PlanContext } from './plan-context';
 
 const MIN_USEFUL_REPS = 5;
-const OUTGROWN_REPS = 20;
+const TOO_EASY_REPS = 20;
 
 /** Variations of one movement, easiest first. */
 const PROGRESSIONS = [
@@ -12,13 +12,13 @@ const PROGRESSIONS = [
   ['lying-leg-raise', 'v-up'],
 ];
 
-function isOutgrown(exerciseId: string, context: PlanContext): boolean {
-  const { sessionCount, lastTopSet } = getState(exerciseId, context);
-  return sessionCount > 0 && (lastTopSet?.reps ?? 0) >= OUTGROWN_REPS;
+function isTooEasy(exerciseId: string, context: PlanContext): boolean {
+  const { sessionCount, lastTopSet } = getExerciseState(exerciseId, context);
+  return sessionCount > 0 && (lastTopSet?.reps ?? 0) >= TOO_EASY_REPS;
 }
 
 function isTooAdvanced(exerciseId: string, context: PlanContext): boolean {
-  const { lastTopSet } = getState(exerciseId, context);
+  const { lastTopSet } = getExerciseState(exerciseId, context);
   return lastTopSet ? lastTopSet.reps < MIN_USEFUL_REPS : context.profile.experience === 'beginner';
 }
 
@@ -28,9 +28,9 @@ export function selectProgressionStep(exercise: Exercise, context: PlanContext):
   const index = ids.indexOf(exercise.id);
   const easierId = ids[index - 1];
   const harderId = ids[index + 1];
-  if (harderId && isOutgrown(exercise.id, context))
+  if (harderId && isTooEasy(exercise.id, context))
     return selectProgressionStep(context.getExercise(harderId), context);
-  if (easierId && isTooAdvanced(exercise.id, context) && !isOutgrown(easierId, context))
+  if (easierId && isTooAdvanced(exercise.id, context) && !isTooEasy(easierId, context))
     return context.getExercise(easierId);
   return exercise;
 }

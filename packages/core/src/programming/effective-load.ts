@@ -3,7 +3,7 @@ import { getLoadIncrement, isPlateLoaded, roundDownToLoadable, type LoadContext 
 import { getSmallestStep, LOAD_TOLERANCE } from '../plates';
 import { getEffectiveKg } from '../records';
 import { convertToKg } from '../units';
-import { getMaxPlausibleKg } from '../workout/plausibility';
+import { getMaxPlausibleKg } from '../workout';
 
 export interface LiftContext extends LoadContext {
   bodyweightKg: number;

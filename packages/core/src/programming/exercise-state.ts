@@ -1,25 +1,17 @@
 import { z } from 'zod';
-import { exerciseIdSchema, type Exercise, type GetExercise, type LoadContext } from '../exercises';
-import {
-  restSecSchema,
-  type ExerciseSettings,
-  type Experience,
-  type Profile,
-  type Settings,
-} from '../profile';
-import { isWorkingSet, kgSchema, repsSchema, type DayType, type SessionSummary } from '../sessions';
+import { exerciseIdSchema } from '../exercises';
+import { restSecSchema } from '../profile';
 import { createScopeFilter } from '../records';
+import { kgSchema, repsSchema, type DayType } from '../sessions';
 import { localDateSchema, type LocalDate } from '../time';
 import { loadCauseSchema } from './adaptation';
 import { convertToEffectiveKg } from './effective-load';
 import { hasMissedReps, isTooHard, TOO_EASY_RPE } from './effort';
 import { countWholeWeeks } from './layoff';
-import { LIFT_RATIOS } from './lift-ratios';
-import { findAssistedPair } from './templates';
-import { getMainLiftResult, getProvenE1rm, WorkingE1rmReplay, type LiftPerformance } from './working-e1rm';
-
-const LEVEL_FACTORS: Record<Experience, number> = { beginner: 0.6, intermediate: 1, advanced: 1.4 };
-const NON_MALE_FACTOR = 0.6;
+import type { LiftPerformance } from './lift-performances';
+import { getConfiguredRestSec, type LifterSetup } from './lifter-setup';
+import { estimateStartingE1rm } from './starting-e1rm';
+import { getMainLiftResult, getProvenE1rm, WorkingE1rmReplay } from './working-e1rm';
 
 /** The heaviest load of the last session that was not a back-off, and the fewest reps at that load. */
 const lastTopSetSchema = z.object({
@@ -55,64 +47,6 @@ export const exerciseStateSchema = z.object({
 });
 export type ExerciseState = z.infer<typeof exerciseStateSchema>;
 
-/** The lifter's documents that decide units, loads and rest. */
-export interface LifterSetup {
-  profile: Profile;
-  settings: Settings;
-  exerciseSettings: readonly ExerciseSettings[];
-}
-
-export function findExerciseSettings(exerciseId: string, setup: LifterSetup): ExerciseSettings | undefined {
-  return setup.exerciseSettings.find((settings) => settings.exerciseId === exerciseId);
-}
-
-export function createLoadContext(exercise: Exercise, setup: LifterSetup): LoadContext {
-  const unit = findExerciseSettings(exercise.id, setup)?.unit ?? setup.profile.unit;
-  return { exercise, unit, inventory: setup.settings.inventories[unit] };
-}
-
-/** Returns null for an exercise without a lift ratio, such as a custom one. */
-export function estimateStartingE1rm(
-  exerciseId: string,
-  { bodyweightKg, experience, sex }: Pick<Profile, 'bodyweightKg' | 'experience' | 'sex'>,
-): number | null {
-  const liftRatio = LIFT_RATIOS[exerciseId];
-  if (typeof liftRatio !== 'number') return null;
-  return bodyweightKg * liftRatio * LEVEL_FACTORS[experience] * (sex === 'male' ? 1 : NON_MALE_FACTOR);
-}
-
-/** Returns the id under which the exercise's state is kept: an assisted exercise uses its unassisted one. */
-export function getStateId(exerciseId: string): string {
-  return findAssistedPair(exerciseId)?.unassistedId ?? exerciseId;
-}
-
-/** Returns the performances by `getStateId`, oldest first. The most recently trained exercise is the last key. */
-export function groupLiftPerformances(
-  sessions: readonly SessionSummary[],
-  getExercise: GetExercise,
-  setup: LifterSetup,
-): Map<string, LiftPerformance[]> {
-  const performancesById = new Map<string, LiftPerformance[]>();
-  for (const session of sessions) {
-    for (const block of session.blocks) {
-      const sets = block.sets.filter(isWorkingSet);
-      if (sets.length === 0) continue;
-      const stateId = getStateId(block.exerciseId);
-      const performances = performancesById.get(stateId) ?? [];
-      const last = performances.at(-1);
-      if (last?.session === session && last.context.exercise.id === block.exerciseId) {
-        last.sets = [...last.sets, ...sets];
-      } else {
-        const context = createLoadContext(getExercise(block.exerciseId), setup);
-        performances.push({ session, sets, context: { ...context, bodyweightKg: session.bodyweightKg } });
-      }
-      performancesById.delete(stateId);
-      performancesById.set(stateId, performances);
-    }
-  }
-  return performancesById;
-}
-
 function getEffort(sets: LiftPerformance['sets']): LastTopSet['effort'] {
   if (sets.some(hasMissedReps)) return 'missed';
   if (sets.some(isTooHard)) return 'hard';
@@ -133,7 +67,7 @@ function getTopSet(performance: LiftPerformance, bodyweightKg: number, today: Lo
   };
 }
 
-function findBestSet(performances: readonly LiftPerformance[]): ExerciseState['bestSet'] {
+function findHighestE1rmSet(performances: readonly LiftPerformance[]): ExerciseState['bestSet'] {
   let bestSet: ExerciseState['bestSet'] = null;
   let bestE1rmKg = 0;
   for (const { session, sets, context } of performances) {
@@ -147,7 +81,7 @@ function findBestSet(performances: readonly LiftPerformance[]): ExerciseState['b
   return bestSet;
 }
 
-export function getExerciseState(
+export function buildExerciseState(
   exerciseId: string,
   performances: readonly LiftPerformance[],
   setup: LifterSetup,
@@ -155,7 +89,7 @@ export function getExerciseState(
 ): ExerciseState {
   const replay = new WorkingE1rmReplay({
     experience: setup.profile.experience,
-    defaultRestSec: findExerciseSettings(exerciseId, setup)?.restSec ?? setup.settings.defaultRestSec,
+    defaultRestSec: getConfiguredRestSec(exerciseId, setup),
     estimateKg: estimateStartingE1rm(exerciseId, setup.profile),
   });
   for (const performance of performances) replay.addPerformance(performance);
@@ -171,7 +105,7 @@ export function getExerciseState(
     sessionCount: currentPerformances.length,
     workingE1rm: replay.getWorkingE1rm(today),
     lastTopSet: lastNormal ? getTopSet(lastNormal, setup.profile.bodyweightKg, today) : null,
-    bestSet: findBestSet(currentPerformances),
+    bestSet: findHighestE1rmSet(currentPerformances),
     idleWeekCount: countWholeWeeks(performances.at(-1)?.session.localDate ?? today, today),
     lastDayTypeKg: lastResult ? Math.max(...lastResult.sets.map(({ kg }) => kg)) : null,
   };

@@ -21,9 +21,9 @@ function addWarmups(
 
 /** The reasons to remove a set do not add up. */
 function removeSetForRecovery(planned: PlannedExercise, context: PlanContext): PlannedExercise {
-  const sparesLegs = context.longCardioSport !== null || context.constraints.goal === 'endurance';
+  const reducesLegSets = context.longCardioSport !== null || context.constraints.goal === 'endurance';
   const isReduced =
-    context.backoffCause !== null || (sparesLegs && isLegLift(context.getExercise(planned.exerciseId)));
+    context.backoffCause !== null || (reducesLegSets && isLegLift(context.getExercise(planned.exerciseId)));
   return isReduced ? { ...planned, sets: planned.sets.slice(1) } : planned;
 }
 

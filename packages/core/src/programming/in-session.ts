@@ -1,6 +1,6 @@
 import type { LoadContext } from '../exercises';
 import { isLogged, type ExerciseBlock, type Session, type SetEntry, type SetValues } from '../sessions';
-import { updateBlock } from '../workout/edit-session';
+import { updateBlock } from '../workout';
 import { raiseSetKg, scaleSetKg, type LiftContext } from './effective-load';
 import { isPrescribedSet, isTooHard, TOO_EASY_RPE } from './effort';
 
@@ -25,14 +25,14 @@ export function getAdjustedSetKg(
   return null;
 }
 
-function findLastLoggedSet(block: ExerciseBlock): SetEntry | undefined {
+function findLastLoggedPrescribedSet(block: ExerciseBlock): SetEntry | undefined {
   return block.sets.findLast((set) => isLogged(set) && isPrescribedSet(set));
 }
 
 /** Adjusts the pending sets that follow the logged `setId` in a generated session. */
 export function adjustRemainingSets(session: Session, setId: string, context: LoadContext): Session {
   const block = session.blocks.find(({ sets }) => sets.some(({ id }) => id === setId));
-  const loggedSet = block && findLastLoggedSet(block);
+  const loggedSet = block && findLastLoggedPrescribedSet(block);
   if (session.dayType === 'none' || !block || loggedSet?.id !== setId) return session;
 
   const { isBackoff, bodyweightKg } = session;
@@ -50,7 +50,7 @@ export function adjustRemainingSets(session: Session, setId: string, context: Lo
 
 /** Returns the unrated set to ask about: each one while calibrating, otherwise the exercise's last. */
 export function findSetToRate(block: ExerciseBlock): SetEntry | null {
-  const set = findLastLoggedSet(block);
+  const set = findLastLoggedPrescribedSet(block);
   if (set?.rpe !== null) return null;
   return block.isCalibrating || set === block.sets.findLast(isPrescribedSet) ? set : null;
 }

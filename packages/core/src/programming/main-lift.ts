@@ -1,5 +1,5 @@
-import type { DayType } from '../sessions';
 import { LOAD_TOLERANCE } from '../plates';
+import type { DayType } from '../sessions';
 import { DAY_PRESCRIPTIONS, getE1rmFraction } from './day-types';
 import { roundToSetKg, type LiftContext } from './effective-load';
 

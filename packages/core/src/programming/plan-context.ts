@@ -1,13 +1,10 @@
-import { createExerciseCatalog, type Exercise, type GetExercise } from '../exercises';
+import { createExerciseCatalog, hasEquipmentFor, type Exercise, type GetExercise } from '../exercises';
+import { getStateId } from './assisted-pairs';
 import { loadsBodyPart } from './constraints';
 import type { LiftContext } from './effective-load';
-import {
-  createLoadContext,
-  estimateStartingE1rm,
-  findExerciseSettings,
-  getStateId,
-  type ExerciseState,
-} from './exercise-state';
+import type { ExerciseState } from './exercise-state';
+import { createLoadContext, getConfiguredRestSec } from './lifter-setup';
+import { estimateStartingE1rm } from './starting-e1rm';
 import { isPlannable } from './templates';
 import type { WorkoutRequest } from './workout-request';
 
@@ -27,12 +24,12 @@ export function getLiftContext(exercise: Exercise, context: PlanContext): LiftCo
 }
 
 /** Returns the request's state of the exercise or, without history, one from the bodyweight estimate. */
-export function getState(exerciseId: string, context: PlanContext): ExerciseState {
+export function getExerciseState(exerciseId: string, context: PlanContext): ExerciseState {
   const stateId = getStateId(exerciseId);
   const state = context.exerciseStates.find((candidate) => candidate.exerciseId === stateId);
   if (state) return state;
   const e1rmKg = estimateStartingE1rm(stateId, context.profile);
-  const restSec = findExerciseSettings(exerciseId, context)?.restSec ?? context.settings.defaultRestSec;
+  const restSec = getConfiguredRestSec(exerciseId, context);
   return {
     exerciseId: stateId,
     sessionCount: 0,
@@ -48,7 +45,7 @@ export function isExerciseAllowed(exercise: Exercise, { profile, constraints }: 
   const equipment = constraints.equipment ?? profile.equipment;
   return (
     isPlannable(exercise) &&
-    (exercise.equipment === 'bodyweight' || equipment.includes(exercise.equipment)) &&
+    hasEquipmentFor(exercise, equipment) &&
     !constraints.excludedExerciseIds.includes(exercise.id) &&
     !constraints.injuredBodyParts.some((bodyPart) => loadsBodyPart(exercise, bodyPart))
   );

@@ -1,4 +1,4 @@
-import { EQUIPMENT_LABELS, type Equipment } from '../exercises';
+import { EQUIPMENT_LABELS, hasEquipmentFor, type Equipment } from '../exercises';
 import { BODY_PART_RULES, loadsBodyPart, type TrainingGoal } from './constraints';
 import { GOAL_RULES } from './goals';
 import type { PlannedExercise } from './plan';
@@ -7,7 +7,7 @@ import { selectExercises } from './selection';
 import { isLegLift } from './templates';
 import { fitsTimeLimit } from './time-limit';
 
-function describeEquipment(equipment: readonly Equipment[]): string {
+function getEquipmentNote(equipment: readonly Equipment[]): string {
   const [first = 'bodyweight', ...others] = equipment.filter((item) => item !== 'bodyweight');
   return others.length === 0 ? `${EQUIPMENT_LABELS[first]} only` : 'Uses the equipment you have';
 }
@@ -32,7 +32,7 @@ function describeExerciseChoices(plannedIds: readonly string[], context: PlanCon
 }
 
 /** A time limit can take back what a goal added, and an upper-body day has no leg sets to remove. */
-function isGoalHonoured(
+function isGoalApplied(
   goal: TrainingGoal,
   exercises: readonly PlannedExercise[],
   context: PlanContext,
@@ -49,7 +49,7 @@ function isGoalHonoured(
   }
 }
 
-/** Returns a phrase for each constraint that `exercises` honour. */
+/** Returns a phrase for each constraint that `exercises` satisfy. */
 export function getPlanNotes(exercises: PlannedExercise[], context: PlanContext): string[] {
   const { injuredBodyParts, timeLimitMin, equipment, goal, daysPerWeek } = context.constraints;
   const plannedIds = exercises.map(({ exerciseId }) => exerciseId);
@@ -60,13 +60,10 @@ export function getPlanNotes(exercises: PlannedExercise[], context: PlanContext)
 
   if (timeLimitMin !== null && fitsTimeLimit(exercises, timeLimitMin))
     notes.push(`Fits ${timeLimitMin} minutes`);
-  if (
-    equipment &&
-    lifts.every((lift) => lift.equipment === 'bodyweight' || equipment.includes(lift.equipment))
-  )
-    notes.push(describeEquipment(equipment));
+  if (equipment && lifts.every((lift) => hasEquipmentFor(lift, equipment)))
+    notes.push(getEquipmentNote(equipment));
   notes.push(...describeExerciseChoices(plannedIds, context));
-  if (goal && isGoalHonoured(goal, exercises, context)) notes.push(GOAL_RULES[goal].note);
+  if (goal && isGoalApplied(goal, exercises, context)) notes.push(GOAL_RULES[goal].note);
   if (daysPerWeek !== null) notes.push(`Built for ${daysPerWeek} days a week`);
   if (context.longCardioSport && !context.backoffCause && lifts.some(isLegLift))
     notes.push(`One leg set fewer after your long ${context.longCardioSport}`);

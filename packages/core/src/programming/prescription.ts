@@ -4,15 +4,15 @@ import { clamp } from '../math';
 import { LOAD_TOLERANCE } from '../plates';
 import { getRecordKind } from '../records';
 import { convertToKg, formatWeight } from '../units';
-import { getWarmupSets } from '../workout/warmups';
+import { getWarmupSets } from '../workout';
 import { BACKOFF_FACTOR, DAY_PRESCRIPTIONS } from './day-types';
 import { roundToSetKg, scaleSetKg, type LiftContext } from './effective-load';
-import { findExerciseSettings } from './exercise-state';
 import { GOAL_RULES } from './goals';
+import { findExerciseSettings } from './lifter-setup';
 import { explainMainLoad } from './load-reason';
 import { getMainLiftTarget, type SetTarget } from './main-lift';
 import type { ExerciseRole, PlannedExercise } from './plan';
-import { getLiftContext, getState, type PlanContext } from './plan-context';
+import { getLiftContext, getExerciseState, type PlanContext } from './plan-context';
 import {
   getAccessoryTarget,
   getUnloadedTarget,
@@ -38,7 +38,7 @@ function getNormalTarget(
   context: PlanContext,
 ): ExplainedTarget | null {
   const { exercise } = lift;
-  const state = getState(exercise.id, context);
+  const state = getExerciseState(exercise.id, context);
   const isUnloaded =
     getRecordKind(exercise) === 'reps' || (role === 'accessory' && exercise.tracking === 'bodyweight');
   if (isUnloaded) return getUnloadedTarget(state, context.profile.experience, lift);
@@ -73,7 +73,7 @@ function getRestSec(exercise: Exercise, role: ExerciseRole, context: PlanContext
   const ownRestSec = findExerciseSettings(exercise.id, context)?.restSec;
   const restSec =
     role === 'main' && getRecordKind(exercise) === 'e1rm'
-      ? (getState(exercise.id, context).workingE1rm?.restSec ?? ownRestSec ?? defaultRestSec)
+      ? (getExerciseState(exercise.id, context).workingE1rm?.restSec ?? ownRestSec ?? defaultRestSec)
       : (ownRestSec ?? Math.min(defaultRestSec, MAX_LIGHT_REST_SEC));
   const { goal } = context.constraints;
   if (goal === null || restSec === 0) return restSec;
@@ -140,7 +140,7 @@ export function needsWarmups(
  * day's load on every day, so that the selection does not change with the rotation.
  */
 export function isMinimumLoadTooHeavy(exercise: Exercise, context: PlanContext): boolean {
-  const e1rmKg = getState(exercise.id, context).workingE1rm?.e1rmKg;
+  const e1rmKg = getExerciseState(exercise.id, context).workingE1rm?.e1rmKg;
   if (e1rmKg === undefined) return false;
   const lift = getLiftContext(exercise, context);
   if (exercise.tracking === 'bodyweight') return e1rmKg < lift.bodyweightKg;

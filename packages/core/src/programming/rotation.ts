@@ -9,7 +9,7 @@ import { addDays, DAY_MS, type LocalDate } from '../time';
 import { DAY_PRESCRIPTIONS } from './day-types';
 import { isLegLift, type PlanFocus } from './templates';
 
-const FATIGUE_RPE = 9.5;
+export const FATIGUE_RPE = 9.5;
 const FATIGUE_WINDOW_DAYS = 14;
 const BACKOFF_STREAK_LENGTH = 3;
 const MIN_SPLIT_DAYS_PER_WEEK = 4;
@@ -83,8 +83,8 @@ export function findLongCardioSport(history: History, now: number): Sport | null
   const entries = history.sessions
     .filter(({ endedAt }) => endedAt >= now - DAY_MS)
     .flatMap(({ cardio }) => cardio);
-  return (
-    entries.findLast(({ sport, durationSec }) => LEG_SPORTS.includes(sport) && durationSec >= LONG_CARDIO_SEC)
-      ?.sport ?? null
+  const longEntry = entries.findLast(
+    ({ sport, durationSec }) => LEG_SPORTS.includes(sport) && durationSec >= LONG_CARDIO_SEC,
   );
+  return longEntry?.sport ?? null;
 }

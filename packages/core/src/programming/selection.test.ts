@@ -10,8 +10,8 @@ import {
 import { BUNDLED_CATALOG } from '../exercises';
 import { DEFAULT_SETTINGS } from '../profile';
 import { getRecordKind } from '../records';
+import { getStateId } from './assisted-pairs';
 import { bodyPartSchema } from './constraints';
-import { getStateId } from './exercise-state';
 import { applyExerciseEdits, generateFallbackWorkout, generateWorkout } from './generate-workout';
 import { LIFT_RATIOS } from './lift-ratios';
 import { DEFAULT_ACCESSORY_IDS, SESSION_TEMPLATES } from './templates';

@@ -1,15 +1,14 @@
 import { isPlateLoaded, type Exercise, type Muscle } from '../exercises';
 import { getRecordKind } from '../records';
+import { findAssistedPair, getStateId } from './assisted-pairs';
 import { selectProgressionStep } from './bodyweight-progressions';
 import { DAY_PRESCRIPTIONS } from './day-types';
-import { getStateId } from './exercise-state';
 import { GOAL_RULES } from './goals';
-import { getState, isExerciseAllowed, type PlanContext } from './plan-context';
+import { getExerciseState, isExerciseAllowed, type PlanContext } from './plan-context';
 import { isMinimumLoadTooHeavy } from './prescription';
 import {
   DEFAULT_ACCESSORY_IDS,
   EXPLOSIVE_LIFT_IDS,
-  findAssistedPair,
   SESSION_TEMPLATES,
   type LiftSlot,
   type PlanFocus,
@@ -19,17 +18,17 @@ const MIN_MAIN_LIFT_COUNT = 2;
 const DEFAULT_ACCESSORY_COUNT = 2;
 const BEGINNER_ACCESSORY_COUNT = 1;
 
-export interface ExerciseLineup {
+export interface ExerciseSelection {
   focus: PlanFocus;
   mainLifts: Exercise[];
   accessories: Exercise[];
 }
 
 /** A load below bodyweight takes the assisted exercise of a pair, and any other load the unassisted one. */
-function selectVariant(exercise: Exercise, context: PlanContext): Exercise {
+function selectFromAssistedPair(exercise: Exercise, context: PlanContext): Exercise {
   const pair = findAssistedPair(exercise.id);
   if (!pair || context.constraints.excludedExerciseIds.includes(exercise.id)) return exercise;
-  const e1rmKg = getState(exercise.id, context).workingE1rm?.e1rmKg ?? 0;
+  const e1rmKg = getExerciseState(exercise.id, context).workingE1rm?.e1rmKg ?? 0;
   const needsAssistance =
     DAY_PRESCRIPTIONS[context.dayType].e1rmFraction * e1rmKg < context.profile.bodyweightKg;
   const ids = needsAssistance ? [pair.assistedId, pair.unassistedId] : [pair.unassistedId, pair.assistedId];
@@ -44,11 +43,25 @@ function resolveCandidate(candidate: Exercise, context: PlanContext): Exercise |
   );
   const exercise = swap ? context.getExercise(swap.toId) : candidate;
   const isRequested = swap !== undefined || context.constraints.preferredExerciseIds.includes(exercise.id);
-  const options = [isRequested ? exercise : selectVariant(step, context), selectVariant(exercise, context)];
+  const options = [
+    isRequested ? exercise : selectFromAssistedPair(step, context),
+    selectFromAssistedPair(exercise, context),
+  ];
   return (
     options.find((option) => isExerciseAllowed(option, context) && !isMinimumLoadTooHeavy(option, context)) ??
     null
   );
+}
+
+type Criterion = (exercise: Exercise) => number | boolean;
+
+/** Orders by the first of `criteria` that differs, the greater value first. */
+function compareByCriteria(a: Exercise, b: Exercise, criteria: readonly Criterion[]): number {
+  for (const getValue of criteria) {
+    const difference = Number(getValue(b)) - Number(getValue(a));
+    if (difference !== 0) return difference;
+  }
+  return 0;
 }
 
 /**
@@ -66,16 +79,16 @@ function chooseExercise(
   const loggedIds = context.exerciseStates
     .filter(({ exerciseId, sessionCount }) => sessionCount > 0 && !EXPLOSIVE_LIFT_IDS.has(exerciseId))
     .map(({ exerciseId }) => exerciseId);
-  const criteria: ((exercise: Exercise) => number | boolean)[] = [
+  const criteria: Criterion[] = [
     ({ id }) => preferredExerciseIds.includes(id),
     ({ id }) => context.pinnedIds.includes(id),
     (exercise) => exercise.pattern !== 'accessory' && getRecordKind(exercise) === 'e1rm',
-    ({ id }) => getState(id, context).sessionCount,
-    (exercise) => isPlateLoaded(exercise) && getState(exercise.id, context).sessionCount > 0,
+    ({ id }) => getExerciseState(id, context).sessionCount,
+    (exercise) => isPlateLoaded(exercise) && getExerciseState(exercise.id, context).sessionCount > 0,
   ];
   const ownExercises = [...preferredExerciseIds, ...context.pinnedIds, ...loggedIds].map(context.getExercise);
   return [...defaultIds.map(context.getExercise), ...ownExercises.filter(isSuitable)]
-    .sort((a, b) => criteria.map((getRank) => Number(getRank(b)) - Number(getRank(a))).find(Boolean) ?? 0)
+    .sort((a, b) => compareByCriteria(a, b, criteria))
     .flatMap((candidate) => resolveCandidate(candidate, context) ?? [])
     .find(({ id }) => chosen.every((other) => getStateId(other.id) !== getStateId(id)));
 }
@@ -136,10 +149,8 @@ function selectAccessories(
   const required = candidates.filter(({ id }) => requiredIds.includes(id));
   const optional = candidates.filter(({ id }) => !requiredIds.includes(id));
   const offset = context.variation % Math.max(1, optional.length);
-  return [...required, ...optional.slice(offset), ...optional.slice(0, offset)].slice(
-    0,
-    getAccessoryCount(context),
-  );
+  const rotated = [...optional.slice(offset), ...optional.slice(0, offset)];
+  return [...required, ...rotated].slice(0, getAccessoryCount(context));
 }
 
 /** An injury can rule out most of one half of the body; the session then trains the other half, or both. */
@@ -148,7 +159,7 @@ function selectFocus(context: PlanContext): PlanFocus {
   return options.find((focus) => selectMainLifts(focus, context).length >= MIN_MAIN_LIFT_COUNT) ?? 'full';
 }
 
-export function selectExercises(context: PlanContext): ExerciseLineup {
+export function selectExercises(context: PlanContext): ExerciseSelection {
   const focus = selectFocus(context);
   const mainLifts = selectMainLifts(focus, context);
   return { focus, mainLifts, accessories: selectAccessories(focus, mainLifts, context) };

@@ -143,19 +143,6 @@ export const DEFAULT_ACCESSORY_IDS: Partial<Record<Muscle, string[]>> = {
   abductors: ['hip-abduction', 'lateral-band-walk'],
 };
 
-/** Each pair is one lift with one working e1RM; the load decides which of the two is planned. */
-const ASSISTED_PAIRS = [
-  { unassistedId: 'pull-up', assistedId: 'assisted-pull-up' },
-  { unassistedId: 'chin-up', assistedId: 'assisted-chin-up' },
-  { unassistedId: 'dip', assistedId: 'assisted-dip' },
-] as const;
-
-export function findAssistedPair(exerciseId: string): (typeof ASSISTED_PAIRS)[number] | undefined {
-  return ASSISTED_PAIRS.find(
-    ({ unassistedId, assistedId }) => exerciseId === unassistedId || exerciseId === assistedId,
-  );
-}
-
 /** Sets of up to nine reps do not suit these, so they are planned only when the lifter asks for them. */
 export const EXPLOSIVE_LIFT_IDS: ReadonlySet<string> = new Set([
   'clean',

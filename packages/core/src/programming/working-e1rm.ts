@@ -3,7 +3,7 @@
 import { clamp } from '../math';
 import type { Experience } from '../profile';
 import { createScopeFilter, getSetE1rm, MAX_E1RM_REPS } from '../records';
-import type { SessionSummary, SetValues } from '../sessions';
+import type { SetValues } from '../sessions';
 import type { LocalDate } from '../time';
 import {
   adaptRestSec,
@@ -17,6 +17,7 @@ import { DAY_PRESCRIPTIONS } from './day-types';
 import { convertToEffectiveKg, getIncrementKg, roundToSetKg, type LiftContext } from './effective-load';
 import { isPrescribedSet } from './effort';
 import { countWholeWeeks, getLayoffFactor } from './layoff';
+import type { LiftPerformance } from './lift-performances';
 
 /** The length of the current record scope. */
 const EXPIRY_WEEKS = 12;
@@ -30,13 +31,6 @@ export interface WorkingE1rm {
   isCalibrating: boolean;
   restSec: number;
   cause: LoadCause;
-}
-
-/** The working sets of one exercise in one completed session. */
-export interface LiftPerformance {
-  session: Pick<SessionSummary, 'localDate' | 'dayType' | 'isBackoff'>;
-  sets: readonly SetValues[];
-  context: LiftContext;
 }
 
 interface ReplayOptions {

@@ -6,14 +6,11 @@ import type { History } from '../history';
 import { exerciseSettingsSchema, profileSchema, settingsSchema } from '../profile';
 import { isWorkingSet } from '../sessions';
 import { addDays, SECOND_MS, type LocalDate } from '../time';
+import { getStateId } from './assisted-pairs';
 import { trainingConstraintsSchema, type TrainingConstraints } from './constraints';
-import {
-  exerciseStateSchema,
-  getExerciseState,
-  getStateId,
-  groupLiftPerformances,
-  type LifterSetup,
-} from './exercise-state';
+import { exerciseStateSchema, buildExerciseState } from './exercise-state';
+import { groupLiftPerformances } from './lift-performances';
+import type { LifterSetup } from './lifter-setup';
 import { workoutPlanSchema } from './plan';
 import {
   findLongCardioSport,
@@ -80,9 +77,8 @@ interface RequestOptions {
 
 function countWeeklySets({ history, catalog, today }: LifterState): Partial<Record<Muscle, number>> {
   const setCounts: Partial<Record<Muscle, number>> = {};
-  for (const { exerciseId, sets } of history
-    .getSessionsSince(addDays(today, -6))
-    .flatMap(({ blocks }) => blocks)) {
+  const sessions = history.getSessionsSince(addDays(today, -6));
+  for (const { exerciseId, sets } of sessions.flatMap(({ blocks }) => blocks)) {
     for (const muscle of catalog.getExercise(exerciseId).primaryMuscles)
       setCounts[muscle] = (setCounts[muscle] ?? 0) + sets.filter(isWorkingSet).length;
   }
@@ -119,7 +115,7 @@ export function buildWorkoutRequest(
     constraints,
     exerciseStates: [...performancesById]
       .filter(([id]) => stateIds.has(id))
-      .map(([id, performances]) => getExerciseState(id, performances, lifter, { today, dayType })),
+      .map(([id, performances]) => buildExerciseState(id, performances, lifter, { today, dayType })),
     exerciseSettings: lifter.exerciseSettings.filter(({ exerciseId }) =>
       stateIds.has(getStateId(exerciseId)),
     ),

@@ -1,4 +1,4 @@
-import { formatInteger, type ParsedNumber } from '../units/numbers';
+import { formatInteger, type ParsedNumber } from '../units';
 import type { SensorType } from './sensor-types';
 
 /** A remembered device. It is never synced, because iOS gives a device a different `id` on each phone. */

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../time/duration';
+import { SECOND_MS } from '../time';
 
 const TICK_MODULUS = 2 ** 16;
 /** A sensor repeats its last event between revolutions too, so only this long without a new one means a stop. */

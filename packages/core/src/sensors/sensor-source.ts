@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../time/duration';
+import { SECOND_MS } from '../time';
 import type { SensorPacket } from './decode-packet';
 import { RevolutionCounter } from './revolution-counter';
 import { SENSOR_TIMEOUT_MS, type SensorMetric } from './sensor-readings';

@@ -34,6 +34,9 @@ export type SetEntry = z.infer<typeof setEntrySchema>;
 /** A set without its identity. An absent field means null, or `normal` for `type`. */
 export type SetValues = Pick<SetEntry, 'kg' | 'reps'> & Partial<Omit<SetEntry, 'id' | 'loggedAt'>>;
 
+/** Returns a new id for a set or a block. */
+export type CreateId = () => string;
+
 export function createSet(fields: Pick<SetEntry, 'id'> & Partial<SetEntry>): SetEntry {
   return {
     type: 'normal',

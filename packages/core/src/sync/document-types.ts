@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { trackDocument } from '../cardio/track-chunk';
 import { exerciseSchema } from '../exercises';
 import {
   exerciseSettingsSchema,
@@ -10,13 +11,12 @@ import {
   SETTINGS_ID,
   settingsSchema,
 } from '../profile';
-import { sessionSchema } from '../sessions';
-import { defineDocument, type DocumentDefinition } from './document-definition';
+import { bodyweightDocument } from '../progress/bodyweight';
 import { routineDocument } from '../routines/routine';
-import { trackDocument } from '../cardio/track-chunk';
 import { readinessDocument } from '../score/readiness-document';
 import { scoreSnapshotDocument } from '../score/score-snapshot';
-import { bodyweightDocument } from '../progress/bodyweight';
+import { sessionSchema } from '../sessions';
+import { defineDocument, type DocumentDefinition } from './document-definition';
 
 const definitions = {
   session: defineDocument(sessionSchema, ({ id }) => id),

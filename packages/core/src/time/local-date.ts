@@ -13,9 +13,13 @@ export const localDateSchema = z.iso.date();
 /** A calendar date without a time zone, `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
 
-/** `utcOffsetMin` is positive east of Greenwich. */
+/** Returns the wall-clock time as `YYYY-MM-DDTHH:mm:ss`. `utcOffsetMin` is positive east of Greenwich. */
+export function toLocalDateTime(timestamp: number, utcOffsetMin: number): string {
+  return new Date(timestamp + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 19);
+}
+
 export function toLocalDate(timestamp: number, utcOffsetMin: number): LocalDate {
-  return new Date(timestamp + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10);
+  return toLocalDateTime(timestamp, utcOffsetMin).slice(0, 10);
 }
 
 // Date.parse reads a date-only string as UTC, where every day has 24 hours.
@@ -53,11 +57,16 @@ export function formatLocalDate(date: LocalDate, pattern: string): string {
   return format(parseISO(date), pattern);
 }
 
+/** Returns `12 Oct`, or `20 Nov 2025` outside the year of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  return formatLocalDate(date, getYear(date) === getYear(today) ? 'd MMM' : 'd MMM yyyy');
+}
+
 /** Returns the shortest unambiguous form: `Today`, `Yesterday`, `Tue`, `12 Oct`, `20 Nov 2025`. */
 export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   const ageDays = countDaysBetween(date, today);
   if (ageDays === 0) return 'Today';
   if (ageDays === 1) return 'Yesterday';
   if (ageDays > 1 && ageDays < 7) return formatLocalDate(date, 'EEE');
-  return formatLocalDate(date, getYear(date) === getYear(today) ? 'd MMM' : 'd MMM yyyy');
+  return formatShortDate(date, today);
 }

@@ -1,13 +1,12 @@
 import { getLoadIncrement, roundDownToLoadable, type LoadContext } from '../exercises';
+import { LOAD_TOLERANCE } from '../plates';
 import { isLogged, type ExerciseBlock } from '../sessions';
 import { convertFromKg, convertToKg, getDisplayWeight } from '../units';
-
-const FLOAT_TOLERANCE = 1e-6;
 
 /** Returns the nearest loadable weight when `kg` was entered in the other unit, and otherwise `kg`. */
 function roundConvertedLoad(kg: number, context: LoadContext): number {
   const { exercise, unit } = context;
-  const isEnteredInUnit = Math.abs(convertFromKg(kg, unit) - getDisplayWeight(kg, unit)) < FLOAT_TOLERANCE;
+  const isEnteredInUnit = Math.abs(convertFromKg(kg, unit) - getDisplayWeight(kg, unit)) < LOAD_TOLERANCE;
   if (isEnteredInUnit) return kg;
   const incrementKg = convertToKg(getLoadIncrement(exercise.equipment, unit), unit);
   return roundDownToLoadable(kg + incrementKg / 2, context);

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { buildLiftSession, NOW } from '../../test/builders';
 import { getAllSets, type SetEntry } from '../sessions';
-import { addSet, insertSet, logSet, prefillSets, removeSet, updateSetAndCarryWeight } from './edit-session';
+import { addSet, insertSet, logSet, removeSet, updateSetAndCarryWeight } from './edit-session';
+import { prefillSets } from './prefill-sets';
 
 /** The id of each pending set is its index. */
 function buildPendingSession(sets: Partial<SetEntry>[]) {

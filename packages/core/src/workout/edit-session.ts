@@ -1,17 +1,9 @@
 // Each function returns a new session and keeps the identity of unchanged blocks and sets.
 // The store writes, and React renders, only what changed.
-import {
-  createSet,
-  isLogged,
-  type ExerciseBlock,
-  type Session,
-  type SetEntry,
-  type SetType,
-  type SetValues,
-} from '../sessions';
+import { createSet, isLogged, type ExerciseBlock, type Session, type SetEntry } from '../sessions';
+import { getLoadGroup, getSetMeasurements, isBlankSet } from './prefill-sets';
 import { normalizeSupersets } from './supersets';
 
-export type CreateId = () => string;
 export type SetChanges = Partial<Omit<SetEntry, 'id'>>;
 
 export function updateBlock(
@@ -41,11 +33,6 @@ export function updateSet(session: Session, setId: string, changes: SetChanges):
   return updateSiblingSets(session, setId, (sets) =>
     sets.map((set) => (set.id === setId ? { ...set, ...changes } : set)),
   );
-}
-
-/** A set to failure is loaded like a normal set; warm-ups and drop sets have their own weights. */
-export function getLoadGroup({ type = 'normal' }: SetValues): SetType {
-  return type === 'failure' ? 'normal' : type;
 }
 
 /** Like `updateSet`, and a changed weight also replaces the same weight in the following pending sets. */
@@ -78,22 +65,6 @@ export function removeBlock(session: Session, blockId: string): Session {
   return { ...session, blocks: normalizeSupersets(session.blocks.filter((block) => block.id !== blockId)) };
 }
 
-/** Returns true when `set` has no reps, time or distance to log. */
-export function isBlankSet(set: SetValues): boolean {
-  return set.reps === 0 && !set.durationSec && !set.distanceM;
-}
-
-export type SetMeasurements = Pick<SetEntry, 'kg' | 'reps' | 'durationSec' | 'distanceM'>;
-
-export function getSetMeasurements(set: SetValues): SetMeasurements {
-  return {
-    kg: set.kg,
-    reps: set.reps,
-    durationSec: set.durationSec ?? null,
-    distanceM: set.distanceM ?? null,
-  };
-}
-
 /** Logs `setId` and prefills the block's blank pending sets with its values. */
 export function logSet(session: Session, setId: string, now: number): Session {
   return updateSiblingSets(session, setId, (sets) => {
@@ -114,29 +85,5 @@ export function addSet(session: Session, blockId: string, setId: string): Sessio
       ...block,
       sets: [...block.sets, createSet({ id: setId, ...(template && getSetMeasurements(template)) })],
     };
-  });
-}
-
-/** Returns pending sets that repeat `previousSets`, or one blank set without history. */
-export function createPendingSets(previousSets: readonly SetValues[], createId: CreateId): SetEntry[] {
-  if (previousSets.length === 0) return [createSet({ id: createId() })];
-  return previousSets.map((set) =>
-    createSet({ id: createId(), type: set.type ?? 'normal', ...getSetMeasurements(set) }),
-  );
-}
-
-/**
- * Gives each of `sets` the measurements of the set at the same index of its load group in `sourceSets`,
- * or of that group's last set. A set whose group is absent from `sourceSets` is unchanged.
- */
-export function prefillSets<TSet extends SetValues>(
-  sets: readonly TSet[],
-  sourceSets: readonly SetValues[],
-): TSet[] {
-  return sets.map((set, index) => {
-    const isPeer = (other: SetValues): boolean => getLoadGroup(other) === getLoadGroup(set);
-    const sourcePeers = sourceSets.filter(isPeer);
-    const source = sourcePeers[sets.slice(0, index).filter(isPeer).length] ?? sourcePeers.at(-1);
-    return source ? { ...set, ...getSetMeasurements(source) } : set;
   });
 }

@@ -4,8 +4,8 @@ import { getAllSets, isLogged, type Session, type SetEntry } from '../sessions';
 import { addDays, HOUR_MS, localDateSchema, MINUTE_MS, toLocalDate } from '../time';
 import type { ParsedNumber } from '../units';
 import { completeSession, hasLoggedWork } from './complete-session';
-import { isBlankSet } from './edit-session';
-import { parseWholeCount } from './plausibility';
+import { parseWholeCount } from './parse-set-input';
+import { isBlankSet } from './prefill-sets';
 
 export const DEFAULT_PAST_SESSION_MS = HOUR_MS;
 const DEFAULT_START_HOUR = 18;

@@ -37,7 +37,9 @@ function getRounds(group: readonly ExerciseBlock[]): Round[] {
   if (group.length === 1) return roundsByBlock.flat();
   const supersetRounds: Round[] = [];
   for (const rounds of roundsByBlock) {
-    rounds.filter(isWorkingRound).forEach((round, index) => (supersetRounds[index] ??= []).push(...round));
+    for (const [index, round] of rounds.filter(isWorkingRound).entries()) {
+      supersetRounds[index] = [...(supersetRounds[index] ?? []), ...round];
+    }
   }
   return [...roundsByBlock.flat().filter((round) => !isWorkingRound(round)), ...supersetRounds];
 }
@@ -53,8 +55,8 @@ export function findSet(session: Session, setId: string): SetLocation | null {
 
 /** Returns -1 when no set is logged. */
 function findLastLoggedIndex(order: readonly SetLocation[]): number {
-  const logTimes = order.map(({ set }) => set.loggedAt);
-  return logTimes.lastIndexOf(Math.max(...logTimes.map((loggedAt) => loggedAt ?? 0)));
+  const lastLoggedAt = Math.max(...order.map(({ set }) => set.loggedAt ?? 0));
+  return order.findLastIndex(({ set }) => set.loggedAt === lastLoggedAt);
 }
 
 export function findLastLoggedSet(session: Session): SetLocation | null {

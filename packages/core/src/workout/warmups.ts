@@ -1,7 +1,13 @@
 import { getPreferredBar, isPlateLoaded, roundDownToLoadable, type LoadContext } from '../exercises';
-import { createSet, isLogged, isWorkingSet, type ExerciseBlock, type SetEntry } from '../sessions';
+import {
+  createSet,
+  isLogged,
+  isWorkingSet,
+  type CreateId,
+  type ExerciseBlock,
+  type SetEntry,
+} from '../sessions';
 import { convertToKg } from '../units';
-import type { CreateId } from './edit-session';
 
 const WARMUP_STEPS = [
   { fraction: 0.4, reps: 8 },

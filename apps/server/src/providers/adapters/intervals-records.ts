@@ -1,5 +1,6 @@
 import {
   createReadinessEntry,
+  HOUR_SEC,
   localDateSchema,
   MINUTE_MS,
   roundToDecimals,
@@ -93,7 +94,7 @@ export function parseIntervalsWellness(records: readonly unknown[]): ReadinessEn
       createReadinessEntry({
         date: day.id,
         source: 'intervals',
-        sleepHours: day.sleepSecs ? roundToDecimals(day.sleepSecs / 3600, 2) : null,
+        sleepHours: day.sleepSecs ? roundToDecimals(day.sleepSecs / HOUR_SEC, 2) : null,
         restingHr: day.restingHR,
         hrvRmssdMs: day.hrv,
         hrvSdnnMs: day.hrvSDNN,

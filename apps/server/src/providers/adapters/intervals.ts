@@ -1,4 +1,4 @@
-import { addDays, MINUTE_MS } from '@tracker/core';
+import { addDays, toLocalDateTime } from '@tracker/core';
 import { z } from 'zod';
 import type { DateRange, FitnessProvider, SessionUpload, UploadResult } from '../fitness-provider';
 import { createActivityFile, createFileForm, describeActivity } from './activity-file';
@@ -31,7 +31,7 @@ function createManualActivity(upload: SessionUpload): Record<string, unknown> {
     type,
     name: title,
     description: upload.description,
-    start_date_local: new Date(startedAt + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 19),
+    start_date_local: toLocalDateTime(startedAt, utcOffsetMin),
     elapsed_time: elapsedSec,
     moving_time: Math.round(entry?.durationSec ?? elapsedSec),
     distance: entry?.distanceM,

@@ -1,6 +1,8 @@
 import {
   addDays,
+  compareDates,
   createReadinessEntry,
+  HOUR_SEC,
   localDateSchema,
   MINUTE_MS,
   roundToDecimals,
@@ -65,7 +67,7 @@ export function parseOuraSleep(records: readonly unknown[]): ReadinessEntry[] {
     return createReadinessEntry({
       date,
       source: 'oura',
-      sleepHours: roundToDecimals(sum(periods.map((period) => period.total_sleep_duration)) / 3600, 2),
+      sleepHours: roundToDecimals(sum(periods.map((period) => period.total_sleep_duration)) / HOUR_SEC, 2),
       restingHr: night?.lowest_heart_rate,
       hrvRmssdMs: night?.average_hrv,
     });
@@ -92,6 +94,6 @@ export function parseOuraWorkouts(records: readonly unknown[]): ExternalWorkout[
 }
 
 export function parseLatestOuraScore(records: readonly unknown[]): ProviderScore | null {
-  const [latest] = parseRecords(records, readinessSchema).sort((a, b) => b.day.localeCompare(a.day));
+  const [latest] = parseRecords(records, readinessSchema).sort((a, b) => compareDates(b.day, a.day));
   return latest ? { date: latest.day, score: latest.score } : null;
 }

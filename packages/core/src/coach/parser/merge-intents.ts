@@ -51,8 +51,9 @@ export function mergeIntents(intents: readonly CoachIntent[]): CoachIntent[] {
   const results: CoachIntent[] = [];
   for (const intent of intents) {
     const mergedIntents = results.map((earlier) => mergePair(earlier, intent));
-    const index = mergedIntents.findIndex((merged) => merged !== null);
-    results[index < 0 ? results.length : index] = mergedIntents[index] ?? intent;
+    const merged = mergedIntents.find((candidate) => candidate !== null);
+    if (merged) results[mergedIntents.indexOf(merged)] = merged;
+    else results.push(intent);
   }
   return results;
 }

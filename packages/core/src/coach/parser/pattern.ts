@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../memoize';
 import { stemWord } from './stem';
 
 /**
@@ -23,8 +24,6 @@ const OPERATORS: Record<string, string> = {
   '+': '{1,8}',
 };
 
-const conditionCache = new Map<WordPattern, Condition[]>();
-
 function compileCondition(source: string): Condition {
   const expression = source.replace(/[a-zA-Z]+|\.\.\.|[_~(*+!\s]/g, (part) =>
     /[a-z]/i.test(part) ? `(?:${stemWord(part)} )` : (OPERATORS[part] ?? ''),
@@ -32,10 +31,11 @@ function compileCondition(source: string): Condition {
   return { expression: new RegExp(`\\b(?:${expression})`), isForbidden: source.trim().startsWith('!') };
 }
 
+const compilePattern = memoizeByText((pattern) => pattern.split('&').map(compileCondition));
+
 /** `symbols` are stems and token kinds. */
 export function matchesPattern(symbols: readonly string[], pattern: WordPattern): boolean {
-  const conditions = conditionCache.get(pattern) ?? pattern.split('&').map(compileCondition);
-  conditionCache.set(pattern, conditions);
+  const conditions = compilePattern(pattern);
   const text = symbols.map((symbol) => `${symbol} `).join('');
   return conditions.every(({ expression, isForbidden }) => expression.test(text) !== isForbidden);
 }

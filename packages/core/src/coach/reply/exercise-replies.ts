@@ -1,4 +1,4 @@
-import type { Exercise } from '../../exercises';
+import { hasEquipmentFor, type Exercise } from '../../exercises';
 import {
   BODY_PART_RULES,
   generateWorkout,
@@ -30,11 +30,7 @@ function explainUnavailability(exercise: Exercise, context: ReplyContext): strin
   const injuredPart = injuredBodyParts.find((bodyPart) => loadsBodyPart(exercise, bodyPart));
   if (injuredPart)
     return `${exercise.name} loads your ${BODY_PART_RULES[injuredPart].label}, so it stays out until that’s better.`;
-  const availableEquipment = [
-    'bodyweight',
-    ...(equipment ?? context.lifter.workoutRequest.profile.equipment),
-  ];
-  if (availableEquipment.includes(exercise.equipment)) return null;
+  if (hasEquipmentFor(exercise, equipment ?? context.lifter.workoutRequest.profile.equipment)) return null;
   return `${exercise.name} stays out until you have ${describeEquipment([exercise.equipment])}.`;
 }
 

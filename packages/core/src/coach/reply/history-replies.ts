@@ -1,6 +1,6 @@
-import type { Sport } from '../../cardio';
+import { joinQuantity, type Sport } from '../../cardio';
 import { formatRecordValue, getRecordKind } from '../../records';
-import { formatLocalDate, getYear } from '../../time';
+import { formatShortDate } from '../../time';
 import { formatCount } from '../../units';
 import type { ExerciseMention, IntentOfType } from '../intents';
 import { EARLIER_WEEK_COUNT, RECENT_WEEK_COUNT, type LiftSnapshot } from '../lifter-snapshot';
@@ -14,8 +14,7 @@ function formatValue(
   { exerciseId, unit }: LiftSnapshot,
   { getExercise }: ReplyContext,
 ): string {
-  const quantity = formatRecordValue(value, getRecordKind(getExercise(exerciseId)), unit);
-  return `${quantity.value} ${quantity.unit}`.trim();
+  return joinQuantity(formatRecordValue(value, getRecordKind(getExercise(exerciseId)), unit));
 }
 
 /** Returns `125 kg × 2 on 15 Oct, an estimated 1RM of 133.3 kg`. */
@@ -24,10 +23,7 @@ function describeRecord(
   lift: LiftSnapshot,
   context: ReplyContext,
 ): string {
-  const date = formatLocalDate(
-    localDate,
-    getYear(localDate) === getYear(context.lifter.today) ? 'd MMM' : 'd MMM yyyy',
-  );
+  const date = formatShortDate(localDate, context.lifter.today);
   const isEstimate = getRecordKind(context.getExercise(lift.exerciseId)) === 'e1rm';
   return `${set} on ${date}${isEstimate ? `, an estimated 1RM of ${formatValue(value, lift, context)}` : ''}`;
 }

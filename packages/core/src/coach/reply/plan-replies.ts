@@ -1,11 +1,13 @@
 import {
   estimatePlanDurationSec,
+  FATIGUE_RPE,
   getPlannedKg,
   SESSION_TEMPLATES,
   type BackoffCause,
   type PlannedExercise,
 } from '../../programming';
-import { createLoadContext } from '../../programming/exercise-state';
+import { createLoadContext } from '../../programming/lifter-setup';
+import { LOW_READINESS } from '../../score';
 import { formatSet } from '../../sessions';
 import { formatCount } from '../../units';
 import type { ExerciseMention, IntentOfType } from '../intents';
@@ -26,8 +28,8 @@ const BACKOFF_REASONS: Record<BackoffCause, string> = {
 };
 
 export const BACKOFF_STREAK_EXPLANATIONS: Record<BackoffCause, string> = {
-  readiness: 'Sessions stay eased while your readiness is below 40.',
-  effort: 'Sessions stay eased while your last two average RPE 9.5 or more.',
+  readiness: `Sessions stay eased while your readiness is below ${LOW_READINESS}.`,
+  effort: `Sessions stay eased while your last two average RPE ${FATIGUE_RPE} or more.`,
   reportedFatigue: 'Sessions are eased on the days you say you’re tired.',
 };
 

@@ -1,5 +1,6 @@
 import type { Equipment } from '../../exercises';
 import { clamp } from '../../math';
+import { MAX_DAYS_PER_WEEK, MIN_DAYS_PER_WEEK } from '../../profile';
 import {
   estimatePlanDurationSec,
   generateWorkout,
@@ -20,9 +21,6 @@ import {
   type ReplyContext,
   type ReplyPart,
 } from './reply-context';
-
-const MIN_DAYS_PER_WEEK = 2;
-const MAX_DAYS_PER_WEEK = 6;
 
 const GOAL_REPLIES: Record<TrainingGoal, string> = {
   strength: 'Strength it is. You’ll get longer rests and fewer accessories, so the main lifts get your best.',
