@@ -41,10 +41,13 @@ function getBasePlanOffers(product: Iap.ProductSubscription): Iap.AndroidSubscri
   return offerToken ? [{ sku: product.id, offerToken }] : [];
 }
 
-/** expo-iap reports the result as an event, but only returns an iOS transaction that it has emitted before. */
-function requestSubscription(product: Iap.ProductSubscription, userId: string): Promise<Iap.Purchase> {
+/**
+ * expo-iap reports the result as an event, but only returns an iOS transaction that it has emitted before.
+ * Resolves to null when StoreKit ends the request without a transaction.
+ */
+function requestSubscription(product: Iap.ProductSubscription, userId: string): Promise<Iap.Purchase | null> {
   const listeners: { remove(): void }[] = [];
-  return new Promise<Iap.Purchase>((resolve, reject) => {
+  return new Promise<Iap.Purchase | null>((resolve, reject) => {
     function handlePurchase(purchase: Iap.Purchase): void {
       if (purchase.productId === product.id) resolve(purchase);
     }
@@ -62,7 +65,8 @@ function requestSubscription(product: Iap.ProductSubscription, userId: string): 
       },
     }).then((result) => {
       const purchase = Array.isArray(result) ? result[0] : result;
-      if (purchase) resolve(purchase);
+      // On Android, an empty result precedes the event that has the outcome.
+      if (purchase || Platform.OS === 'ios') resolve(purchase ?? null);
     }, reject);
   }).finally(() => {
     for (const listener of listeners) listener.remove();
@@ -76,7 +80,8 @@ async function fetchPrices(): Promise<StorePrices> {
 
 async function purchasePlan(plan: BillingPlan, userId: string): Promise<PurchaseResult> {
   try {
-    const purchase = toStorePurchase(await requestSubscription(await fetchProduct(plan), userId));
+    const transaction = await requestSubscription(await fetchProduct(plan), userId);
+    const purchase = transaction && toStorePurchase(transaction);
     return purchase ? { status: 'purchased', purchase } : { status: 'pending' };
   } catch (error) {
     const result = RESULTS_BY_ERROR_CODE[(error as Iap.ExpoPurchaseError).code ?? Iap.ErrorCode.Unknown];
