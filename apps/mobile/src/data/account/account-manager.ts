@@ -1,4 +1,4 @@
-import { deleteAccountEndpoint, signOutEndpoint, type Credentials } from '@tracker/core';
+import { deleteAccountEndpoint, memoizeByIdentity, signOutEndpoint, type Credentials } from '@tracker/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../platform/services';
 import { createApiClient, type ApiClient } from '../api-client';
@@ -110,11 +110,5 @@ export class AccountManager {
   }
 }
 
-const accountManagers = new WeakMap<Services, AccountManager>();
-
 /** One manager serves the process, so that a remounted UI and background tasks share the same stores. */
-export function getAccountManager(services: Services): AccountManager {
-  const accountManager = accountManagers.get(services) ?? new AccountManager(services);
-  accountManagers.set(services, accountManager);
-  return accountManager;
-}
+export const getAccountManager = memoizeByIdentity((services: Services) => new AccountManager(services));

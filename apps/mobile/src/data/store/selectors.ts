@@ -2,6 +2,7 @@ import {
   createExerciseCatalog,
   DEFAULT_SETTINGS,
   getExerciseSettingsId,
+  memoizeByIdentity,
   PROFILE_ID,
   SETTINGS_ID,
   type Exercise,
@@ -10,10 +11,9 @@ import {
   type Profile,
   type Settings,
 } from '@tracker/core';
-import { memoizeByKey } from '../memoize-by-key';
 import type { DocumentStore } from './document-store';
 
-const getCachedCatalog = memoizeByKey((customExercises: readonly Exercise[]) =>
+const getCachedCatalog = memoizeByIdentity((customExercises: readonly Exercise[]) =>
   createExerciseCatalog(customExercises),
 );
 

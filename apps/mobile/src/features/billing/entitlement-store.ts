@@ -2,6 +2,7 @@ import {
   EMPTY_ENTITLEMENT_CACHE,
   entitlementEndpoint,
   getEntitlementStatus,
+  memoizeByIdentity,
   recordClockReading,
   recordFailedVerification,
   recordVerification,
@@ -12,13 +13,12 @@ import {
 import type { StoreApi } from 'zustand/vanilla';
 import type { Account } from '../../data/account/account';
 import { getAccountManager } from '../../data/account/account-manager';
-import { memoizeByKey } from '../../data/memoize-by-key';
 import { createPersistedStore } from '../../data/storage/persisted-store';
 import type { Clock } from '../../platform/clock';
 import type { Services } from '../../platform/services';
 
 /** Reads storage synchronously, unlike the query cache, so the first render has the last known entitlement. */
-export const getEntitlementStore = memoizeByKey((account: Account): StoreApi<EntitlementCache> =>
+export const getEntitlementStore = memoizeByIdentity((account: Account): StoreApi<EntitlementCache> =>
   createPersistedStore(account.store.storage.deviceState, 'entitlement', EMPTY_ENTITLEMENT_CACHE),
 );
 

@@ -1,7 +1,7 @@
 import {
   formatDuration,
+  getAge,
   getHeartRateZones,
-  getYear,
   predictMaxHeartRate,
   sum,
   type LocalDate,
@@ -35,7 +35,7 @@ function ZoneBar({ index, percent }: { index: number; percent: number }): ReactN
 export function HeartRateZones({ track, localDate }: { track: Track; localDate: LocalDate }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const maxBpm = predictMaxHeartRate(Number(getYear(localDate)) - useProfile().birthYear);
+  const maxBpm = predictMaxHeartRate(getAge(useProfile(), localDate));
   const zones = useMemo(() => getHeartRateZones(track, maxBpm), [track, maxBpm]);
   const totalSec = sum(zones.map(({ durationSec }) => durationSec));
   if (totalSec === 0) return null;

@@ -6,6 +6,7 @@ import {
   formatPaceOrSpeed,
   getMedian,
   getTrackSeries,
+  HOUR_SEC,
   isPoolSwim,
   joinQuantity,
   METRES_PER_UNIT,
@@ -40,7 +41,7 @@ function createSpeedChart(speeds: SeriesPoint[], units: CardioUnits): Chart {
   if (!pace) {
     const points = speeds.map(({ x, y }) => ({
       x,
-      y: roundToDecimals((y * 3600) / METRES_PER_UNIT[units.split], 1),
+      y: roundToDecimals((y * HOUR_SEC) / METRES_PER_UNIT[units.split], 1),
     }));
     return {
       title: 'Speed',

@@ -1,4 +1,4 @@
-import type { CoachUserMessage } from '@tracker/core';
+import { memoizeByIdentity, type CoachUserMessage } from '@tracker/core';
 import type { StoreApi } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
 import { createPersistedStore } from '../../data/storage/persisted-store';
@@ -12,14 +12,9 @@ interface CoachStoreState {
 
 const DEFAULT_STATE: CoachStoreState = { outbox: [], speaksReplies: true };
 
-const coachStores = new WeakMap<LocalStore, StoreApi<CoachStoreState>>();
-
-function getCoachStore(store: LocalStore): StoreApi<CoachStoreState> {
-  const coachStore =
-    coachStores.get(store) ?? createPersistedStore(store.storage.deviceState, 'coach', DEFAULT_STATE);
-  coachStores.set(store, coachStore);
-  return coachStore;
-}
+const getCoachStore = memoizeByIdentity((store: LocalStore) =>
+  createPersistedStore(store.storage.deviceState, 'coach', DEFAULT_STATE),
+);
 
 export function useCoachStore(): StoreApi<CoachStoreState> {
   return getCoachStore(useAccount().store);

@@ -7,10 +7,9 @@ import {
 import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
-import { ApiError } from '../../data/api-client';
 import { useServices } from '../../platform/services-context';
 import { attemptSave } from '../../ui/toast';
-import { ENTITLEMENT_QUERY_KEY } from '../billing/use-entitlement';
+import { invalidateEntitlement, isEntitlementRefusal } from '../billing/use-entitlement';
 import { useCoachStore } from './coach-store';
 import { useReplyHandler } from './use-reply-handler';
 import { useSnapshotBuilder } from './use-snapshot-builder';
@@ -58,8 +57,7 @@ export function useOutbox(plan: WorkoutPlan): Outbox {
   }
 
   function handleFailure(error: unknown): void {
-    if (error instanceof ApiError && error.status === 403)
-      void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+    if (isEntitlementRefusal(error)) invalidateEntitlement(queryClient);
   }
 
   function startSending(): void {

@@ -12,10 +12,10 @@ import {
   type Session,
 } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
+import { listSessionTombstones } from '../../data/store/session-tombstones';
 import type { Clock } from '../../platform/clock';
 import { getCatalog, getExerciseRestSec } from '../../data/store/selectors';
 import type { Services } from '../../platform/services';
-import { listSessionTombstones } from '../integrations/session-tombstones';
 import { getBodyweightOnDate } from '../progress/bodyweight-log';
 
 const ROWS_PER_BATCH = 1000;

@@ -1,7 +1,7 @@
 import { isImportedExercise, listImportedIds, removeImportSourceIds } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
 import type { LocalStore } from '../../data/store/local-store';
-import { listSessionTombstones } from '../integrations/session-tombstones';
+import { listSessionTombstones } from '../../data/store/session-tombstones';
 import { getUsedExerciseIds } from './import-store';
 
 /** Keeps the sessions that a workout of the file was merged into, without its source id. */

@@ -7,10 +7,10 @@ import {
 } from '@tracker/core';
 import type { DocumentStore } from '../../data/store/document-store';
 import { getProfile } from '../../data/store/selectors';
+import { listSessionTombstones } from '../../data/store/session-tombstones';
 import type { HealthWorkout } from '../../platform/health-store';
 import { yieldToUi } from '../../platform/yield-to-ui';
 import type { HealthContext } from './health-context';
-import { listSessionTombstones } from './session-tombstones';
 
 /** Each saved batch recomputes the score, so smaller batches make a long import slower. */
 export const WORKOUTS_PER_BATCH = 100;

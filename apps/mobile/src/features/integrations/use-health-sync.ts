@@ -4,6 +4,7 @@ import { useAccount } from '../../data/account/account-context';
 import type { Unsubscribe } from '../../platform/emitter';
 import type { Services } from '../../platform/services';
 import { useServices } from '../../platform/services-context';
+import { combineSubscriptions } from '../../platform/subscriptions';
 import { getHealthSync } from './use-health-link';
 import { useProviders } from './use-providers';
 
@@ -25,18 +26,16 @@ function startHealthSync({ store, sync }: Account, services: Services): Unsubscr
     void healthSync.exportSessions();
   }
 
-  const subscriptions = [
+  const stopSync = combineSubscriptions([
     services.appLifecycle.subscribe((isForeground) => {
       isSyncDue = isForeground;
     }),
     sync.status.subscribe(syncIfDue),
     store.documents.subscribe(exportIfHistoryChanged),
-  ];
+    () => healthSync.cancelTasks(),
+  ]);
   syncIfDue();
-  return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
-    healthSync.cancelTasks();
-  };
+  return stopSync;
 }
 
 /** Syncs the health store and the providers at start and in the foreground, and exports each completed session. */

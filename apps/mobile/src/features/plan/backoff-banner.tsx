@@ -2,6 +2,7 @@ import {
   BACKOFF_STREAK_EXPLANATIONS,
   DAY_PRESCRIPTIONS,
   formatMinutes,
+  HOUR_SEC,
   type BackoffCause,
   type DayType,
 } from '@tracker/core';
@@ -44,7 +45,7 @@ function ReadinessInputs(): ReactNode {
   const { sleepHours, restingHr, hrvMs } = useReadiness();
   return (
     <Row gap={8} justify="space-between" wrap>
-      {sleepHours !== null && <ReadinessInput label="Sleep" value={formatMinutes(sleepHours * 3600)} />}
+      {sleepHours !== null && <ReadinessInput label="Sleep" value={formatMinutes(sleepHours * HOUR_SEC)} />}
       {restingHr !== null && <ReadinessInput label="Resting HR" value={`${Math.round(restingHr)} bpm`} />}
       {hrvMs !== null && <ReadinessInput label="HRV" value={`${Math.round(hrvMs)} ms`} />}
     </Row>

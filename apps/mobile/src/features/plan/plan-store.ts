@@ -1,7 +1,6 @@
-import type { ExerciseEdits, WorkoutPlan } from '@tracker/core';
+import { memoizeByIdentity, type ExerciseEdits, type WorkoutPlan } from '@tracker/core';
 import type { StoreApi } from 'zustand';
 import { useAccount } from '../../data/account/account-context';
-import { memoizeByKey } from '../../data/memoize-by-key';
 import { createPersistedStore } from '../../data/storage/persisted-store';
 import type { LocalStore } from '../../data/store/local-store';
 
@@ -24,7 +23,7 @@ export const NO_CHOICES: PlanChoices = { exerciseEdits: {}, variation: 0, isBack
 
 const DEFAULT_STATE: PlanStoreState = { lastPlan: null, choicesKey: null, choices: NO_CHOICES };
 
-const getPlanStore = memoizeByKey((store: LocalStore) =>
+const getPlanStore = memoizeByIdentity((store: LocalStore) =>
   createPersistedStore(store.storage.deviceState, 'plan', DEFAULT_STATE),
 );
 

@@ -14,9 +14,8 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Account } from '../../data/account/account';
 import { useAccount } from '../../data/account/account-context';
-import { ApiError } from '../../data/api-client';
 import { attemptSave } from '../../ui/toast';
-import { ENTITLEMENT_QUERY_KEY, useEntitlement } from '../billing/use-entitlement';
+import { invalidateEntitlement, isEntitlementRefusal, useEntitlement } from '../billing/use-entitlement';
 import { usePlanStore } from './plan-store';
 import { useLifterState } from './use-lifter-state';
 import { usePlanChoices } from './use-plan-choices';
@@ -40,8 +39,8 @@ async function fetchPlan(
   try {
     return await api.callEndpoint(generateWorkoutEndpoint, request, { timeoutMs: WORKOUT_MODEL_TIMEOUT_MS });
   } catch (error) {
-    if (!(error instanceof ApiError && error.status === 403)) throw error;
-    void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+    if (!isEntitlementRefusal(error)) throw error;
+    invalidateEntitlement(queryClient);
     return null;
   }
 }

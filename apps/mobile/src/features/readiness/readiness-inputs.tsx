@@ -1,5 +1,6 @@
 import {
   formatMinutes,
+  HOUR_SEC,
   MIN_BASELINE_VALUE_COUNT,
   READINESS_SOURCE_LABELS,
   SLEEP_GOAL_HOURS,
@@ -66,7 +67,7 @@ export function ReadinessInputs({
         label="Sleep"
         input={sleep}
         comparison={`Goal ${SLEEP_GOAL_HOURS} h`}
-        formatValue={(hours) => ({ value: formatMinutes(hours * 3600) })}
+        formatValue={(hours) => ({ value: formatMinutes(hours * HOUR_SEC) })}
       />
       <InputRow
         icon={Heart}

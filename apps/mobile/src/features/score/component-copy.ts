@@ -6,6 +6,7 @@ import {
   formatVolume,
   FULL_STRENGTH_RATIOS,
   getSleepDeviationHours,
+  HOUR_SEC,
   MAX_STRENGTH_SESSION_MINUTES,
   MIN_RECOVERY_DAY_COUNT,
   MIN_WELLNESS_NIGHT_COUNT,
@@ -101,7 +102,7 @@ function getWellnessCopy({ sleepHours }: ScoreMeasures): ComponentCopy {
     return { method, ...describeMissingNights(MIN_WELLNESS_NIGHT_COUNT - sleepHours.length) };
   }
   return {
-    caption: `Sleep varies ${formatMinutes(deviationHours * 3600)}`,
+    caption: `Sleep varies ${formatMinutes(deviationHours * HOUR_SEC)}`,
     method,
     advice: 'Get about the same amount of sleep every night, weekends included.',
   };

@@ -8,6 +8,7 @@ import {
   formatWeight,
   getMean,
   getSleepDeviationHours,
+  HOUR_SEC,
   TOP_LIFT_PATTERNS,
   type Score,
   type ScoreComponent,
@@ -59,7 +60,7 @@ function listRecoveryFacts({ measures: { readinessScores } }: Score): ComponentF
 
 function listWellnessFacts({ measures: { sleepHours } }: Score): ComponentFact[] {
   const formatHours = (hours: number | null): string | undefined =>
-    hours === null ? undefined : formatMinutes(hours * 3600);
+    hours === null ? undefined : formatMinutes(hours * HOUR_SEC);
   const subtitle = `${formatCount(sleepHours.length, 'night')} of the last 14`;
   return [
     { title: 'Average sleep', subtitle, value: formatHours(getMean(sleepHours)) },

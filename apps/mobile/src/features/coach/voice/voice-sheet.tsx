@@ -11,9 +11,8 @@ import { Badge } from '../../../ui/badge';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Column, Divider, Row } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list';
 import { Sheet } from '../../../ui/sheets/sheet';
-import { Switch } from '../../../ui/switch';
+import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import { attemptSave } from '../../../ui/toast';
 import { useCoachStore } from '../coach-store';
@@ -68,20 +67,14 @@ function Transcript({ status, transcript, volumes, resumeListening }: Dictation)
 function SpeakRepliesRow(): ReactNode {
   const coachStore = useCoachStore();
   const isOn = useStore(coachStore, (state) => state.speaksReplies);
-  const label = 'Speak replies aloud';
   return (
     <Column>
       <Divider />
-      <ListRow
+      <SwitchRow
         icon={Volume2}
-        title={label}
-        trailing={
-          <Switch
-            label={label}
-            isOn={isOn}
-            onChange={(speaksReplies) => attemptSave(() => coachStore.setState({ speaksReplies }))}
-          />
-        }
+        title="Speak replies aloud"
+        isOn={isOn}
+        onChange={(speaksReplies) => attemptSave(() => coachStore.setState({ speaksReplies }))}
       />
     </Column>
   );

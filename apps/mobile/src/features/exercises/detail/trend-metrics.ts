@@ -1,4 +1,5 @@
 import {
+  compareDates,
   convertFromKg,
   formatCount,
   formatDuration,
@@ -158,5 +159,5 @@ export function getTrendPoints(performances: readonly Performance[], metric: Tre
       pointsByDate.set(localDate, { ...measurement, localDate });
   }
   // After travel across time zones, a later session can have an earlier local date.
-  return [...pointsByDate.values()].sort((a, b) => (a.localDate < b.localDate ? -1 : 1));
+  return [...pointsByDate.values()].sort((a, b) => compareDates(a.localDate, b.localDate));
 }

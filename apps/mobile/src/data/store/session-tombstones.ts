@@ -1,5 +1,5 @@
 import type { Tombstone } from '@tracker/core';
-import type { DocumentStore } from '../../data/store/document-store';
+import type { DocumentStore } from './document-store';
 
 /** Reads only the session documents that are not in the history. */
 export function listSessionTombstones(documents: DocumentStore): ({ id: string } & Tombstone)[] {
