@@ -6,7 +6,9 @@ import {
   type SyncDocument,
 } from '@tracker/core';
 import { inArray } from 'drizzle-orm';
+import type { Transaction } from '../database/database';
 import { readDocuments } from '../providers/server-documents';
+import { mergeSupersededEdits } from '../providers/superseded-edits';
 import { queueUploads } from '../providers/upload-queue';
 import { mergePushedWorkouts } from '../providers/workout-identities';
 import { affectsCohortMembership, updateCohortMembership } from '../ranking/cohort-membership';
@@ -16,6 +18,16 @@ import { documents } from './tables';
 
 /** How far `updatedAt` can be ahead of the server before it is capped. */
 export const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+
+async function storeServerDocuments(
+  transaction: Transaction,
+  userId: string,
+  changed: SyncDocument[],
+): Promise<void> {
+  if (changed.length === 0) return;
+  const firstSequence = await reserveSequences(transaction, userId, changed.length);
+  await upsertDocuments(transaction, userId, changed, firstSequence);
+}
 
 /** Stores each document that is valid and newer than the stored version. Results are in no particular order. */
 export function pushDocuments(
@@ -31,7 +43,7 @@ export function pushDocuments(
 
     const results: PushResult[] = [];
     const changed: SyncDocument[] = [];
-    const supersededIds: string[] = [];
+    const superseded: SyncDocument[] = [];
     for (const pushedDocument of pushed) {
       const { id } = pushedDocument;
       const stored = versionsById.get(id);
@@ -39,7 +51,7 @@ export function pushDocuments(
       if (!document) {
         results.push({ id, status: 'rejected', error });
       } else if (stored && isNewerVersion(stored, document)) {
-        supersededIds.push(id);
+        superseded.push(document);
       } else {
         results.push({ id, status: 'accepted' });
         const isRetry = stored !== undefined && !isNewerVersion(document, stored);
@@ -50,16 +62,13 @@ export function pushDocuments(
 
     if (changed.length > 0) await upsertDocuments(transaction, userId, changed, firstSequence);
     const merged = await mergePushedWorkouts(transaction, userId, changed, getNow());
-    if (merged.length > 0)
-      await upsertDocuments(
-        transaction,
-        userId,
-        merged,
-        await reserveSequences(transaction, userId, merged.length),
-      );
+    await storeServerDocuments(transaction, userId, merged);
     await queueUploads(services, transaction, userId, changed);
     if (changed.some(affectsCohortMembership)) await updateCohortMembership(transaction, userId, getNow());
-    if (supersededIds.length > 0) {
+    if (superseded.length > 0) {
+      const recovered = await mergeSupersededEdits(transaction, userId, superseded, getNow());
+      await storeServerDocuments(transaction, userId, recovered);
+      const supersededIds = superseded.map(({ id }) => id);
       const winners = await readDocuments(transaction, userId, inArray(documents.id, supersededIds));
       for (const current of winners) results.push({ id: current.id, status: 'superseded', current });
     }
