@@ -36,7 +36,7 @@ export function createRouter(
         summary,
         security: requiresToken ? [{ sessionToken: [] }] : [],
         [method === 'POST' ? 'body' : 'querystring']: input,
-        response: { 200: output, '4xx': apiErrorSchema },
+        response: { 200: output, default: apiErrorSchema },
       };
       app.route({
         method,
