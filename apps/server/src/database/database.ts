@@ -50,14 +50,24 @@ export function connectDatabase(databaseUrl: string): Database {
   return Object.assign(drizzle(pool, DRIZZLE_CONFIG), { transaction });
 }
 
-/** Holds an advisory lock, so that instances that start together migrate once. */
-export async function migrateDatabase(database: Database, migrationsDirectory: string): Promise<void> {
+/** Calls `run` on one instance at a time. */
+export async function runWithLock(
+  database: Database,
+  lockName: string,
+  run: () => Promise<void>,
+): Promise<void> {
   const client = await database.$client.connect();
   try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder: migrationsDirectory });
+    await client.query('select pg_advisory_lock(hashtext($1))', [lockName]);
+    await run();
   } finally {
     // Destroying the connection releases the lock.
     client.release(true);
   }
+}
+
+export function migrateDatabase(database: Database, migrationsDirectory: string): Promise<void> {
+  return runWithLock(database, 'migrations', () =>
+    migrate(drizzle(database.$client), { migrationsFolder: migrationsDirectory }),
+  );
 }
