@@ -26,6 +26,10 @@ describe('listPlannedDates', () => {
     expect(listPlannedDates([], MON, 4)).toEqual([MON, TUE, THU, FRI]);
   });
 
+  it('leaves a rest day after a full-body session on the previous Sunday', () => {
+    expect(listPlannedDates(buildLifts('2026-10-18'), MON, 3)).toEqual([TUE, THU, SAT]);
+  });
+
   it('plans only the days that remain', () => {
     expect(listPlannedDates(buildLifts(MON, THU), THU, 3)).toEqual([SAT]);
   });

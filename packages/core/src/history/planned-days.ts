@@ -15,20 +15,26 @@ export function listPlannedDates(
 ): LocalDate[] {
   const weekStart = getWeekStart(today);
   const nextWeekStart = addDays(weekStart, 7);
-  const liftingDates = new Set(
-    sessions
-      .filter(({ kind, localDate }) => kind === 'strength' && localDate >= weekStart)
-      .map(({ localDate }) => localDate),
-  );
   const isFullBody = daysPerWeek <= MAX_FULL_BODY_DAYS_PER_WEEK;
   const restOffsets = isFullBody ? [-1] : [-1, -2];
+  // Sessions at the end of the previous week can make Monday a rest day.
+  const firstDate = addDays(weekStart, Math.min(...restOffsets));
+  const liftingDates = new Set(
+    sessions
+      .filter(({ kind, localDate }) => kind === 'strength' && localDate >= firstDate)
+      .map(({ localDate }) => localDate),
+  );
+  const completedDayCount = [...liftingDates].filter((date) => date >= weekStart).length;
   const plannedDates: LocalDate[] = [];
-  for (let date = today; date < nextWeekStart && liftingDates.size < daysPerWeek; date = addDays(date, 1)) {
+  let remainingDayCount = daysPerWeek - completedDayCount;
+
+  for (let date = today; date < nextWeekStart && remainingDayCount > 0; date = addDays(date, 1)) {
     const needsRest = restOffsets.every((offset) => liftingDates.has(addDays(date, offset)));
-    const hasSpareDay = countDaysBetween(date, nextWeekStart) > daysPerWeek - liftingDates.size;
+    const hasSpareDay = countDaysBetween(date, nextWeekStart) > remainingDayCount;
     if (liftingDates.has(date) || (needsRest && (isFullBody || hasSpareDay))) continue;
     liftingDates.add(date);
     plannedDates.push(date);
+    remainingDayCount -= 1;
   }
   return plannedDates;
 }

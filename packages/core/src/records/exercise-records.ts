@@ -51,7 +51,7 @@ export function formatRecordValue(
     case 'e1rm':
       return { value: formatE1rm(value, unit), unit };
     case 'reps':
-      return { value: formatInteger(value), unit: 'reps' };
+      return { value: formatInteger(value), unit: value === 1 ? 'rep' : 'reps' };
     case 'duration':
       return { value: formatDuration(value), unit: '' };
     case 'distance':

@@ -3,7 +3,7 @@ import { buildHistory, buildLiftSession, buildSet, TODAY } from '../../test/buil
 import { BUNDLED_CATALOG } from '../exercises';
 import type { Session } from '../sessions';
 import { addDays } from '../time';
-import { estimateOneRepMax, findSessionRecords, getExerciseRecords } from '.';
+import { estimateOneRepMax, findSessionRecords, formatRecordValue, getExerciseRecords } from '.';
 
 const { getExercise } = BUNDLED_CATALOG;
 
@@ -85,5 +85,11 @@ describe('findSessionRecords', () => {
       buildBench(100, '2026-10-01'),
     ];
     expect(findE1rmScopes(buildBench(kg, TODAY), history)).toEqual([scope]);
+  });
+});
+
+describe('formatRecordValue', () => {
+  it('uses the singular for 1 rep', () => {
+    expect(formatRecordValue(1, 'reps', 'kg')).toEqual({ value: '1', unit: 'rep' });
   });
 });

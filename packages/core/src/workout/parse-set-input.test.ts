@@ -11,6 +11,14 @@ describe('parseWholeCount', () => {
 });
 
 describe('parseSetDistance', () => {
+  it.each([
+    ['1,500', 1500],
+    ['10,000', 10_000],
+    ['10.000', 10_000],
+  ])('reads %s as %i m', (text, value) => {
+    expect(parseSetDistance(text)).toEqual({ value });
+  });
+
   it('accepts a decimal comma', () => {
     expect(parseSetDistance('12,5')).toEqual({ value: 12.5 });
   });

@@ -1,3 +1,4 @@
+import { parseLength } from '../cardio/cardio-input';
 import type { Equipment } from '../exercises';
 import { MAX_REPS } from '../limits';
 import { HOUR_SEC } from '../time';
@@ -39,7 +40,7 @@ export function parseReps(text: string): ParsedNumber {
 
 /** Parses the distance of one set, in metres. */
 export function parseSetDistance(text: string): ParsedNumber {
-  const parsed = parseDecimal(text);
+  const parsed = parseLength(text, 'm');
   if (parsed.error !== undefined || parsed.value <= MAX_SET_DISTANCE_M) return parsed;
   return { error: `The most you can log is ${formatInteger(MAX_SET_DISTANCE_M)} m.` };
 }
