@@ -21,6 +21,7 @@ import { NumberInput, useNumberField } from '../../ui/number-input';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
 import { Sheet } from '../../ui/sheets/sheet';
 import { Stepper, type StepDirection } from '../../ui/stepper';
+import { STEPPER_INPUT_STYLE } from '../../ui/stepper-input-style';
 import { Text } from '../../ui/text';
 import { formatPlannedWeight } from './planned-load';
 
@@ -85,7 +86,7 @@ export function LoadSheet({ planned, context, onSave, onClose }: LoadSheetProps)
             aria-label={`Weight in ${unit}`}
             field={field}
             variant="title1"
-            style={{ width: '100%', textAlign: 'center' }}
+            style={STEPPER_INPUT_STYLE}
           />
         </Stepper>
       </Row>

@@ -10,6 +10,7 @@ import { Card, Column, Row } from '../../ui/layout';
 import { LoadGlyph } from '../../ui/plates/plate-stack';
 import { useIsShortScreen } from '../../ui/screen-height';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { BACKOFF_TITLES } from './backoff-banner';
 import { describePlanDuration, describePlanScheme } from './describe-plan';
 import { PlanNotes } from './plan-notes';
@@ -80,6 +81,7 @@ export function PlanSummary({ plan, isFallback }: { plan: WorkoutPlan; isFallbac
 export function PlanCard(): ReactNode {
   const todayPlan = usePlan();
   const startPlan = useStartPlan();
+  const isLargeText = useIsLargeText();
   if (!todayPlan)
     return (
       <Card>
@@ -104,7 +106,13 @@ export function PlanCard(): ReactNode {
       <PlanSummary plan={plan} isFallback={isFallback} />
       <Row gap={8} wrap>
         <Button fill size="medium" label="Start workout" onPress={startWorkout} />
-        <Button size="medium" variant="secondary" label="Preview" onPress={() => router.push('/plan')} />
+        <Button
+          fill={isLargeText}
+          size="medium"
+          variant="secondary"
+          label="Preview"
+          onPress={() => router.push('/plan')}
+        />
       </Row>
     </Card>
   );

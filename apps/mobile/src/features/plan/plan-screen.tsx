@@ -19,6 +19,7 @@ import { DividedList, Row } from '../../ui/layout';
 import { Screen, ScreenHeader, ScreenTitle } from '../../ui/screen';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/typography';
 import { showToast } from '../../ui/toast';
 import { useEntitlement } from '../billing/use-entitlement';
 import { openActiveSession } from '../start/open-active-session';
@@ -100,6 +101,7 @@ function PlanExercises({ plan, generatedPlan }: TodayPlan): ReactNode {
 
 function PlanActions(todayPlan: TodayPlan): ReactNode {
   const activeKind = useActiveSession((state) => state.session?.kind);
+  const isLargeText = useIsLargeText();
   return (
     <>
       {activeKind && (
@@ -108,7 +110,13 @@ function PlanActions(todayPlan: TodayPlan): ReactNode {
         </Text>
       )}
       <Row gap={8} wrap>
-        <Button variant="secondary" icon={MessageCircle} label="Ask coach" onPress={openCoach} />
+        <Button
+          fill={isLargeText}
+          variant="secondary"
+          icon={MessageCircle}
+          label="Ask coach"
+          onPress={openCoach}
+        />
         {activeKind ? (
           <Button fill label="Resume session" onPress={() => openActiveSession({ kind: activeKind })} />
         ) : (

@@ -13,6 +13,7 @@ import { Row } from '../../ui/layout';
 import { NumberInput, useNumberField } from '../../ui/number-input';
 import { Sheet } from '../../ui/sheets/sheet';
 import { Stepper, type StepDirection } from '../../ui/stepper';
+import { STEPPER_INPUT_STYLE } from '../../ui/stepper-input-style';
 import { useCardioUnits } from '../cardio/use-cardio-units';
 import type { LiveMetrics } from './engine/live-metrics';
 import { useRecorder } from './use-recorder';
@@ -71,7 +72,7 @@ export function PoolLapSheet({ metrics, poolLengthM, onClose }: PoolLapSheetProp
             aria-label="Lengths in this lap"
             inputMode="numeric"
             variant="title1"
-            style={{ width: '100%', textAlign: 'center' }}
+            style={STEPPER_INPUT_STYLE}
           />
         </Stepper>
       </Row>

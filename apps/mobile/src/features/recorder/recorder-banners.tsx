@@ -30,7 +30,7 @@ function LocationBanner({ permission }: { permission: LocationPermission | null 
 }
 
 export function RecorderBanners({ metrics }: { metrics: LiveMetrics }): ReactNode {
-  const { sport } = metrics.activity;
+  const { sport, indoor, poolLengthM } = metrics.activity;
   const lostNames = metrics.sensors.filter(({ state }) => state === 'lost').map(({ sensor }) => sensor.name);
   return (
     <>
@@ -58,6 +58,13 @@ export function RecorderBanners({ metrics }: { metrics: LiveMetrics }): ReactNod
         />
       )}
       <LocationBanner permission={metrics.locationPermission} />
+      {indoor && poolLengthM === null && metrics.sensors.length === 0 && (
+        <Banner
+          icon={Timer}
+          title="No sensors connected"
+          message="Pair one for live numbers, or type your distance when you end."
+        />
+      )}
       {lostNames.length > 0 && (
         <Banner
           tone="warning"

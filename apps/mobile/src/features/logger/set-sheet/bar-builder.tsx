@@ -20,7 +20,7 @@ import { useBarBuilder } from './use-bar-builder';
 import type { WeightEditorProps } from './weight-editor';
 
 /** The height of the sheet without the drawing, which takes what is left. */
-const CONTROLS_HEIGHT = 512;
+const CONTROLS_HEIGHT = 532;
 const MIN_DRAWING_HEIGHT = 64;
 
 function describeLoading({ bar, plates }: LoadedBar): string {

@@ -1,9 +1,8 @@
 import { MAX_REPS, MAX_RPE, MIN_RPE, RPE_STEP, type WeightUnit } from '@tracker/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Stepper, type StepDirection } from '../../../ui/stepper';
+import { STEPPER_INPUT_STYLE } from '../../../ui/stepper-input-style';
 import { Text } from '../../../ui/text';
-import { TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { SetInput } from './set-input';
 import type { SetDraft } from './use-set-draft';
 
@@ -25,7 +24,7 @@ export function RepsStepper({ draft, autoFocus }: { draft: SetDraft; autoFocus: 
         field={draft.repsField}
         inputMode="numeric"
         variant="title1"
-        style={styles.input}
+        style={STEPPER_INPUT_STYLE}
       />
     </Stepper>
   );
@@ -48,7 +47,7 @@ export function WeightStepper({
         aria-label={`Weight in ${unit}`}
         field={draft.weightField}
         variant="title1"
-        style={styles.input}
+        style={STEPPER_INPUT_STYLE}
       />
     </Stepper>
   );
@@ -76,7 +75,3 @@ export function RpeStepper({ draft, targetRpe }: { draft: SetDraft; targetRpe: n
     </Stepper>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { width: '100%', minHeight: TOUCH_TARGET, marginVertical: -6, textAlign: 'center' },
-});
