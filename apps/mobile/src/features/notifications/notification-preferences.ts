@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { memoizeByIdentity } from '@tracker/core';
 import { createPersistedStore } from '../../data/storage/persisted-store';
 import type { LocalStore } from '../../data/store/local-store';
 import type { NotificationKind } from '../../platform/notifications';
@@ -16,12 +16,6 @@ const DEFAULT_PREFERENCES: NotificationPreferences = {
   hasRequestedPermission: false,
 };
 
-const preferenceStores = new WeakMap<LocalStore, StoreApi<NotificationPreferences>>();
-
-export function getNotificationPreferences(store: LocalStore): StoreApi<NotificationPreferences> {
-  const preferences =
-    preferenceStores.get(store) ??
-    createPersistedStore(store.storage.deviceState, 'notificationPreferences', DEFAULT_PREFERENCES);
-  preferenceStores.set(store, preferences);
-  return preferences;
-}
+export const getNotificationPreferences = memoizeByIdentity((store: LocalStore) =>
+  createPersistedStore(store.storage.deviceState, 'notificationPreferences', DEFAULT_PREFERENCES),
+);

@@ -14,7 +14,7 @@ import { useServices } from '../../platform/services-context';
 import { Banner } from '../../ui/banner';
 import { ListCard, ListRow, Section } from '../../ui/list';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { Switch } from '../../ui/switch';
+import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { attemptSave } from '../../ui/toast';
 import { getNotificationPreferences } from './notification-preferences';
@@ -55,8 +55,7 @@ function KindRow({ kind }: { kind: NotificationKind }): ReactNode {
   const preferences = getNotificationPreferences(useAccount().store);
   const isEnabled = useStore(preferences, (state) => state[kind]);
   const setEnabled = (isOn: boolean): boolean => attemptSave(() => preferences.setState({ [kind]: isOn }));
-  const row = KIND_ROWS[kind];
-  return <ListRow {...row} trailing={<Switch label={row.title} isOn={isEnabled} onChange={setEnabled} />} />;
+  return <SwitchRow {...KIND_ROWS[kind]} isOn={isEnabled} onChange={setEnabled} />;
 }
 
 export function NotificationsScreen(): ReactNode {

@@ -17,12 +17,10 @@ export function useNotificationPermission(): PermissionControl {
   const { data: permission, refetch } = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => services.notifications.getPermission(),
-    networkMode: 'always',
     staleTime: 0,
   });
   const request = useMutation({
     mutationFn: () => requestNotificationPermission(account, services),
-    networkMode: 'always',
     onSettled: () => refetch(),
   });
   return { permission, requestPermission: () => request.mutate() };

@@ -3,9 +3,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { DividedList } from '../../ui/layout';
-import { ListRow } from '../../ui/list';
 import { Sheet } from '../../ui/sheets/sheet';
-import { Switch } from '../../ui/switch';
+import { SwitchRow } from '../../ui/switch-row';
 import { attemptSave } from '../../ui/toast';
 import { useRecorder } from './use-recorder';
 
@@ -31,16 +30,11 @@ export function RecorderOptionsSheet({ onClose }: { onClose: () => void }): Reac
     <Sheet title="Recording options" onClose={onClose}>
       <DividedList>
         {OPTIONS.map(({ name, ...row }) => (
-          <ListRow
+          <SwitchRow
             key={name}
             {...row}
-            trailing={
-              <Switch
-                label={row.title}
-                isOn={values[name]}
-                onChange={(isOn) => attemptSave(() => preferences.setState({ [name]: isOn }))}
-              />
-            }
+            isOn={values[name]}
+            onChange={(isOn) => attemptSave(() => preferences.setState({ [name]: isOn }))}
           />
         ))}
       </DividedList>

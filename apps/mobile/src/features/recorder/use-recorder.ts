@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAccount } from '../../data/account/account-context';
 import { useServices } from '../../platform/services-context';
+import { combineSubscriptions } from '../../platform/subscriptions';
 import type { LiveMetrics } from './engine/live-metrics';
 import type { Recorder } from './engine/recorder';
 import { getRecorder } from './recorder-service';
@@ -16,7 +17,7 @@ export function useLiveMetrics(): LiveMetrics | null {
   const subscribe = useCallback(
     (onChange: () => void) => {
       let isVisible = true;
-      const subscriptions = [
+      return combineSubscriptions([
         appLifecycle.subscribe((isForeground) => {
           isVisible = isForeground;
           onChange();
@@ -24,8 +25,7 @@ export function useLiveMetrics(): LiveMetrics | null {
         metrics.subscribe(() => {
           if (isVisible) onChange();
         }),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      ]);
     },
     [appLifecycle, metrics],
   );

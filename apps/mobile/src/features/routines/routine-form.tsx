@@ -7,7 +7,8 @@ import { useLeaveGuard } from '../../ui/use-leave-guard';
 import { createPendingBlock } from '../logger/add-exercises';
 import { DraftScreen } from '../logger/draft-screen';
 import { useDraftSession } from '../logger/use-draft-session';
-import { getPrefilledBlocks, useRoutines } from './use-routines';
+import { useRoutines } from './use-routines';
+import { getPrefilledBlocks } from './workout-template';
 
 interface RoutineFormProps {
   /** Null creates a routine. */

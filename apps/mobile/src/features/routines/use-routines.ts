@@ -1,19 +1,15 @@
-import { getFreeRoutineName, prefillRoutine, type Routine, type RoutineBlock } from '@tracker/core';
+import { getFreeRoutineName, type Routine } from '@tracker/core';
 import { useMemo } from 'react';
 import { useDocumentList, useDocumentStore } from '../../data/hooks';
-import type { DocumentStore } from '../../data/store/document-store';
 import { useServices } from '../../platform/services-context';
 import { attemptSave } from '../../ui/toast';
 import { useStartWorkout } from './use-start-workout';
+import { createRoutineTemplate, getPrefilledBlocks } from './workout-template';
 
 /** Returns the routines in order of name. */
 export function useRoutines(): readonly Routine[] {
   const routines = useDocumentList('routine');
   return useMemo(() => [...routines].sort((a, b) => a.name.localeCompare(b.name)), [routines]);
-}
-
-export function getPrefilledBlocks(documents: DocumentStore, routine: Routine): RoutineBlock[] {
-  return prefillRoutine(routine, documents.listBodies('routine'), documents.getHistory());
 }
 
 interface RoutineCommands {
@@ -27,12 +23,7 @@ export function useRoutineCommands(): RoutineCommands {
   const { clock, createId } = useServices();
   const startWorkout = useStartWorkout();
   return {
-    startRoutine: (routine) =>
-      startWorkout({
-        title: routine.name,
-        routineId: routine.id,
-        blocks: getPrefilledBlocks(documents, routine),
-      }),
+    startRoutine: (routine) => startWorkout(createRoutineTemplate(documents, routine)),
     deleteRoutine: ({ id }) => attemptSave(() => documents.deleteDocuments('routine', [{ id }])),
     duplicateRoutine: (routine) =>
       attemptSave(() =>

@@ -1,23 +1,16 @@
-import type { RoutineBlock, Session } from '@tracker/core';
 import { router } from 'expo-router';
 import { useAccount } from '../../data/account/account-context';
 import { useServices } from '../../platform/services-context';
 import { attemptSave, showToast } from '../../ui/toast';
-import { createPendingBlock } from '../logger/add-exercises';
-import { useWorkout } from '../logger/use-workout';
 import { openActiveSession } from '../start/open-active-session';
-
-interface WorkoutTemplate extends Pick<Session, 'title' | 'routineId'> {
-  blocks: readonly RoutineBlock[];
-}
+import { startTemplate, type WorkoutTemplate } from './workout-template';
 
 /** Returns a function that opens the logger with the sets of `template` pending, unless a session is already active. */
 export function useStartWorkout(): (template: WorkoutTemplate) => void {
-  const { documents, activeSession } = useAccount().store;
-  const { createId } = useServices();
-  const workout = useWorkout();
+  const { store } = useAccount();
+  const services = useServices();
   return (template) => {
-    const session = activeSession.getSession();
+    const session = store.activeSession.getSession();
     if (session) {
       showToast(`Finish “${session.title}” first.`, {
         label: 'Open',
@@ -25,7 +18,6 @@ export function useStartWorkout(): (template: WorkoutTemplate) => void {
       });
       return;
     }
-    const blocks = template.blocks.map((block) => createPendingBlock(block, documents, createId));
-    if (attemptSave(() => workout.startSession({ ...template, blocks }))) router.push('/workout');
+    if (attemptSave(() => startTemplate(template, store, services))) router.push('/workout');
   };
 }

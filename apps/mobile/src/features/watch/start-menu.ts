@@ -11,8 +11,6 @@ import {
   parsePoolLength,
   sportSchema,
   toRoutineBlock,
-  type RoutineBlock,
-  type Session,
   type WatchMenu,
   type WatchOption,
 } from '@tracker/core';
@@ -21,10 +19,9 @@ import { getProfile } from '../../data/store/selectors';
 import { getToday } from '../../platform/clock';
 import type { Services } from '../../platform/services';
 import { readEntitlement } from '../billing/entitlement-store';
-import { createPendingBlock } from '../logger/add-exercises';
 import { Workout } from '../logger/workout';
 import { getRecorder } from '../recorder/recorder-service';
-import { getPrefilledBlocks } from '../routines/use-routines';
+import { createRoutineTemplate, startTemplate } from '../routines/workout-template';
 import { getPlanOfferStore } from './watch-storage';
 
 const MAX_LISTED_ROUTINES = 50;
@@ -50,12 +47,6 @@ function listPlanItems(account: Account, services: Services): MenuItem[] {
 
 function listStrengthItems({ store }: Account, services: Services): MenuItem[] {
   const { documents } = store;
-  const workout = new Workout(store, services);
-  const startBlocks = (fields: Pick<Session, 'title' | 'routineId'>, blocks: readonly RoutineBlock[]): void =>
-    workout.startSession({
-      ...fields,
-      blocks: blocks.map((block) => createPendingBlock(block, documents, services.createId)),
-    });
 
   const routines = [...documents.listBodies('routine')].sort((a, b) => a.name.localeCompare(b.name));
   const items = routines.slice(0, MAX_LISTED_ROUTINES).map((routine): MenuItem => ({
@@ -64,8 +55,7 @@ function listStrengthItems({ store }: Account, services: Services): MenuItem[] {
       title: routine.name,
       detail: formatCount(routine.blocks.length, 'exercise'),
     },
-    startSession: () =>
-      startBlocks({ title: routine.name, routineId: routine.id }, getPrefilledBlocks(documents, routine)),
+    startSession: () => startTemplate(createRoutineTemplate(documents, routine), store, services),
   }));
 
   const lastSession = documents.getHistory().sessions.findLast(({ kind }) => kind === 'strength');
@@ -76,13 +66,15 @@ function listStrengthItems({ store }: Account, services: Services): MenuItem[] {
       option: { id: `repeat:${id}`, title: 'Repeat last', detail },
       startSession() {
         const session = documents.readBody('session', id);
-        if (session) startBlocks({ title, routineId: session.routineId }, session.blocks.map(toRoutineBlock));
+        if (!session) return;
+        const blocks = session.blocks.map(toRoutineBlock);
+        startTemplate({ title, routineId: session.routineId, blocks }, store, services);
       },
     });
   }
   items.push({
     option: { id: 'empty', title: 'Empty workout', detail: 'Add exercises as you go' },
-    startSession: () => workout.startSession(),
+    startSession: () => new Workout(store, services).startSession(),
   });
   return items;
 }

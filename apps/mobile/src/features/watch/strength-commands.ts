@@ -1,8 +1,8 @@
 import {
   addLateSet,
   addSet,
+  findLastLoggedSet,
   findSet,
-  getSetOrder,
   getSuggestedEndTime,
   getWatchSetChanges,
   hasLoggedWork,
@@ -10,7 +10,6 @@ import {
   REST_STEP_SEC,
   type LogSetCommand,
   type Session,
-  type SetLocation,
   type WatchCommand,
 } from '@tracker/core';
 import type { LocalStore } from '../../data/store/local-store';
@@ -19,13 +18,6 @@ import { addExercises } from '../logger/add-exercises';
 import { updateWithinSetLimit } from '../logger/session-editor';
 import { Workout } from '../logger/workout';
 import { getWatchStorage } from './watch-storage';
-
-function findLastLoggedSet(session: Session): SetLocation | undefined {
-  return getSetOrder(session)
-    .filter(({ set }) => isLogged(set))
-    .sort((a, b) => (a.set.loggedAt ?? 0) - (b.set.loggedAt ?? 0))
-    .at(-1);
-}
 
 /** Applies `command` to the active `session` as of the time it was issued. */
 export function applyStrengthCommand(

@@ -1,5 +1,4 @@
-import type { LocalDate, Session, WorkoutPlan } from '@tracker/core';
-import type { StoreApi } from 'zustand/vanilla';
+import { memoizeByIdentity, type LocalDate, type Session, type WorkoutPlan } from '@tracker/core';
 import { createJsonValue, type JsonValue } from '../../data/storage/json-storage';
 import { createPersistedStore } from '../../data/storage/persisted-store';
 import type { LocalStore } from '../../data/store/local-store';
@@ -25,12 +24,6 @@ interface PlanOffer {
   plan: WorkoutPlan | null;
 }
 
-const planOfferStores = new WeakMap<LocalStore, StoreApi<PlanOffer>>();
-
-export function getPlanOfferStore(store: LocalStore): StoreApi<PlanOffer> {
-  const offerStore =
-    planOfferStores.get(store) ??
-    createPersistedStore<PlanOffer>(store.storage.deviceState, 'watch.planOffer', { date: null, plan: null });
-  planOfferStores.set(store, offerStore);
-  return offerStore;
-}
+export const getPlanOfferStore = memoizeByIdentity((store: LocalStore) =>
+  createPersistedStore<PlanOffer>(store.storage.deviceState, 'watch.planOffer', { date: null, plan: null }),
+);

@@ -3,7 +3,7 @@ import type { DocumentStore } from '../../data/store/document-store';
 import { getCatalog, getLoadContext } from '../../data/store/selectors';
 import type { PlanWidgetContent } from '../../platform/widgets';
 import { describePlanScheme } from '../plan/describe-plan';
-import { formatPlannedWeight } from '../plan/planned-load';
+import { formatPlannedWeight, needsStartingLoad } from '../plan/planned-load';
 import { LINK_ROUTES } from '../shell/link-routes';
 import { getPlateGlyphs } from '../watch/plate-glyphs';
 
@@ -25,7 +25,7 @@ function describeLift(
   const context = getLoadContext(documents, planned.exerciseId);
   const { name } = context.exercise;
   const kg = getPlannedKg(planned);
-  if (planned.needsLoad && planned.chosenKg === undefined) return { name, load: '—', unit: '', plates: [] };
+  if (needsStartingLoad(planned)) return { name, load: '—', unit: '', plates: [] };
   if (kg === 0) return { name, load: `× ${planned.sets[0]?.reps ?? 0}`, unit: '', plates: [] };
   return {
     name,
