@@ -1,12 +1,12 @@
 import { REST_STEP_SEC, SECOND_MS } from '@tracker/core';
 import { getProfile } from '../../data/store/selectors';
+import { createCoalescedTask, runSilently } from '../../platform/background-task';
 import type { Unsubscribe } from '../../platform/emitter';
 import type { ActivityAction } from '../../platform/live-activities';
 import type { Services } from '../../platform/services';
 import { combineSubscriptions } from '../../platform/subscriptions';
 import { Workout } from '../logger/workout';
 import { getRecorder } from '../recorder/recorder-service';
-import { createCoalescedTask, runSilently } from '../shell/background-task';
 import { getOnboardedAccount, observeAccount, subscribeToThrottledMetrics } from '../shell/observe-account';
 import { createCardioContent, createStrengthContent } from './activity-content';
 

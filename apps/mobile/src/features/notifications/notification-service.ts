@@ -1,4 +1,5 @@
 import type { Account } from '../../data/account/account';
+import { createCoalescedTask } from '../../platform/background-task';
 import type { Unsubscribe } from '../../platform/emitter';
 import {
   NOTIFICATION_KINDS,
@@ -7,7 +8,6 @@ import {
 } from '../../platform/notifications';
 import type { Services } from '../../platform/services';
 import { getEntitlementStore } from '../billing/entitlement-store';
-import { createCoalescedTask } from '../shell/background-task';
 import { getOnboardedAccount, observeAccount } from '../shell/observe-account';
 import { NOTIFICATION_FACTORIES } from './notification-content';
 import { getNotificationPreferences } from './notification-preferences';

@@ -7,6 +7,7 @@ import {
 import { useEffect } from 'react';
 import { useDocumentStore, useHasPulled } from '../../data/hooks';
 import type { DocumentStore } from '../../data/store/document-store';
+import { runSilently } from '../../platform/background-task';
 import { useToday } from '../../platform/use-clock';
 import { useScoreCalculator } from './use-score-calculator';
 
@@ -32,11 +33,7 @@ export function useScoreSnapshots(): void {
     // During the first pull the history is partial, and its score would be wrong.
     if (!hasPulled) return;
     const snapshot = createScoreSnapshot(calculator, today);
-    try {
-      saveChangedSnapshot(documents, snapshot);
-    } catch (error) {
-      // The user did not ask for this write, and the next change of the inputs repeats it.
-      console.warn('Saving the score snapshot failed', error);
-    }
+    // The user did not ask for this write, and the next change of the inputs repeats it.
+    runSilently('Saving the score snapshot', () => saveChangedSnapshot(documents, snapshot));
   }, [documents, hasPulled, calculator, today]);
 }

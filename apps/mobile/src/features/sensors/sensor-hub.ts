@@ -7,6 +7,7 @@ import {
   type PairedSensor,
   type SensorActivity,
 } from '@tracker/core';
+import { runSilently } from '../../platform/background-task';
 import type { Unsubscribe } from '../../platform/emitter';
 import type { KeyValueStore } from '../../platform/key-value-store';
 import type { Services } from '../../platform/services';
@@ -97,10 +98,6 @@ export class SensorHub {
 
   /** The device reports these fields again, so a failed write must not interrupt its data. */
   private saveDiscovery(id: string, fields: Partial<PairedSensor>): void {
-    try {
-      this.pairedSensors.updateSensor(id, fields);
-    } catch (error) {
-      console.warn(`Updating paired sensor ${id} failed`, error);
-    }
+    runSilently(`Updating paired sensor ${id}`, () => this.pairedSensors.updateSensor(id, fields));
   }
 }

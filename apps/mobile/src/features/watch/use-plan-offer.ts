@@ -1,8 +1,8 @@
 import type { WorkoutPlan } from '@tracker/core';
 import { useEffect } from 'react';
 import { useAccount } from '../../data/account/account-context';
+import { runSilently } from '../../platform/background-task';
 import { useToday } from '../../platform/use-clock';
-import { runSilently } from '../shell/background-task';
 import { getPlanOfferStore } from './watch-storage';
 
 /** Lets the watch start the same plan that the phone shows today. */

@@ -1,11 +1,11 @@
 import { SECOND_MS, watchEnvelopeSchema } from '@tracker/core';
 import type { LocalStore } from '../../data/store/local-store';
+import { createCoalescedTask, runSilently } from '../../platform/background-task';
 import type { Unsubscribe } from '../../platform/emitter';
 import type { Services } from '../../platform/services';
 import { combineSubscriptions } from '../../platform/subscriptions';
 import { getEntitlementStore } from '../billing/entitlement-store';
 import { getRecorder } from '../recorder/recorder-service';
-import { createCoalescedTask, runSilently } from '../shell/background-task';
 import { getOnboardedAccount, observeAccount, subscribeToThrottledMetrics } from '../shell/observe-account';
 import { createWatchSnapshot } from './create-snapshot';
 import { handleWatchCommands } from './handle-commands';

@@ -1,6 +1,6 @@
+import { runSilently } from '../../platform/background-task';
 import type { Unsubscribe } from '../../platform/emitter';
 import type { Services } from '../../platform/services';
-import { runSilently } from '../shell/background-task';
 import { getOnboardedAccount, observeAccount } from '../shell/observe-account';
 
 /** Clears the widgets while no account is open; `useWidgetUpdates` fills them. */

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { runSilently } from '../background-task';
 import type { FileExchange } from '../file-exchange';
 import { yieldToUi } from '../yield-to-ui';
 
@@ -53,11 +54,7 @@ export function createDeviceFileExchange(): FileExchange {
     },
     deleteCachedFiles() {
       for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-        try {
-          deleteCacheDirectory(name);
-        } catch (error) {
-          console.warn(`Deleting the cache directory ${name} failed`, error);
-        }
+        runSilently(`Deleting the cache directory ${name}`, () => deleteCacheDirectory(name));
       }
     },
   };
