@@ -34,6 +34,7 @@ describe.each([
   { name: 'plan', layout: PlanWidgetLayout, widgetFamily: 'systemMedium', text: 'Back squat' },
   { name: 'plan', layout: PlanWidgetLayout, widgetFamily: 'accessoryRectangular', text: 'Medium day' },
   { name: 'week', layout: WeekWidgetLayout, widgetFamily: 'systemMedium', text: 'of 150 active min' },
+  { name: 'week', layout: WeekWidgetLayout, widgetFamily: 'accessoryRectangular', text: '132 of 150 min' },
 ] as const)('the $name widget as $widgetFamily', ({ name, layout, widgetFamily, text }) => {
   const props = { url: 'strengthtracker:///', themes: { light: LIGHT_COLORS, dark: DARK_COLORS } };
   const listWidgetTexts = (layoutProps: object) =>
