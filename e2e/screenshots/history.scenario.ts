@@ -58,8 +58,7 @@ test('during the first download', async ({ browser, phone, camera }) => {
     { times: 1 },
   );
   const otherPhone = new Phone(await browser.newPage());
-  const email = await otherPhone.createAccount();
-  await otherPhone.page.waitForResponse(PUSH_URL);
+  const [email] = await Promise.all([otherPhone.createAccount(), otherPhone.page.waitForResponse(PUSH_URL)]);
   await otherPhone.page.close();
   await phone.openApp();
   await phone.signIn(email);

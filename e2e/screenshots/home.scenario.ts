@@ -22,7 +22,8 @@ test('a new free account', async ({ phone, camera }) => {
   await phone.createAccount();
   await phone.getText('No sessions yet').waitFor();
   await camera.captureVariants('empty');
-  await phone.tapControl(/^Readiness/);
+  await phone.openApp('/sheet/readiness');
+  await phone.getText('No readiness yet today').waitFor();
   await camera.captureState('readiness-empty');
   await phone.closeSheet();
   await phone.tapControl('Start a session');
