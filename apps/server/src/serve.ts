@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance, FastifyListenOptions } from 'fastify';
 import { ConfigError } from './config';
-import { migrateDatabase, runWithLock } from './database/database';
+import { migrateDatabase } from './database/database';
 import { startSyncWorkers } from './providers/sync-link';
 import type { Services } from './services';
 
@@ -25,8 +25,7 @@ export async function serveApp(
     throw new ConfigError('Cannot connect to PostgreSQL', [`DATABASE_URL: ${describeError(error)}`]);
   });
   await migrateDatabase(database, MIGRATIONS_DIRECTORY);
-  // Instances that create the job queues at the same time deadlock.
-  await runWithLock(database, 'job-queues', () => startSyncWorkers(services, app.log));
+  await startSyncWorkers(services, app.log);
   await app.ready();
   await app.listen(address).catch((error: unknown) => {
     throw new ConfigError('Cannot listen', [`HOST, PORT: ${describeError(error)}`]);

@@ -6,8 +6,8 @@ import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { signInCodes } from './tables';
 
-export const MAX_ATTEMPTS_PER_CODE = 5;
-export const MAX_HOURLY_CODES_PER_EMAIL = 5;
+const MAX_ATTEMPTS_PER_CODE = 5;
+const MAX_HOURLY_CODES_PER_EMAIL = 5;
 export const MAX_HOURLY_CODES_PER_IP_ADDRESS = 60;
 
 function hashCode({ keyring }: Services, email: string, code: string): string {

@@ -1,5 +1,5 @@
 import PgBoss from 'pg-boss';
-import type { Database } from '../database/database';
+import { runWithLock, type Database } from '../database/database';
 
 const SYNC_QUEUE = 'sync-link';
 const SCHEDULE_QUEUE = 'enqueue-due-links';
@@ -23,6 +23,19 @@ export interface LinkJobs {
   deleteJob(linkId: string): Promise<void>;
 }
 
+async function createQueues(boss: PgBoss): Promise<void> {
+  await boss.start();
+  // These retries only recover the job of an instance that died; the link schedules all others.
+  await boss.createQueue(SYNC_QUEUE, {
+    name: SYNC_QUEUE,
+    expireInSeconds: 15 * 60,
+    retryLimit: 100,
+    retryDelay: 60,
+  });
+  await boss.createQueue(SCHEDULE_QUEUE, { name: SCHEDULE_QUEUE, policy: 'short', retryLimit: 0 });
+  await boss.schedule(SCHEDULE_QUEUE, '* * * * *');
+}
+
 /** A job has the id of its link, so the primary key refuses a second one. A finished job is deleted to free the id. */
 export function createLinkJobs(database: Database): LinkJobs {
   const boss = new PgBoss({ db: { executeSql: (text, values) => database.$client.query(text, values) } });
@@ -35,16 +48,8 @@ export function createLinkJobs(database: Database): LinkJobs {
       }
 
       boss.on('error', reportError);
-      await boss.start();
-      // These retries only recover the job of an instance that died; the link schedules all others.
-      await boss.createQueue(SYNC_QUEUE, {
-        name: SYNC_QUEUE,
-        expireInSeconds: 15 * 60,
-        retryLimit: 100,
-        retryDelay: 60,
-      });
-      await boss.createQueue(SCHEDULE_QUEUE, { name: SCHEDULE_QUEUE, policy: 'short', retryLimit: 0 });
-      await boss.schedule(SCHEDULE_QUEUE, '* * * * *');
+      // Instances that create the queues at the same time deadlock.
+      await runWithLock(database, 'job-queues', () => createQueues(boss));
       await boss.work(SCHEDULE_QUEUE, enqueueDueLinks);
       await boss.work(SYNC_QUEUE, { batchSize: CONCURRENT_SYNC_COUNT, pollingIntervalSeconds: 0.5 }, (jobs) =>
         Promise.all(jobs.map(runJob)),

@@ -5,6 +5,7 @@ import {
   refreshProvidersEndpoint,
 } from '@tracker/core';
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
 import { completeAuthorization, createReturnUrl, startAuthorization } from './authorization';
@@ -36,7 +37,10 @@ export function addProviderRoutes(router: Router, services: Services): void {
 
 /** Not an `Endpoint`, because it answers a browser with a redirect. */
 export function addProviderCallback(app: FastifyInstance, { keyring }: Services): void {
-  const schema = { summary: 'Redirect the browser from a provider’s consent page to the app' };
+  const schema = {
+    summary: 'Redirect the browser from a provider’s consent page to the app',
+    response: { 302: z.null() },
+  };
   app.get(CALLBACK_PATH, { schema }, async ({ query }, reply) =>
     reply.header('cache-control', 'no-store').redirect(await createReturnUrl(keyring, query)),
   );

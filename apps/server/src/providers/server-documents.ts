@@ -1,23 +1,7 @@
 import type { Session, SyncDocument } from '@tracker/core';
-import { and, eq, type SQL } from 'drizzle-orm';
-import type { Database, Transaction } from '../database/database';
-import { documentColumns, documents } from '../sync/tables';
 
 /** The lowest device id, so that a device wins a tie against the server. */
 const SERVER_DEVICE_ID = '00000000-0000-0000-0000-000000000000';
-
-/** Returns the matching documents, tombstones included, in the order in which they were last written. */
-export function readDocuments(
-  database: Database | Transaction,
-  userId: string,
-  condition: SQL,
-): Promise<SyncDocument[]> {
-  return database
-    .select(documentColumns)
-    .from(documents)
-    .where(and(eq(documents.userId, userId), condition))
-    .orderBy(documents.sequence);
-}
 
 export function getCompletedSessions(candidates: readonly SyncDocument[]): Session[] {
   return candidates

@@ -13,9 +13,9 @@ import {
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { readBody } from '../sync/read-body';
+import { readDocuments } from '../sync/read-documents';
 import { documents } from '../sync/tables';
 import { UPLOAD_ID_PREFIX, type SessionUpload } from './fitness-provider';
-import { readDocuments } from './server-documents';
 
 async function readBodies(
   database: Database,

@@ -2,8 +2,9 @@ import { planDuplicateMerge, type Session, type SyncDocument, type Tombstone } f
 import { and, arrayOverlaps, eq, gt, inArray, lt, or, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/database';
 import { hashToken } from '../keyring';
+import { readDocuments } from '../sync/read-documents';
 import { documents } from '../sync/tables';
-import { createServerDocument, getCompletedSessions, readDocuments } from './server-documents';
+import { createServerDocument, getCompletedSessions } from './server-documents';
 import { workoutIdentities } from './tables';
 
 /** A source id can contain U+0000, which a `text` column refuses. */

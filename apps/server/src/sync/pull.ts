@@ -3,7 +3,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Services } from '../services';
 import { documentColumns, documents } from './tables';
 
-export const MAX_PAGE_DOCUMENTS = 500;
+const MAX_PAGE_DOCUMENTS = 500;
 const MAX_PAGE_LENGTH = 2_000_000;
 
 /** Returns the documents after `cursor` in sequence order, limited by count and by size. */

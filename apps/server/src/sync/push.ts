@@ -7,13 +7,13 @@ import {
 } from '@tracker/core';
 import { inArray } from 'drizzle-orm';
 import type { Transaction } from '../database/database';
-import { readDocuments } from '../providers/server-documents';
 import { mergeSupersededEdits } from '../providers/superseded-edits';
 import { queueUploads } from '../providers/upload-queue';
 import { mergePushedWorkouts } from '../providers/workout-identities';
 import { affectsCohortMembership, updateCohortMembership } from '../ranking/cohort-membership';
 import type { Services } from '../services';
 import { readVersionsById, reserveSequences, upsertDocuments } from './push-queries';
+import { readDocuments } from './read-documents';
 import { documents } from './tables';
 
 /** How far `updatedAt` can be ahead of the server before it is capped. */

@@ -27,8 +27,7 @@ function waitUntilJobEnds(linkId: string) {
 it('runs one job for a link that another instance enqueues during the job', async () => {
   const linkId = randomUUID();
   const syncLink = vi.fn(() => second.enqueueJobs([linkId]));
-  const first = await startInstance(syncLink);
-  const second = await startInstance(syncLink);
+  const [first, second] = await Promise.all([startInstance(syncLink), startInstance(syncLink)]);
   await first.enqueueJobs([linkId]);
   await waitUntilJobEnds(linkId);
   expect(syncLink.mock.calls).toEqual([[linkId]]);
