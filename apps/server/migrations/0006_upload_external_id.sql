@@ -1,0 +1,1 @@
+ALTER TABLE "provider_uploads" ADD COLUMN "external_id" text;
