@@ -76,6 +76,7 @@ Strength Tracker is running.
   Phone             open the development build (docs/phone.md) and enter http://${lanAddress ?? 'localhost'}:${metroPort}
   API               http://localhost:${apiPort}
 
-Sign in with any email address; the code is printed here. Ctrl-C stops everything.
+Sign in with any email address; the code is printed here. demo@example.com has six months of data.
+Ctrl-C stops everything.
 `);
 }
