@@ -4,6 +4,7 @@ import {
   findNearestPoint,
   getPaddedRange,
   getRangeFraction,
+  getSplineControlValues,
   getTicks,
   getXLabels,
   removeRoundedTicks,
@@ -82,5 +83,11 @@ describe('getXLabels', () => {
 
   it('returns fewer labels instead of repeating one', () => {
     expect(getXLabels({ min: 1, max: 2 }, (value) => value.toFixed(0))).toEqual(['1', '2']);
+  });
+});
+
+describe('getSplineControlValues', () => {
+  it('raises a peak so that the spline passes through it', () => {
+    expect(getSplineControlValues([100, 100, 160, 100])).toEqual([100, 100, 190, 100]);
   });
 });

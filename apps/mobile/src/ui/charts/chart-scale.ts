@@ -64,6 +64,20 @@ export function resampleValues(
   return values;
 }
 
+/**
+ * react-native-graph draws a B-spline, which passes through (previous + 4 × value + next) / 6.
+ * Returns `values` with the lowest and highest moved outward, so that the line reaches them.
+ */
+export function getSplineControlValues(values: readonly number[]): number[] {
+  const extremeIndexes = [values.indexOf(Math.min(...values)), values.indexOf(Math.max(...values))];
+  return values.map((value, index) => {
+    const previous = values[index - 1];
+    const next = values[index + 1];
+    if (previous === undefined || next === undefined || !extremeIndexes.includes(index)) return value;
+    return (6 * value - previous - next) / 4;
+  });
+}
+
 /** Returns the lowest and the highest of `points`. */
 export function findExtremePoints(points: readonly ChartPoint[]): ChartPoint[] {
   return [

@@ -24,6 +24,7 @@ import {
   getTicks,
   getXLabels,
   removeRoundedTicks,
+  getSplineControlValues,
   resampleValues,
   type ChartPoint,
 } from './chart-scale';
@@ -82,7 +83,7 @@ export function LineChart<TPoint extends ChartPoint>({
     return {
       xRange: range,
       graphRange: { y: getPaddedRange(points.map((point) => point.y)) },
-      samples: values.map((value, index) => ({ value, date: new Date(index) })),
+      samples: getSplineControlValues(values).map((value, index) => ({ value, date: new Date(index) })),
     };
   }, [points, sampleCount]);
 
