@@ -28,12 +28,13 @@ const HERO_PLATES = [25, 20, 15, 10];
 const HERO_VIEW = { x: 150, width: 236, height: 208 };
 /** The height that the rest of the screen needs. */
 const FORM_HEIGHT = 410;
+const BANNER_HEIGHT = 92;
 /** The narrowest screen, at 100% text size, that fits the first line of the headline in display type. */
 const MIN_LARGE_HEADLINE_WIDTH = 384;
 
-function Hero(): ReactNode {
+function Hero({ hasBanner }: { hasBanner: boolean }): ReactNode {
   const { width } = useWindowDimensions();
-  const height = useSafeHeight();
+  const height = useSafeHeight() - (hasBanner ? BANNER_HEIGHT : 0);
   const scale = Math.min(width / HERO_VIEW.width, Math.max(120, height - FORM_HEIGHT) / HERO_VIEW.height);
   return (
     <Column justify="center" style={{ flexGrow: 1, marginHorizontal: -SCREEN_MARGIN, marginVertical: -12 }}>
@@ -125,7 +126,7 @@ export function SignInScreen(): ReactNode {
           message="Your training is still on this phone and will sync once you’re back."
         />
       )}
-      <Hero />
+      <Hero hasBanner={isTokenRefused} />
       <Column gap={4} style={styles.pitch}>
         <Headline />
         <Text color="textSecondary">
