@@ -82,7 +82,7 @@ export function removeBar(inventory: Inventory, weight: number): Inventory {
 
 /** Parses the typed weight of one bar or plate. */
 export function parseInventoryWeight(text: string, unit: WeightUnit): ParsedNumber {
-  const parsed = parseDecimal(text);
+  const parsed = parseDecimal(text, '7.5');
   if (parsed.error !== undefined) return parsed;
   if (weightSchema.safeParse(parsed.value).success) return { value: roundToDecimals(parsed.value, 2) };
   return { error: `Enter a weight between ${MIN_INVENTORY_WEIGHT} and ${MAX_INVENTORY_WEIGHT} ${unit}.` };

@@ -6,9 +6,9 @@ const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_OR_DECIMAL_PATTERN = /^[1-9][.,]\d{3}$/;
 
 /** Parses a typed non-negative number with a decimal point or comma. `error` is user-facing text. */
-export function parseDecimal(text: string): ParsedNumber {
+export function parseDecimal(text: string, example = '82.5'): ParsedNumber {
   const normalized = text.normalize('NFKC').trim();
-  if (!DECIMAL_PATTERN.test(normalized)) return { error: 'Enter a number, such as 82.5.' };
+  if (!DECIMAL_PATTERN.test(normalized)) return { error: `Enter a number, such as ${example}.` };
   const value = Number(normalized.replace(',', '.'));
   if (THOUSANDS_OR_DECIMAL_PATTERN.test(normalized)) {
     const digits = normalized.replace(/[.,]/, '');

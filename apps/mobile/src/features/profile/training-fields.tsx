@@ -1,4 +1,4 @@
-import { EXPERIENCE_LABELS, type Experience } from '@tracker/core';
+import { EXPERIENCE_LABELS, MAX_DAYS_PER_WEEK, MIN_DAYS_PER_WEEK, type Experience } from '@tracker/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout';
@@ -14,7 +14,10 @@ const LEVELS: { experience: Experience; description: string; plates: number[] }[
   { experience: 'advanced', description: 'More than three years', plates: [25, 25, 20, 2.5] },
 ];
 
-const DAY_COUNTS = [2, 3, 4, 5, 6];
+const DAY_COUNTS = Array.from(
+  { length: MAX_DAYS_PER_WEEK - MIN_DAYS_PER_WEEK + 1 },
+  (_, index) => MIN_DAYS_PER_WEEK + index,
+);
 
 function describeSchedule(daysPerWeek: number): string {
   if (daysPerWeek === 2)
