@@ -22,3 +22,17 @@ test('free, trial and subscribed', async ({ phone, camera }) => {
   await phone.tapControl(/^Coach plan/);
   await camera.captureVariants('subscribed');
 });
+
+test('a lapsed trial', async ({ page, phone, camera }) => {
+  await page.route('**/v1/billing/entitlement*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), aiEntitled: false, trialEndsAt: Date.now() - 60_000 },
+    });
+  });
+  await phone.createAccount();
+  await phone.tapControl('Generate workout');
+  await phone.getText('Yearly').waitFor();
+  await camera.captureState('paywall-lapsed');
+});

@@ -14,6 +14,7 @@ test('five years of workouts', async ({ phone, camera }) => {
   await phone.getText('Ready to import').waitFor();
   await camera.captureVariants('preview');
   await phone.tapControl(/^Import [\d,]+ workouts/);
+  await camera.captureState('progress');
   await phone.getText('Your history is in').waitFor();
   await camera.captureVariants('result');
   await phone.tapControl(/^Undo import/);
@@ -38,4 +39,16 @@ test('a file without units and with an invalid row', async ({ phone, camera }) =
   await phone.tapControl('Continue');
   await phone.tapControl(/^1 row skipped/);
   await camera.captureState('skipped-rows');
+});
+
+test('an exercise that is matched by hand', async ({ phone, camera }) => {
+  await phone.createAccount();
+  await phone.tapControl(/^Import your history/);
+  await phone.chooseCsvFile('Choose CSV file', buildStrongCsv([{ 'Exercise Name': 'Kniebeuge' }]));
+  await phone.tapControl('Continue');
+  await phone.tapControl(/^Kniebeuge/);
+  await phone.fillField('Search exercises', 'Back squat');
+  await phone.tapControl('Back squat', 'checkbox');
+  await phone.tapControl(/^Kniebeuge/);
+  await camera.captureState('match-menu');
 });

@@ -76,3 +76,13 @@ test('location denied', async ({ phone, camera }) => {
   await phone.getText('Recording time only').waitFor();
   await camera.captureState('denied');
 });
+
+test('a recording after the app was closed', async ({ page, phone, camera }) => {
+  await startRecording(phone, 'Run', 'Outdoor');
+  await advanceTime(phone, 120);
+  await page.goto('about:blank');
+  await page.clock.fastForward('30:00');
+  await phone.openApp();
+  await phone.getText('Recording recovered').waitFor();
+  await camera.captureState('recovered');
+});

@@ -20,6 +20,11 @@ export class ScenarioPhone extends Phone {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Makes the app sync at once. */
+  async reconnectNetwork(): Promise<void> {
+    await this.page.evaluate(() => dispatchEvent(new Event('online')));
+  }
+
   /** Leaves requests to `url` pending until the returned function aborts them and all later ones. */
   async suspendRequests(url: RegExp): Promise<() => void> {
     const controller = new AbortController();
