@@ -29,18 +29,21 @@ export async function reserveSequences(
   return user.lastSequence - count + 1;
 }
 
-const getVersionsQuery = cachePreparedQuery((database) =>
-  database
+/** One primary key lookup per id. With `id = any(…)`, the planner can scan all of the user's documents. */
+const getVersionsQuery = cachePreparedQuery((database) => {
+  const version = database
     .select(versionColumns)
     .from(documents)
-    .where(
-      and(
-        eq(documents.userId, sql.placeholder('userId')),
-        sql`${documents.id} = any(${sql.placeholder('ids')})`,
-      ),
-    )
-    .prepare('read_versions'),
-);
+    .where(and(eq(documents.userId, sql.placeholder('userId')), eq(documents.id, sql`pushed_id`)))
+    .limit(1)
+    .as('version');
+  const { id, type, updatedAt, deviceId, isDeleted } = version;
+  return database
+    .select({ id, type, updatedAt, deviceId, isDeleted })
+    .from(sql`unnest(${sql.placeholder('ids')}::text[]) as pushed_id`)
+    .crossJoinLateral(version)
+    .prepare('read_versions');
+});
 
 export async function readVersionsById(
   transaction: Transaction,

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -28,7 +29,8 @@ export const documents = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    uniqueIndex('documents_sequence_index').on(table.userId, table.sequence),
+    // The predicate holds for every row. It keeps lookups by id from scanning this index by user.
+    uniqueIndex('documents_sequence_index').on(table.userId, table.sequence).where(isNotNull(table.sequence)),
   ],
 );
 

@@ -1,1 +1,0 @@
-ALTER TABLE "provider_uploads" ADD COLUMN "external_id" text;
