@@ -48,7 +48,12 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // `with (force)` fails for an ordinary role while autovacuum is connected.
+  await runAdminQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
 
 /** Exits with one message that says what to set when PostgreSQL is unreachable. */
